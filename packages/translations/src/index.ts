@@ -1,0 +1,3 @@
+export * from './define-translations';
+export * from './describe-error';
+export * from './formats';
