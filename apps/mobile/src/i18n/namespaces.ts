@@ -1,0 +1,5 @@
+import { commonTranslations } from '@project-documentation/translations/common';
+
+export const namespaces = {
+  common: commonTranslations,
+};

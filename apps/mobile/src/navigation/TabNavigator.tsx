@@ -1,0 +1,58 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DashboardScreen } from '../features/dashboard/DashboardScreen';
+import { ProfileScreen } from '../features/profile/ProfileScreen';
+import { ProjectListScreen } from '../features/projects/ProjectListScreen';
+import { ScanScreen } from '../features/scan/ScanScreen';
+import { Icon, type IconName } from '../ui';
+import type { ProjectsStackParams, TabParams } from './params';
+import { STACK_OPTIONS } from './screen-options';
+
+const Tab = createBottomTabNavigator<TabParams>();
+const ProjectsStack = createNativeStackNavigator<ProjectsStackParams>();
+
+/** A stack of one screen gives a tab the platform's own header. */
+function createSingleScreenStack(name: string, component: ComponentType): ComponentType {
+  const Stack = createNativeStackNavigator();
+  return function SingleScreenStack() {
+    return (
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name={name} component={component} />
+      </Stack.Navigator>
+    );
+  };
+}
+
+const DashboardTab = createSingleScreenStack('Dashboard', DashboardScreen);
+const ScanTab = createSingleScreenStack('Scan', ScanScreen);
+const ProfileTab = createSingleScreenStack('Profile', ProfileScreen);
+
+function ProjectsTab(): ReactNode {
+  return (
+    <ProjectsStack.Navigator screenOptions={STACK_OPTIONS}>
+      <ProjectsStack.Screen name="ProjectList" component={ProjectListScreen} />
+    </ProjectsStack.Navigator>
+  );
+}
+
+function getTabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => <Icon name={icon} size={24} color={focused ? 'primary' : 'textMuted'} />,
+  };
+}
+
+export function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="DashboardTab" component={DashboardTab} options={getTabOptions(t('tabs.dashboard'), 'house')} />
+      <Tab.Screen name="ProjectsTab" component={ProjectsTab} options={getTabOptions(t('tabs.projects'), 'folders')} />
+      <Tab.Screen name="ScanTab" component={ScanTab} options={getTabOptions(t('tabs.scan'), 'scan-line')} />
+      <Tab.Screen name="ProfileTab" component={ProfileTab} options={getTabOptions(t('tabs.profile'), 'user')} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,49 @@
+import { radii, spacing } from '@project-documentation/design-tokens';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+import { Banner } from './Banner';
+import { createStyles, MAX_CONTENT_WIDTH } from './theme';
+
+const DURATION_MS_BY_TONE = { success: 3_000, danger: 7_000 };
+const HEADER_HEIGHT = 64;
+
+export interface ToastContent {
+  message: string;
+  tone: keyof typeof DURATION_MS_BY_TONE;
+}
+
+/** Appears under the header, where neither the keyboard nor a hand covers it. */
+export function Toast({ content, onClose }: { content: ToastContent; onClose: () => void }): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(content.message);
+    const timeout = setTimeout(onClose, DURATION_MS_BY_TONE[content.tone]);
+    return () => clearTimeout(timeout);
+  }, [content, onClose]);
+
+  const toast = (
+    <View style={[styles.container, { top: top + HEADER_HEIGHT }]}>
+      <View style={styles.toast}>
+        <Banner {...content} />
+      </View>
+    </View>
+  );
+  if (Platform.OS !== 'ios') return toast;
+  // Native sheets lie above the root view on iOS.
+  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>;
+}
+
+const useStyles = createStyles((colors) => ({
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'none' },
+  toast: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    borderRadius: radii.md,
+  },
+}));
