@@ -1,0 +1,58 @@
+/** A file that is not yet in the app's data directory: a capture, or a picked or shared file. */
+export interface SourceFile {
+  uri: string;
+  fileName: string;
+  mimeType: string;
+}
+
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+  path: string;
+  onProgress?: (receivedBytes: number) => void;
+}
+
+/** Every `path` is relative to the app's data directory, whose location changes when iOS updates the app. */
+export interface FileSystem {
+  getUri: (path: string) => string;
+  /** Null when the file does not exist. */
+  getSizeBytes: (uri: string) => Promise<number | null>;
+  getFreeBytes: () => Promise<number>;
+  /** Moves a temporary file of this app, and copies any other file. */
+  importFile: (sourceUri: string, path: string) => Promise<void>;
+  /** Throws unless the whole body of a 2xx response was stored. */
+  downloadFile: (request: DownloadRequest) => Promise<void>;
+  computeSha256: (path: string) => Promise<string>;
+  readBase64: (path: string, offsetBytes: number, lengthBytes: number) => Promise<string>;
+  /** Empty when the directory does not exist. */
+  listFileNames: (directoryPath: string) => Promise<string[]>;
+  /** Deletes a file, or a directory with its content. A missing one is no error. */
+  deletePath: (path: string) => Promise<void>;
+}
+
+/** Each function returns the URI of a verified temporary file, or throws. */
+export interface Compressor {
+  /** MP4 of at most 1080p. */
+  compressVideo: (uri: string) => Promise<string>;
+  /** JPEG with the original's EXIF data. */
+  compressPhoto: (uri: string) => Promise<string>;
+}
+
+/** A cancelled picker returns no file. */
+export interface FilePicker {
+  pickMedia: () => Promise<SourceFile[]>;
+  pickDocuments: () => Promise<SourceFile[]>;
+  /** One PNG or JPEG image. */
+  pickImageBase64: () => Promise<string | null>;
+}
+
+export interface SharedContent {
+  files: SourceFile[];
+  texts: string[];
+}
+
+/** What another app shared with this one. It stays available until it is cleared. */
+export interface IncomingShare {
+  getContent: () => Promise<SharedContent | null>;
+  clear: () => void;
+}

@@ -1,0 +1,41 @@
+import type { Ref } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export interface VideoPlayerProps {
+  source: { uri: string; headers?: Record<string, string> };
+  accessibilityLabel: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface AudioPlayback {
+  isPlaying: boolean;
+  positionSeconds: number;
+  durationSeconds: number;
+  play: () => void;
+  pause: () => void;
+  seek: (positionSeconds: number) => void;
+}
+
+/** Mount the picker to show it. It is inline on iOS and a dialog on Android. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  /** A BCP 47 tag. */
+  locale: string;
+  onChange: (value: Date) => void;
+  /** Called when a dialog closes, after onChange if the user confirmed it. */
+  onClose: () => void;
+}
+
+export interface DocumentViewHandle {
+  postMessage: (message: string) => void;
+}
+
+/** Hosts the document editor's HTML page. */
+export interface DocumentViewProps {
+  ref: Ref<DocumentViewHandle>;
+  onMessage: (message: string) => void;
+  style?: StyleProp<ViewStyle>;
+}
