@@ -1,0 +1,29 @@
+import {
+  getAnswerRows,
+  getAnswerValues,
+  isEmptyAnswer,
+  YES_NO_ANSWERS,
+  type FormAnswer,
+  type FormField,
+  type Language,
+} from '@project-documentation/domain';
+import { formatDate, formatNumber } from './formats';
+import { formTranslations } from './forms';
+
+/** An answer as text. Repeating rows take one line each. */
+export function describeAnswer(field: FormField, answer: FormAnswer | undefined, language: Language): string {
+  if (isEmptyAnswer(answer)) return '';
+  if (field.type === 'rows') {
+    return getAnswerRows(answer)
+      .map((row) => field.columns.map((column) => describeAnswer(column, row[column.id], language)))
+      .map((cells) => cells.filter(Boolean).join(' · '))
+      .join('\n');
+  }
+  if (typeof answer === 'number') {
+    return [formatNumber(answer, language), field.type === 'number' && field.unit].filter(Boolean).join(' ');
+  }
+  if (typeof answer !== 'string') return getAnswerValues(answer).join(', ');
+  if (field.type === 'date') return formatDate(answer, language);
+  const yesNoAnswer = field.type === 'yesNo' && YES_NO_ANSWERS.find((value) => value === answer);
+  return yesNoAnswer ? formTranslations[language].answers[yesNoAnswer] : answer;
+}
