@@ -9,7 +9,6 @@ export interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
   path: string;
-  onProgress?: (receivedBytes: number) => void;
 }
 
 /** Every `path` is relative to the app's data directory, whose location changes when iOS updates the app. */
@@ -20,12 +19,10 @@ export interface FileSystem {
   getFreeBytes: () => Promise<number>;
   /** Moves a temporary file of this app, and copies any other file. */
   importFile: (sourceUri: string, path: string) => Promise<void>;
-  /** Throws unless the whole body of a 2xx response was stored. */
-  downloadFile: (request: DownloadRequest) => Promise<void>;
+  /** Returns the HTTP status. The file at `path` is complete only after status 200. */
+  downloadFile: (request: DownloadRequest) => Promise<number>;
   computeSha256: (path: string) => Promise<string>;
   readBase64: (path: string, offsetBytes: number, lengthBytes: number) => Promise<string>;
-  /** Empty when the directory does not exist. */
-  listFileNames: (directoryPath: string) => Promise<string[]>;
   /** Deletes a file, or a directory with its content. A missing one is no error. */
   deletePath: (path: string) => Promise<void>;
 }

@@ -13,7 +13,7 @@ export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[]
 }
 
 /** Like drizzle's inArray, with one parameter for any number of values. */
-export function isOneOf(column: Column, values: string[]): SQL {
+export function isOneOf(column: Column, values: (string | number)[]): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 

@@ -9,4 +9,8 @@ export interface DisplayedMemo extends Memo {
 /** What a list shows of a memo. */
 export interface MemoCard extends Omit<MemoSummary, 'autoTags'> {
   hasPendingChanges: boolean;
+  /** The newest uploaded version. Later versions are edits of it. */
+  sourceVersionId: string | null;
+  /** The newest version, from sourceVersionId on, for which the server has a preview. */
+  previewVersionId: string | null;
 }

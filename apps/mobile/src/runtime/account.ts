@@ -1,0 +1,107 @@
+import { createApiClient } from '@project-documentation/api-client';
+import type { User } from '@project-documentation/domain';
+import { eq, ne, sql } from 'drizzle-orm';
+import type { CoreDependencies } from '../adapters/app-dependencies';
+import { openDatabase, type Database } from '../database/database';
+import * as schema from '../database/schema';
+import { createFileCache, type FileCache } from '../files/file-cache';
+import { deleteEntries, deleteEntryFiles } from '../outbox/entry-states';
+import { createSyncLoop, type SyncLoop } from '../sync/sync-loop';
+import { startSyncTriggers } from '../sync/sync-triggers';
+import { startBackgroundExecution } from '../uploads/background-execution';
+import { createUploadQueue, type UploadQueue } from '../uploads/upload-queue';
+import { getAccountDirectory, type AccountContext } from './account-context';
+import type { SettingsStore } from './settings';
+import { createTokenStore } from './token-storage';
+
+/** What the app needs to open without a connection. */
+export interface CachedSession {
+  serverUrl: string;
+  /** As it was at sign-in. The manifest has the current values. */
+  user: User;
+}
+
+export interface Account extends AccountContext, CachedSession {
+  sync: SyncLoop;
+  uploads: UploadQueue;
+  fileCache: FileCache;
+  close: () => Promise<void>;
+}
+
+interface AccountOptions extends CachedSession {
+  dependencies: CoreDependencies;
+  settings: SettingsStore;
+  onSessionEnd: () => void;
+}
+
+const REPLICATED_TABLES = [
+  schema.manifests,
+  schema.projects,
+  schema.projectFeeds,
+  schema.folders,
+  schema.readerGrants,
+  schema.serverMemos,
+  schema.memos,
+  schema.readMarks,
+  schema.favorites,
+  schema.cachedFiles,
+];
+
+async function openAccountDatabase(dependencies: CoreDependencies, userId: string): Promise<Database> {
+  return openDatabase(await dependencies.openSqliteConnection(`${userId}.db`));
+}
+
+/** Opens the user's database and starts sync and uploads. It makes no request that it waits for. */
+export async function openAccount({
+  user,
+  serverUrl,
+  dependencies,
+  settings,
+  onSessionEnd,
+}: AccountOptions): Promise<Account> {
+  const database = await openAccountDatabase(dependencies, user.id);
+  const tokenStore = createTokenStore(dependencies.secureStorage, onSessionEnd);
+  const client = createApiClient({ baseUrl: serverUrl, fetch: dependencies.fetch, tokenStore });
+  const context: AccountContext = { userId: user.id, client, database, dependencies, settings };
+
+  const sync = createSyncLoop(context);
+  const uploads = createUploadQueue(context, sync);
+  const fileCache = createFileCache(context);
+  const stopFunctions = [
+    startSyncTriggers(context, sync),
+    startBackgroundExecution(context, sync, uploads),
+    fileCache.stop,
+    uploads.stop,
+    sync.stop,
+    tokenStore.close,
+  ];
+
+  function closeAccount(): Promise<void> {
+    stopFunctions.forEach((stop) => stop());
+    return database.close();
+  }
+
+  return { ...context, user, serverUrl, sync, uploads, fileCache, close: closeAccount };
+}
+
+/** Deletes everything that the server also has. The account must be closed, so that no late response writes again. */
+export async function deleteCachedData(
+  dependencies: CoreDependencies,
+  userId: string,
+  includesUnsentWork: boolean,
+): Promise<void> {
+  const database = await openAccountDatabase(dependencies, userId);
+  try {
+    const entries = await database.runTransaction(async (transaction) => {
+      for (const table of REPLICATED_TABLES) await transaction.delete(table);
+      await transaction.run(sql`INSERT INTO ${schema.memoSearch} (memoSearch) VALUES ('delete-all')`);
+      await transaction.delete(schema.accountValues).where(ne(schema.accountValues.key, 'epoch'));
+      if (includesUnsentWork) await transaction.delete(schema.drafts);
+      return deleteEntries(transaction, includesUnsentWork ? undefined : eq(schema.outbox.state, 'accepted'));
+    });
+    await deleteEntryFiles({ dependencies }, entries);
+    await dependencies.fileSystem.deletePath(getAccountDirectory(userId, 'cache'));
+  } finally {
+    await database.close();
+  }
+}

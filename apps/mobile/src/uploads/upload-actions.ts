@@ -1,0 +1,94 @@
+import { ApiError, getKindForMimeType, routes, type CreateMemoInput } from '@project-documentation/domain';
+import { and, eq, gte, ne } from 'drizzle-orm';
+import type { SourceFile } from '../adapters/files';
+import type { Transaction } from '../database/database';
+import { outbox, uploadJobs } from '../database/schema';
+import type { DisplayedMemo } from '../memos/displayed-memo';
+import { rebuildMemos } from '../memos/rebuild-memos';
+import type { ChangeOfType } from '../outbox/changes';
+import { insertMemoChange } from '../outbox/enqueue-changes';
+import { deleteEntries, deleteEntryFiles, isInitialChange, RESTARTED_JOB_FIELDS } from '../outbox/entry-states';
+import { insertNewMemo } from '../outbox/memo-actions';
+import { listEntries } from '../outbox/outbox-queries';
+import type { AccountContext } from '../runtime/account-context';
+import { stageFile, type StagedFile } from './prepare-file';
+import { updateJob } from './upload-jobs';
+
+type UploadOptions = Pick<ChangeOfType<'uploadFile'>, 'capturedAt' | 'baseVersionId'>;
+export type FileMemoInput = Omit<CreateMemoInput, 'kind'> & Pick<UploadOptions, 'capturedAt'>;
+
+export async function insertUpload(
+  transaction: Transaction,
+  context: AccountContext,
+  { memoId, file, ...options }: UploadOptions & { memoId: string; file: StagedFile },
+): Promise<void> {
+  const { id, fileName, mimeType, totalBytes: sizeBytes } = file;
+  await transaction.insert(uploadJobs).values({ ...file, ...RESTARTED_JOB_FIELDS, memoId, bytesSent: 0 });
+  const change = { type: 'uploadFile', file: { fileName, mimeType, sizeBytes }, ...options } as const;
+  await insertMemoChange(transaction, context, { id, targetId: memoId, change });
+}
+
+async function enqueueFile<Result>(
+  context: AccountContext,
+  source: SourceFile,
+  insertRows: (transaction: Transaction, file: StagedFile) => Promise<Result>,
+): Promise<Result> {
+  const file = await stageFile(context, source);
+  try {
+    return await context.database.runTransaction((transaction) => insertRows(transaction, file));
+  } catch (error) {
+    await context.dependencies.fileSystem.deletePath(file.localUri);
+    throw error;
+  }
+}
+
+/** Returns the id of the new memo. From then on, the memo and its file survive the app being killed. */
+export function createFileMemo(
+  context: AccountContext,
+  source: SourceFile,
+  { capturedAt, ...fields }: FileMemoInput,
+): Promise<string> {
+  return enqueueFile(context, source, async (transaction, file) => {
+    const memoId = await insertNewMemo(transaction, context, { ...fields, kind: getKindForMimeType(file.mimeType) });
+    await insertUpload(transaction, context, { memoId, file, capturedAt });
+    return memoId;
+  });
+}
+
+export async function replaceFile(context: AccountContext, memo: DisplayedMemo, source: SourceFile): Promise<void> {
+  const baseVersion = memo.versions.at(-1);
+  if (baseVersion?.signed) throw new ApiError('version_signed', `version ${baseVersion.id} is signed`);
+  await enqueueFile(context, source, (transaction, file) =>
+    insertUpload(transaction, context, { memoId: memo.id, file, baseVersionId: baseVersion?.id }),
+  );
+}
+
+export async function retryUpload(context: AccountContext, jobId: string): Promise<void> {
+  await updateJob(context, jobId, RESTARTED_JOB_FIELDS);
+}
+
+/** Deletes the file. Cancelling a memo's first upload also discards the memo. */
+export async function cancelUpload(context: AccountContext, jobId: string): Promise<void> {
+  const deletedEntries = await context.database.runTransaction(async (transaction) => {
+    const [entry] = await listEntries(transaction, and(eq(outbox.id, jobId), eq(outbox.state, 'pending')));
+    if (!entry) return [];
+    const { targetId, sequence, change } = entry;
+    if (!isInitialChange(change)) {
+      const entries = await deleteEntries(transaction, eq(outbox.id, jobId));
+      await rebuildMemos(transaction, context.userId, [targetId]);
+      return entries;
+    }
+    // The memo's creation stays queued, because the server may have received it although no response arrived.
+    const isLaterEntry = and(
+      eq(outbox.targetId, targetId),
+      gte(outbox.sequence, sequence),
+      ne(outbox.state, 'accepted'),
+    );
+    const entries = await deleteEntries(transaction, isLaterEntry);
+    await insertMemoChange(transaction, context, { targetId, change: { type: 'deleteMemo' } });
+    return entries;
+  });
+  await deleteEntryFiles(context, deletedEntries);
+  // Without a connection, the server removes the partial file when it expires.
+  context.client.request(routes.cancelUpload, { params: { id: jobId } }).catch(() => undefined);
+}
