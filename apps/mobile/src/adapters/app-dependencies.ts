@@ -8,7 +8,7 @@ import type { Compressor, FilePicker, FileSystem, IncomingShare } from './files'
 import type { MediaStore } from './media-store';
 import type { Notifications } from './notifications';
 import type { KeyValueStorage, OpenSqliteConnection } from './storage';
-import type { Clipboard, Dialogs, Haptics, Linking, ShareSheet } from './system-ui';
+import type { Clipboard, Haptics, Linking, ShareSheet } from './system-ui';
 import type { AudioPlayback, DateTimePickerProps, DocumentViewProps, VideoPlayerProps } from './views';
 import type { Widgets } from './widgets';
 
@@ -38,7 +38,6 @@ export interface CoreDependencies {
 /** Everything that touches the device. The entry point decides which implementations the app gets. */
 export interface AppDependencies extends CoreDependencies {
   clipboard: Clipboard;
-  dialogs: Dialogs;
   filePicker: FilePicker;
   haptics: Haptics;
   incomingShare: IncomingShare;

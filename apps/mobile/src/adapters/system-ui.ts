@@ -5,19 +5,6 @@ export interface Clipboard {
   copyText: (text: string) => Promise<void>;
 }
 
-export interface ConfirmOptions {
-  title: string;
-  message?: string;
-  confirmLabel: string;
-  cancelLabel: string;
-  isDestructive?: boolean;
-}
-
-export interface Dialogs {
-  confirm: (options: ConfirmOptions) => Promise<boolean>;
-  showMessage: (title: string, message?: string) => void;
-}
-
 export interface Haptics {
   play: (feedback: 'capture' | 'selection' | 'success' | 'error') => void;
 }

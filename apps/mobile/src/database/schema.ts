@@ -117,9 +117,12 @@ export const memos = sqliteTable(
     changedMemo: text({ mode: 'json' }).$type<DisplayedMemo>(),
   },
   (table) => [
-    index('memosByFolder').on(table.folderId, table.createdAt),
+    index('memosByFolder').on(table.folderId, table.captureDate, table.createdAt),
     index('memosByProject').on(table.projectId, table.captureDate),
     index('memosByUnread').on(table.unread, table.updatedAt),
+    index('unreadMemosByFolder')
+      .on(table.projectId, table.folderId)
+      .where(sql`unread = 1`),
     index('memosByNewComment').on(table.newCommentAt).where(isNotNull(table.newCommentAt)),
     index('memosByNewNotification').on(table.newNotificationAt).where(isNotNull(table.newNotificationAt)),
     index('defectsByProject').on(table.projectId, table.defectStatus).where(isNotNull(table.defectStatus)),

@@ -70,9 +70,10 @@ CREATE TABLE memos (
   changedMemo text
 );
 
-CREATE INDEX memosByFolder ON memos (folderId,createdAt);
+CREATE INDEX memosByFolder ON memos (folderId,captureDate,createdAt);
 CREATE INDEX memosByProject ON memos (projectId,captureDate);
 CREATE INDEX memosByUnread ON memos (unread,updatedAt);
+CREATE INDEX unreadMemosByFolder ON memos (projectId,folderId) WHERE unread = 1;
 CREATE INDEX memosByNewComment ON memos (newCommentAt) WHERE newCommentAt IS NOT NULL;
 CREATE INDEX memosByNewNotification ON memos (newNotificationAt) WHERE newNotificationAt IS NOT NULL;
 CREATE INDEX defectsByProject ON memos (projectId,defectStatus) WHERE defectStatus IS NOT NULL;

@@ -1,0 +1,87 @@
+import { palettes, radii, spacing } from '@project-documentation/design-tokens';
+import { useEffect, useImperativeHandle, useRef, useState, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, Text, TextInput, View } from 'react-native';
+import type { CameraMode, CameraViewProps, QrScannerViewProps } from '../../src/adapters/capture';
+import type { SourceFile } from '../../src/adapters/files';
+import type { AudioPlayback, DateTimePickerProps, VideoPlayerProps } from '../../src/adapters/views';
+
+export function createFakeCameraView(
+  recordFile: (mode: CameraMode) => Promise<SourceFile>,
+): ComponentType<CameraViewProps> {
+  return function FakeCameraView({ ref, onReady, style }) {
+    const stopRecordingRef = useRef<() => void>(undefined);
+    useEffect(() => onReady(), [onReady]);
+    useImperativeHandle(ref, () => ({
+      takePhoto: () => recordFile('photo'),
+      recordVideo: () =>
+        new Promise<void>((resolve) => (stopRecordingRef.current = resolve)).then(() => recordFile('video')),
+      stopRecording: () => stopRecordingRef.current?.(),
+    }));
+    return (
+      <View style={[styles.surface, style]}>
+        <Text style={styles.text}>Fake camera: the shutter asks for a file.</Text>
+      </View>
+    );
+  };
+}
+
+/** Submitting the input counts as scanning its text. */
+export function FakeQrScannerView({ onScan, style }: QrScannerViewProps): ReactNode {
+  return (
+    <View style={[styles.surface, style]}>
+      <TextInput
+        aria-label="Scanned code"
+        placeholder="Scanned code"
+        onSubmitEditing={(event) => onScan(event.nativeEvent.text)}
+        style={styles.input}
+      />
+    </View>
+  );
+}
+
+/** Typing a complete yyyy-mm-dd date or hh:mm time picks it. */
+export function FakeDateTimePicker({ mode, onChange, onClose }: DateTimePickerProps): ReactNode {
+  const pattern = mode === 'date' ? 'yyyy-mm-dd' : 'hh:mm';
+  function handleTextChange(text: string): void {
+    const value = new Date(mode === 'date' ? `${text}T12:00` : `2000-01-01T${text}`);
+    if (text.length !== pattern.length || Number.isNaN(value.getTime())) return;
+    onChange(value);
+    onClose();
+  }
+  return (
+    <TextInput
+      autoFocus
+      aria-label="Picked value"
+      placeholder={pattern}
+      onChangeText={handleTextChange}
+      style={styles.input}
+    />
+  );
+}
+
+export function FakeVideoPlayer({ source, accessibilityLabel, style }: VideoPlayerProps): ReactNode {
+  return (
+    <View aria-label={accessibilityLabel} style={[styles.surface, style]}>
+      <Text style={styles.text}>{source.uri}</Text>
+    </View>
+  );
+}
+
+export function useFakeAudioPlayback(): AudioPlayback {
+  const [isPlaying, setIsPlaying] = useState(false);
+  const [positionSeconds, seek] = useState(0);
+  return {
+    isPlaying,
+    positionSeconds,
+    durationSeconds: 60,
+    play: () => setIsPlaying(true),
+    pause: () => setIsPlaying(false),
+    seek,
+  };
+}
+
+const styles = StyleSheet.create({
+  surface: { alignItems: 'center', justifyContent: 'center', backgroundColor: palettes.dark.surfaceMuted },
+  text: { padding: spacing.lg, color: palettes.dark.textMuted },
+  input: { padding: spacing.md, borderRadius: radii.md, backgroundColor: palettes.light.surfaceMuted },
+});

@@ -1,0 +1,12 @@
+import { defineProject } from 'vitest/config';
+
+export default defineProject({
+  test: {
+    name: 'mobile',
+    // Files that end in .test.tsx need React Native and run under Jest.
+    include: ['{src,test}/**/*.test.ts'],
+    globalSetup: 'test/setup/start-server.js',
+    setupFiles: 'test/setup/vitest-setup.ts',
+    testTimeout: 30_000,
+  },
+});
