@@ -15,6 +15,8 @@ function classifyIssue(issue: z.core.$ZodIssue): Classification {
       if (issue.origin === 'string') return { code: 'too_long', limit };
       return { code: issue.origin === 'array' ? 'too_many' : 'too_large', limit };
     }
+    case 'invalid_type':
+      return { code: issue.input === undefined ? 'required' : 'invalid' };
     case 'invalid_format':
       return { code: issue.format === 'email' ? 'invalid_email' : 'invalid' };
     case 'custom':

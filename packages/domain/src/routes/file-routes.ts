@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createEditSchema } from '../schemas/edit-operations';
+import { memoSchema } from '../schemas/memos';
 import { createPageSchema, idParamsSchema, idSchema, pageQuerySchema, queryFlagSchema } from '../schemas/primitives';
 import { createUploadSchema, memoVersionSchema, uploadSchema, uploadStatusSchema } from '../schemas/versions';
 import type { Route } from './route';
@@ -13,6 +14,14 @@ const folderUploadSchema = z.object({
 });
 
 export const fileRoutes = {
+  uploadFile: {
+    method: 'POST',
+    url: '/api/v1/folders/:id/files',
+    summary: 'Create a memo from a file of at most 25 MB in one multipart request',
+    params: idParamsSchema,
+    response: memoSchema,
+    status: 201,
+  },
   createUpload: {
     method: 'POST',
     url: '/api/v1/memos/:id/uploads',

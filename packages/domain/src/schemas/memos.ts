@@ -133,6 +133,15 @@ export const createMemoSchema = updateMemoSchema.required({ folderId: true, titl
 });
 export type CreateMemoInput = z.infer<typeof createMemoSchema>;
 
+/** The text fields of a one-request upload. Tags are separated by commas. */
+export const multipartFieldsSchema = updateMemoSchema.pick({ title: true, description: true }).extend({
+  tags: z
+    .string()
+    .transform((text) => text.split(','))
+    .pipe(updateMemoSchema.shape.tags.unwrap())
+    .optional(),
+});
+
 export const memoListQuerySchema = pageQuerySchema.extend({
   kind: memoKindSchema.optional(),
   tag: tagSchema.optional(),

@@ -1,0 +1,42 @@
+import type pg from 'pg';
+import { createDatabase, type Database, type DatabasePool } from './database';
+
+// Drizzle's own transaction() creates a new Database each time, which would discard its prepared queries.
+const databasesByConnection = new WeakMap<pg.PoolClient, Database>();
+
+async function runBlock<Result>(
+  pool: DatabasePool,
+  beginStatement: string,
+  operation: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const connection = await pool.$client.connect();
+  const database = databasesByConnection.get(connection) ?? createDatabase(connection);
+  databasesByConnection.set(connection, database);
+  let isBroken = false;
+  try {
+    await connection.query(beginStatement);
+    const result = await operation(database);
+    await connection.query('commit');
+    return result;
+  } catch (error) {
+    await connection.query('rollback').catch(() => (isBroken = true));
+    throw error;
+  } finally {
+    connection.release(isBroken);
+  }
+}
+
+export function runTransaction<Result>(
+  pool: DatabasePool,
+  operation: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  return runBlock(pool, 'begin', operation);
+}
+
+/** Every query of the operation sees the database as of its first query. */
+export function readSnapshot<Result>(
+  pool: DatabasePool,
+  operation: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  return runBlock(pool, 'begin isolation level repeatable read read only', operation);
+}

@@ -1,0 +1,46 @@
+import { registerAccountRoutes } from '../features/accounts/routes';
+import { registerApiKeyRoutes } from '../features/api-keys/routes';
+import { registerAuditRoutes } from '../features/audit/routes';
+import { registerCommentRoutes } from '../features/comments/routes';
+import { registerCompanyRoutes } from '../features/company/routes';
+import { registerDashboardRoutes } from '../features/dashboard/routes';
+import { registerErasureRoutes } from '../features/erasure/routes';
+import { registerEventRoutes } from '../features/events/routes';
+import { registerFolderRoutes } from '../features/folders/routes';
+import { registerGrantRoutes } from '../features/grants/routes';
+import { registerGroupRoutes } from '../features/groups/routes';
+import { registerInviteRoutes } from '../features/invites/routes';
+import { registerMemoRoutes } from '../features/memos/routes';
+import { registerProjectRoutes } from '../features/projects/routes';
+import { registerShareLinkRoutes } from '../features/share-links/routes';
+import { registerSyncRoutes } from '../features/sync/routes';
+import { registerTemplateRoutes } from '../features/templates/routes';
+import { registerUploadRoutes } from '../features/uploads/routes';
+import { registerUserRoutes } from '../features/users/routes';
+import { registerVersionRoutes } from '../features/versions/routes';
+import { registerWebhookRoutes } from '../features/webhooks/routes';
+import type { Router } from './router';
+
+export function registerFeatureRoutes(router: Router): void {
+  registerAccountRoutes(router);
+  registerApiKeyRoutes(router);
+  registerAuditRoutes(router);
+  registerCommentRoutes(router);
+  registerCompanyRoutes(router);
+  registerDashboardRoutes(router);
+  registerErasureRoutes(router);
+  registerEventRoutes(router);
+  registerFolderRoutes(router);
+  registerGrantRoutes(router);
+  registerGroupRoutes(router);
+  registerInviteRoutes(router);
+  registerMemoRoutes(router);
+  registerProjectRoutes(router);
+  registerShareLinkRoutes(router);
+  registerSyncRoutes(router);
+  registerTemplateRoutes(router);
+  registerUploadRoutes(router);
+  registerUserRoutes(router);
+  registerVersionRoutes(router);
+  registerWebhookRoutes(router);
+}

@@ -1,0 +1,32 @@
+import { sql } from 'drizzle-orm';
+import type { Database } from '../database/database';
+import { createPlaceholders, prepareQuery } from '../database/queries';
+import { JOB_DEFINITIONS, type JobName } from './job-definitions';
+import type { JobPayload } from './job-handlers';
+
+interface JobOptions {
+  /** Jobs with the same queueName run one at a time. */
+  queueName?: string;
+  delaySeconds?: number;
+  /** Lower numbers run first. */
+  priority?: number;
+}
+
+const addJob = prepareQuery('add_job', (database) => {
+  const job = createPlaceholders('name', 'payload', 'queueName', 'delaySeconds', 'maxAttempts', 'priority');
+  return database.select({ id: sql`id` }).from(sql`graphile_worker.add_job(
+    ${job.name}, ${job.payload}, queue_name => ${job.queueName}, max_attempts => ${job.maxAttempts},
+    priority => ${job.priority}, run_at => now() + make_interval(secs => ${job.delaySeconds}))`);
+});
+
+/** Pass a transaction's database, so that the job exists if and only if the change commits. */
+export async function enqueueJob<Name extends JobName>(
+  database: Database,
+  name: Name,
+  payload: JobPayload<Name>,
+  options: JobOptions = {},
+): Promise<void> {
+  const { queueName = null, delaySeconds = 0, priority = 0 } = options;
+  const { maxAttempts } = JOB_DEFINITIONS[name];
+  await addJob(database, { name, payload: JSON.stringify(payload), queueName, delaySeconds, maxAttempts, priority });
+}
