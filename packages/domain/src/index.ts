@@ -24,6 +24,7 @@ export * from './schemas/versions';
 export * from './rules/access-levels';
 export * from './rules/app-links';
 export * from './rules/checklist';
+export * from './rules/checklist-editing';
 export * from './rules/defects';
 export * from './rules/distance';
 export * from './rules/document-state';

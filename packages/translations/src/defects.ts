@@ -51,6 +51,7 @@ export const defectTranslations = defineTranslations({
         'Some readers of the chosen folder cannot see these memos. Tick one to put its content in the report anyway.',
       noTemplate: 'The form template for the daily site report was deleted, so no report can be drafted.',
     },
+    openCount: '{{count}} open',
   },
   de: {
     title: 'Mängel',
@@ -105,5 +106,6 @@ export const defectTranslations = defineTranslations({
       noTemplate:
         'Die Formularvorlage für den Bautagesbericht wurde gelöscht. Deshalb lässt sich kein Bericht entwerfen.',
     },
+    openCount: '{{count}} offen',
   },
 });

@@ -1,5 +1,23 @@
+import { accessTranslations } from '@project-documentation/translations/access';
+import { accountTranslations } from '@project-documentation/translations/accounts';
+import { adminTranslations } from '@project-documentation/translations/admin';
 import { commonTranslations } from '@project-documentation/translations/common';
+import { defectTranslations } from '@project-documentation/translations/defects';
+import { formTranslations } from '@project-documentation/translations/forms';
+import { historyTranslations } from '@project-documentation/translations/history';
+import { phoneHomeTranslations } from '@project-documentation/translations/phone-home';
+import { phoneMemoTranslations } from '@project-documentation/translations/phone-memos';
+import { phoneProjectTranslations } from '@project-documentation/translations/phone-projects';
 
 export const namespaces = {
+  access: accessTranslations,
+  accounts: accountTranslations,
+  admin: adminTranslations,
   common: commonTranslations,
+  defects: defectTranslations,
+  forms: formTranslations,
+  history: historyTranslations,
+  home: phoneHomeTranslations,
+  memos: phoneMemoTranslations,
+  projects: phoneProjectTranslations,
 };

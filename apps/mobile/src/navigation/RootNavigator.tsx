@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { ProjectEditorScreen } from '../features/projects/ProjectEditorScreen';
 import type { RootParams } from './params';
+import { renderScreenLayout } from './render-screen-layout';
 import { STACK_OPTIONS } from './screen-options';
 import { TabNavigator } from './TabNavigator';
 
@@ -14,8 +16,10 @@ declare module '@react-navigation/core' {
 
 export function RootNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+
+      <Stack.Screen name="ProjectEditor" component={ProjectEditorScreen} />
     </Stack.Navigator>
   );
 }

@@ -8,6 +8,7 @@ import { ProjectListScreen } from '../features/projects/ProjectListScreen';
 import { ScanScreen } from '../features/scan/ScanScreen';
 import { Icon, type IconName } from '../ui';
 import type { ProjectsStackParams, TabParams } from './params';
+import { renderScreenLayout } from './render-screen-layout';
 import { STACK_OPTIONS } from './screen-options';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -18,7 +19,7 @@ function createSingleScreenStack(name: string, component: ComponentType): Compon
   const Stack = createNativeStackNavigator();
   return function SingleScreenStack() {
     return (
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
         <Stack.Screen name={name} component={component} />
       </Stack.Navigator>
     );
@@ -31,7 +32,7 @@ const ProfileTab = createSingleScreenStack('Profile', ProfileScreen);
 
 function ProjectsTab(): ReactNode {
   return (
-    <ProjectsStack.Navigator screenOptions={STACK_OPTIONS}>
+    <ProjectsStack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
       <ProjectsStack.Screen name="ProjectList" component={ProjectListScreen} />
     </ProjectsStack.Navigator>
   );

@@ -1,12 +1,27 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  ChecklistTemplate,
+  FormAnswers,
+  FormTemplate,
+  Group,
+  Project,
+  Target,
+  Template,
+  Webhook,
+} from '@project-documentation/domain';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { InviteLink } from './parse-app-link';
 
-/** A folder, or the top level of a project when folderId is missing. */
-export type FolderLocation = { projectId: string; folderId?: string };
+export type AuthParams = {
+  SignIn: undefined;
+  SignUp: { invite: InviteLink } | undefined;
+  SignInCode: { email: string };
+};
 
 export type ProjectsStackParams = {
   ProjectList: undefined;
-  Folder: FolderLocation;
+  /** A folder, or the top level of a project. */
+  Folder: Target;
 };
 
 export type TabParams = {
@@ -21,7 +36,48 @@ export type TabParams = {
 export type RootParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
+  ProjectEditor: { project: Project } | undefined;
+  Access: { target: Target; name: string };
+  ShareLinks: { target: Target; name: string };
+  DeletedMemos: Target;
+  Defects: { projectId: string };
+  SiteDiary: { projectId: string };
+  Search: { projectId: string } | undefined;
+
   Memo: { memoId: string; commentId?: string };
+  Gallery: { folderId: string; memoId: string };
+  Version: { memoId: string; versionId: string };
+  MemoHistory: { memoId: string; projectId: string };
+  NewForm: { folderId: string; templateId: string; diary?: { date: string; answers: FormAnswers } };
+  EditForm: { memoId: string };
+
+  ChangePassword: undefined;
+  Devices: { userId: string };
+  Deletion: { subject: 'account' | 'company' };
+
+  Admin: undefined;
+  Users: undefined;
+  User: { userId: string };
+  Invite: undefined;
+  Roles: undefined;
+  Groups: undefined;
+  GroupEditor: { group: Group } | undefined;
+  FolderTemplates: undefined;
+  FolderTemplateEditor: { template: Template } | undefined;
+  FormTemplates: undefined;
+  FormTemplateEditor: { template: FormTemplate } | undefined;
+  ChecklistTemplates: undefined;
+  ChecklistTemplateEditor: { template: ChecklistTemplate } | undefined;
+  Company: undefined;
+  ApiKeys: undefined;
+  Webhooks: undefined;
+  WebhookEditor: { webhook: Webhook } | undefined;
+  WebhookDeliveries: { webhookId: string };
 };
 
+export type AuthScreenProps<Name extends keyof AuthParams> = NativeStackScreenProps<AuthParams, Name>;
+export type ProjectsScreenProps<Name extends keyof ProjectsStackParams> = CompositeScreenProps<
+  NativeStackScreenProps<ProjectsStackParams, Name>,
+  ScreenProps<'Tabs'>
+>;
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;

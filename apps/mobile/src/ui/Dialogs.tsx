@@ -39,6 +39,7 @@ interface Dialogs {
   showMenu: (menu: Menu) => void;
   showConfirmation: (confirmation: Confirmation) => void;
   showSuccess: (message: string) => void;
+  showWarning: (message: string) => void;
   showError: (error: unknown) => void;
   /** Starts an action from an event handler, and shows its error if it fails. */
   runAction: (action: () => unknown) => void;
@@ -68,6 +69,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
       showMenu: showSheet,
       showConfirmation: showSheet,
       showSuccess: (message) => setToast({ message, tone: 'success' }),
+      showWarning: (message) => setToast({ message, tone: 'warning' }),
       showError,
       runAction: (action) => void new Promise((resolve) => resolve(action())).catch(showError),
     };

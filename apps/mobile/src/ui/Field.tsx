@@ -1,6 +1,6 @@
 import { fontSizes, radii, spacing, touchTargets } from '@project-documentation/design-tokens';
 import { useState, type ReactNode, type Ref } from 'react';
-import { Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, Pressable, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Inline, Stack } from './Stack';
@@ -104,7 +104,10 @@ export function PickerField(props: PickerFieldProps): ReactNode {
           role="button"
           aria-label={fieldProps.label}
           aria-valuetext={valueLabel}
-          onPress={onPress}
+          onPress={() => {
+            Keyboard.dismiss();
+            onPress();
+          }}
           style={({ pressed }) => [styles.picker, pressed && styles.pressed]}
         >
           <Text color={valueLabel === undefined ? 'textMuted' : 'text'} style={styles.fill}>

@@ -10,16 +10,21 @@ interface FormProps<Input extends FieldValues, Output> {
 }
 
 export function FormTextField<Input extends FieldValues, Output>(
-  props: FormProps<Input, Output> & TextFieldProps & { name: Path<Input> },
+  props: FormProps<Input, Output> &
+    TextFieldProps & {
+      name: Path<Input>;
+      /** An empty input then omits the value. */
+      isOptional?: boolean;
+    },
 ): ReactNode {
-  const { form, name, ...textFieldProps } = props;
+  const { form, name, isOptional, ...textFieldProps } = props;
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
       ref={ref}
       value={value ?? ''}
-      onChangeText={onChange}
+      onChangeText={(text) => onChange(isOptional && text === '' ? undefined : text)}
       onBlur={onBlur}
       error={fieldState.error?.message}
       {...textFieldProps}

@@ -9,6 +9,7 @@ import { createStyles, useColors, type ColorName } from './theme';
 
 export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
+  isStrong?: boolean;
   subtitle?: string;
   /** A short text at the right edge. */
   value?: string;
@@ -24,8 +25,25 @@ export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checke
   onPress?: () => void;
 }
 
+export function Chevron(): ReactNode {
+  return <Icon name="chevron-right" size={18} color="borderStrong" />;
+}
+
 export function Row(props: RowProps): ReactNode {
-  const { title, subtitle, value, icon, color, leading, trailing, accessory, children, onPress, ...ariaProps } = props;
+  const {
+    title,
+    isStrong,
+    subtitle,
+    value,
+    icon,
+    color,
+    leading,
+    trailing,
+    accessory,
+    children,
+    onPress,
+    ...ariaProps
+  } = props;
   const styles = useStyles();
   const hasChevron = onPress !== undefined && trailing === undefined && !accessory && !color;
   const content = (
@@ -33,7 +51,9 @@ export function Row(props: RowProps): ReactNode {
       {leading}
       {icon && <Icon name={icon} color={color} />}
       <Stack fill>
-        <Text color={color}>{title}</Text>
+        <Text variant={isStrong ? 'strong' : 'body'} color={color}>
+          {title}
+        </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         {children}
       </Stack>
@@ -42,7 +62,7 @@ export function Row(props: RowProps): ReactNode {
           {value}
         </Text>
       ) : null}
-      {hasChevron ? <Icon name="chevron-right" size={18} color="borderStrong" /> : trailing}
+      {hasChevron ? <Chevron /> : trailing}
     </>
   );
   return (

@@ -27,6 +27,11 @@ export function Toolbar({ children }: { children: ReactNode }): ReactNode {
   return <View style={useStyles().toolbar}>{children}</View>;
 }
 
+/** Aligns a field in a Toolbar with the rows below it. */
+export function Inset({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().inset}>{children}</View>;
+}
+
 interface ScreenProps {
   children: ReactNode;
   footer?: ReactNode;
@@ -89,6 +94,7 @@ export function FormScreen({ children, footer }: ScreenProps): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  inset: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
   scrollContent: { flexGrow: 1 },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   toolbar: { backgroundColor: colors.surface, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border },

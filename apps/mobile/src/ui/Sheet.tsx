@@ -23,6 +23,19 @@ function Overlay({ onClose, children }: { onClose: () => void; children: ReactNo
   );
 }
 
+export function SheetHeader({ title, onClose }: { title: string; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View collapsable={false} style={styles.header}>
+      <Text role="heading" variant="heading" numberOfLines={3} style={styles.fill}>
+        {title}
+      </Text>
+      <IconButton icon="x" color="textMuted" label={t('close')} onPress={onClose} />
+    </View>
+  );
+}
+
 interface SheetProps {
   title: string;
   onClose: () => void;
@@ -34,7 +47,6 @@ interface SheetProps {
 
 /** A bottom sheet for a choice or a short input that belongs to the open screen. It is open while it is rendered. */
 export function Sheet({ title, onClose, children, footer, isFullHeight }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [progress] = useState(() => new Animated.Value(0));
@@ -57,12 +69,7 @@ export function Sheet({ title, onClose, children, footer, isFullHeight }: SheetP
           onAccessibilityEscape={onClose}
           style={[styles.sheet, isFullHeight && styles.fill, positionStyle]}
         >
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" numberOfLines={3} style={styles.fill}>
-              {title}
-            </Text>
-            <IconButton icon="x" color="textMuted" label={t('close')} onPress={onClose} />
-          </View>
+          <SheetHeader title={title} onClose={onClose} />
           {isFullHeight ? children : <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>}
           {footer ? (
             <Stack gap="sm" padding="lg">
@@ -92,6 +99,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     padding: spacing.sm,
     paddingLeft: spacing.lg,
+    backgroundColor: colors.surface,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },

@@ -6,7 +6,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { Banner } from './Banner';
 import { createStyles, MAX_CONTENT_WIDTH } from './theme';
 
-const DURATION_MS_BY_TONE = { success: 3_000, danger: 7_000 };
+const DURATION_MS_BY_TONE = { success: 3_000, warning: 7_000, danger: 7_000 };
 const HEADER_HEIGHT = 64;
 
 export interface ToastContent {

@@ -2,6 +2,7 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Bell from 'lucide-react-native/icons/bell';
@@ -26,6 +27,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import File from 'lucide-react-native/icons/file';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flashlight from 'lucide-react-native/icons/flashlight';
@@ -94,6 +97,7 @@ export const icons = {
   archive: Archive,
   'arrow-down': ArrowDown,
   'arrow-up': ArrowUp,
+  'arrow-up-down': ArrowUpDown,
   'arrow-up-right': ArrowUpRight,
   'at-sign': AtSign,
   bell: Bell,
@@ -118,6 +122,8 @@ export const icons = {
   download: Download,
   ellipsis: Ellipsis,
   'external-link': ExternalLink,
+  eye: Eye,
+  'eye-off': EyeOff,
   file: File,
   'file-text': FileText,
   flashlight: Flashlight,

@@ -1,0 +1,29 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { LanguageProvider } from './i18n/LanguageProvider';
+import { AppNavigation } from './navigation/AppNavigation';
+import type { AppRuntime } from './runtime/runtime';
+import { RuntimeProvider } from './runtime/RuntimeProvider';
+import { DialogProvider } from './ui';
+
+export function App({ runtime }: { runtime: AppRuntime }): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <RuntimeProvider runtime={runtime}>
+            <LanguageProvider>
+              <DialogProvider>
+                <StatusBar />
+                <AppNavigation />
+              </DialogProvider>
+            </LanguageProvider>
+          </RuntimeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

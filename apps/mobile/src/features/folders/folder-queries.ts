@@ -1,0 +1,135 @@
+import {
+  memoKindSchema,
+  type AccessLevel,
+  type Folder,
+  type MemoKind,
+  type Project,
+  type Target,
+} from '@project-documentation/domain';
+import { and, count, eq, exists, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import type { Reader } from '../../database/database';
+import { folders, memos, projects } from '../../database/schema';
+import type { MemoCard } from '../../memos/displayed-memo';
+import { isUnread, NEWEST_CAPTURE_FIRST } from '../memos/memo-conditions';
+
+/** A folder or the top level of a project, with what the user may do there. */
+export interface FolderContext {
+  target: Target;
+  name: string;
+  project: Project;
+  folder: Folder | null;
+  /** The level for sharing and grants, which stay open in an archived project. */
+  level: AccessLevel | null;
+  /** The level for changes of content. */
+  writeLevel: AccessLevel | null;
+}
+
+export async function getFolderContext(reader: Reader, target: Target): Promise<FolderContext | null> {
+  const [folder = null] =
+    target.targetType === 'folder' ? await reader.select().from(folders).where(eq(folders.id, target.targetId)) : [];
+  const [project] = await reader
+    .select()
+    .from(projects)
+    .where(eq(projects.id, folder?.projectId ?? target.targetId));
+  if (!project) return null;
+  const { name, level } = folder ?? project;
+  return { target, name, project, folder, level, writeLevel: project.status === 'active' ? level : null };
+}
+
+/** Siblings are in their display order. */
+export function listProjectFolders(reader: Reader, projectId: string): Promise<Folder[]> {
+  return reader.select().from(folders).where(eq(folders.projectId, projectId)).orderBy(folders.parentId, folders.order);
+}
+
+/** From the top folder down to the parent. */
+export async function listAncestors(reader: Reader, folder: Folder): Promise<Folder[]> {
+  const ancestors = await reader
+    .select()
+    .from(folders)
+    .where(inArray(folders.id, folder.pathIds.slice(0, -1)));
+  return ancestors.sort((first, second) => first.pathIds.length - second.pathIds.length);
+}
+
+export interface Subfolder extends Folder {
+  memoCount: number;
+  folderCount: number;
+  /** Includes the folders below it. */
+  hasUnreadMemos: boolean;
+}
+
+export async function listSubfolders(reader: Reader, projectId: string, parentId: string | null): Promise<Subfolder[]> {
+  const unreadMemos = reader
+    .select({ folderId: memos.folderId })
+    .from(memos)
+    .where(and(eq(memos.projectId, projectId), eq(memos.folderId, folders.id), isUnread));
+  const unreadFolders = await reader
+    .select({ pathIds: folders.pathIds })
+    .from(folders)
+    .where(and(eq(folders.projectId, projectId), exists(unreadMemos)));
+  const unreadFolderIds = new Set(unreadFolders.flatMap(({ pathIds }) => pathIds));
+
+  const children = alias(folders, 'children');
+  const memoCount = reader.select({ value: count() }).from(memos).where(eq(memos.folderId, folders.id));
+  const folderCount = reader
+    .select({ value: count() })
+    .from(children)
+    .where(and(eq(children.projectId, projectId), eq(children.parentId, folders.id)));
+  const rows = await reader
+    .select({
+      ...getTableColumns(folders),
+      memoCount: sql<number>`${memoCount}`,
+      folderCount: sql<number>`${folderCount}`,
+    })
+    .from(folders)
+    .where(and(eq(folders.projectId, projectId), parentId ? eq(folders.parentId, parentId) : isNull(folders.parentId)))
+    .orderBy(folders.order);
+  return rows.map((row) => ({ ...row, hasUnreadMemos: unreadFolderIds.has(row.id) }));
+}
+
+export interface MemoFilter {
+  kind?: MemoKind;
+  tag?: string;
+  authorId?: string;
+  unread?: true;
+}
+
+export async function listFolderCards(
+  reader: Reader,
+  folderId: string,
+  filter: MemoFilter,
+  limit: number,
+): Promise<MemoCard[]> {
+  const rows = await reader
+    .select({ card: memos.card })
+    .from(memos)
+    .where(
+      and(
+        eq(memos.folderId, folderId),
+        filter.kind && eq(memos.kind, filter.kind),
+        filter.unread && isUnread,
+        filter.authorId ? eq(memos.createdBy, filter.authorId) : undefined,
+        filter.tag ? sql`${filter.tag} in (select value from json_each(${memos.card}, '$.tags'))` : undefined,
+      ),
+    )
+    .orderBy(...NEWEST_CAPTURE_FIRST)
+    .limit(limit);
+  return rows.map(({ card }) => card);
+}
+
+/** The values that a folder's memos can be filtered by. */
+export async function getFilterValues(
+  reader: Reader,
+  folderId: string,
+): Promise<{ kinds: MemoKind[]; authorIds: string[]; tags: string[] }> {
+  const rows = await reader
+    .selectDistinct({ kind: memos.kind, authorId: memos.createdBy, tag: sql<string | null>`tags.value` })
+    .from(memos)
+    .leftJoin(sql`json_each(${memos.card}, '$.tags') as tags`, sql`true`)
+    .where(eq(memos.folderId, folderId));
+  return {
+    kinds: memoKindSchema.options.filter((kind) => rows.some((row) => row.kind === kind)),
+    authorIds: [...new Set(rows.map(({ authorId }) => authorId))],
+    tags: [...new Set(rows.flatMap(({ tag }) => tag ?? []))].sort(),
+  };
+}
