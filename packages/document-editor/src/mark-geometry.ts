@@ -172,3 +172,8 @@ export function hasOverlap(first: Rectangle, second: Rectangle): boolean {
     second.y <= first.y + first.height
   );
 }
+
+/** The largest font size for a PDF form field. Both values are in points. */
+export function getFieldFontSize(fieldHeight: number): number {
+  return Math.min(10, fieldHeight / LINE_HEIGHT);
+}

@@ -1,0 +1,2 @@
+export * from './pdf-document';
+export type { PdfField } from './read-fields';
