@@ -37,8 +37,8 @@ export interface Compressor {
 
 /** A cancelled picker returns no file. */
 export interface FilePicker {
-  pickMedia: () => Promise<SourceFile[]>;
-  pickDocuments: () => Promise<SourceFile[]>;
+  pickMedia: (selection: 'single' | 'multiple') => Promise<SourceFile[]>;
+  pickDocuments: (selection: 'single' | 'multiple') => Promise<SourceFile[]>;
   /** One PNG or JPEG image. */
   pickImageBase64: () => Promise<string | null>;
 }

@@ -184,6 +184,7 @@ export const outbox = sqliteTable(
     createdAt: text().notNull(),
     acceptedAt: integer(),
     error: text({ mode: 'json' }).$type<StoredError>(),
+    /** Null when the entry holds nothing that the user could want to keep. Its refusal is ignored. */
     subject: text({ mode: 'json' }).$type<ChangeSubject>(),
     change: text({ mode: 'json' }).$type<Change>().notNull(),
   },

@@ -5,9 +5,12 @@ import { commonTranslations } from '@project-documentation/translations/common';
 import { defectTranslations } from '@project-documentation/translations/defects';
 import { formTranslations } from '@project-documentation/translations/forms';
 import { historyTranslations } from '@project-documentation/translations/history';
+import { captureTranslations } from '@project-documentation/translations/phone-capture';
+import { fileTranslations } from '@project-documentation/translations/phone-files';
 import { phoneHomeTranslations } from '@project-documentation/translations/phone-home';
 import { phoneMemoTranslations } from '@project-documentation/translations/phone-memos';
 import { phoneProjectTranslations } from '@project-documentation/translations/phone-projects';
+import { uploadTranslations } from '@project-documentation/translations/phone-uploads';
 
 export const namespaces = {
   access: accessTranslations,
@@ -20,4 +23,7 @@ export const namespaces = {
   home: phoneHomeTranslations,
   memos: phoneMemoTranslations,
   projects: phoneProjectTranslations,
+  capture: captureTranslations,
+  files: fileTranslations,
+  uploads: uploadTranslations,
 };

@@ -3,6 +3,7 @@ import type {
   FormAnswers,
   FormTemplate,
   Group,
+  Pin,
   Project,
   Target,
   Template,
@@ -32,6 +33,22 @@ export type TabParams = {
   ProfileTab: undefined;
 };
 
+/** Where a new memo goes, and what it refers to. */
+export interface NewMemoParams {
+  folderId: string;
+  pin?: Pin;
+  repairOfMemoId?: string;
+  isDefect?: boolean;
+}
+
+export interface NewTextMemoParams extends NewMemoParams {
+  kind: 'note' | 'checklist';
+  title?: string;
+  checklistItems?: string[];
+}
+
+export type DocumentMode = 'view' | 'annotate' | 'fill' | 'sign';
+
 /** The screens that cover the tab bar. */
 export type RootParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
@@ -50,6 +67,16 @@ export type RootParams = {
   MemoHistory: { memoId: string; projectId: string };
   NewForm: { folderId: string; templateId: string; diary?: { date: string; answers: FormAnswers } };
   EditForm: { memoId: string };
+
+  Camera: NewMemoParams & { mode?: 'photo' | 'video' };
+  AudioRecorder: NewMemoParams;
+  IncomingShare: undefined;
+  /** With memoIds, the editor describes recordings that were just made. */
+  MemoEditor: NewTextMemoParams | { memoId: string } | { memoIds: string[] };
+  /** pinnedMemoId centres the plan on that memo's pin. */
+  DocumentEditor: { memoId: string; versionId?: string; mode: DocumentMode; pinnedMemoId?: string };
+  /** Sets or moves the pin of memoId. */
+  PinPicker: { memoId: string; planMemoId: string };
 
   ChangePassword: undefined;
   Devices: { userId: string };

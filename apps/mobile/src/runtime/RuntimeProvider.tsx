@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { createQueryClient, invalidateQueriesOnCommit } from './query-client';
+import { createQueryClient, invalidateQueriesOnCommit, refetchFailedQueriesOnReconnect } from './query-client';
 import type { AppRuntime } from './runtime';
 import { CurrentAccountContext, RuntimeContext } from './runtime-context';
 
@@ -17,9 +17,11 @@ export function RuntimeProvider({ runtime, children }: { runtime: AppRuntime; ch
 
   useLayoutEffect(() => {
     if (!account) return;
-    const unsubscribe = invalidateQueriesOnCommit(queryClient, account.database);
+    const stopInvalidating = invalidateQueriesOnCommit(queryClient, account.database);
+    const stopRefetching = refetchFailedQueriesOnReconnect(queryClient, account.sync);
     return () => {
-      unsubscribe();
+      stopInvalidating();
+      stopRefetching();
       queryClient.clear();
     };
   }, [account, queryClient]);

@@ -5,6 +5,7 @@ import type { CoreDependencies } from '../adapters/app-dependencies';
 import { openDatabase, type Database } from '../database/database';
 import * as schema from '../database/schema';
 import { createFileCache, type FileCache } from '../files/file-cache';
+import { createOfflineDownloads, type OfflineDownloads } from '../files/offline-downloads';
 import { deleteEntries, deleteEntryFiles } from '../outbox/entry-states';
 import { createSyncLoop, type SyncLoop } from '../sync/sync-loop';
 import { startSyncTriggers } from '../sync/sync-triggers';
@@ -25,6 +26,7 @@ export interface Account extends AccountContext, CachedSession {
   sync: SyncLoop;
   uploads: UploadQueue;
   fileCache: FileCache;
+  offlineDownloads: OfflineDownloads;
   close: () => Promise<void>;
 }
 
@@ -67,9 +69,11 @@ export async function openAccount({
   const sync = createSyncLoop(context);
   const uploads = createUploadQueue(context, sync);
   const fileCache = createFileCache(context);
+  const offlineDownloads = createOfflineDownloads(context, sync, fileCache);
   const stopFunctions = [
     startSyncTriggers(context, sync),
     startBackgroundExecution(context, sync, uploads),
+    offlineDownloads.stop,
     fileCache.stop,
     uploads.stop,
     sync.stop,
@@ -81,7 +85,7 @@ export async function openAccount({
     return database.close();
   }
 
-  return { ...context, user, serverUrl, sync, uploads, fileCache, close: closeAccount };
+  return { ...context, user, serverUrl, sync, uploads, fileCache, offlineDownloads, close: closeAccount };
 }
 
 /** Deletes everything that the server also has. The account must be closed, so that no late response writes again. */

@@ -1,5 +1,6 @@
 import { QueryClient, type Query } from '@tanstack/react-query';
 import type { Database, Topic } from '../database/database';
+import type { SyncLoop } from '../sync/sync-loop';
 
 export function createQueryClient(): QueryClient {
   // The sync loop knows whether the server answers, so react-query must not hold requests back by its own guess.
@@ -19,5 +20,13 @@ export function invalidateQueriesOnCommit(queryClient: QueryClient, database: Da
     };
     // Invalidation alone would keep the result of a first fetch that started before the commit.
     void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+  });
+}
+
+export function refetchFailedQueriesOnReconnect(queryClient: QueryClient, sync: SyncLoop): () => void {
+  return sync.status.subscribe((status, previousStatus) => {
+    if (previousStatus.isOffline && !status.isOffline) {
+      void queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
+    }
   });
 }

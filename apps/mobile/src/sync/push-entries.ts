@@ -19,7 +19,7 @@ export async function pushEntries(context: AccountContext, targetId: string, ent
   const sentIds = await sendEntries(context, entries);
   if (sentIds.length === 0) return;
 
-  if (entries.every(({ subject }) => subject === null)) {
+  if (entries.some(({ change }) => change.type === 'saveReadMarks' || change.type === 'setFavorite')) {
     await context.database.runTransaction((transaction) => acceptEntries(transaction, context, sentIds));
     return pullUserState(context);
   }
@@ -44,7 +44,6 @@ async function sendEntries(context: AccountContext, entries: OutboxEntry[]): Pro
       sentIds.push(entry.id);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      // A refused favourite or read mark holds nothing that the user could want to keep.
       if (entry.subject === null) sentIds.push(entry.id);
       else await rejectEntry(context, entry, error);
     }

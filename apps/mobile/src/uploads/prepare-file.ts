@@ -12,25 +12,11 @@ import type { UploadJob } from '../outbox/outbox-queries';
 import { getAccountDirectory, type AccountContext } from '../runtime/account-context';
 import { updateJob } from './upload-jobs';
 
-/** SQLite needs this much to record a capture. */
-const RESERVED_BYTES = 20_000_000;
 const MAX_EXTENSION_LENGTH = 9;
 const COMPRESSIBLE_PHOTO_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
 
 /** A file in the uploads directory. */
 export type StagedFile = Pick<UploadJob, 'id' | 'localUri' | 'fileName' | 'mimeType' | 'totalBytes' | 'sha256'>;
-
-export class DeviceFullError extends Error {
-  override readonly name = 'DeviceFullError';
-}
-
-/** Call it before a capture or an import. Once a capture exists, it is stored whatever the free space. */
-export async function requireFreeSpace({ dependencies }: AccountContext, requiredBytes: number): Promise<void> {
-  const freeBytes = await dependencies.fileSystem.getFreeBytes();
-  if (freeBytes < requiredBytes + RESERVED_BYTES) {
-    throw new DeviceFullError(`freeBytes ${freeBytes} is too little for requiredBytes ${requiredBytes}`);
-  }
-}
 
 function joinFileName(baseName: string, extension: string): string {
   const shortName = truncateText(baseName, (LIMITS.maxFileNameLength - MAX_EXTENSION_LENGTH) / 2);

@@ -1,15 +1,12 @@
-import { ApiError, getKindForMimeType, routes, type CreateMemoInput } from '@project-documentation/domain';
-import { and, eq, gte, ne } from 'drizzle-orm';
+import { ApiError, getKindForMimeType, type CreateMemoInput } from '@project-documentation/domain';
 import type { SourceFile } from '../adapters/files';
 import type { Transaction } from '../database/database';
-import { outbox, uploadJobs } from '../database/schema';
+import { uploadJobs } from '../database/schema';
 import type { DisplayedMemo } from '../memos/displayed-memo';
-import { rebuildMemos } from '../memos/rebuild-memos';
 import type { ChangeOfType } from '../outbox/changes';
 import { insertMemoChange } from '../outbox/enqueue-changes';
-import { deleteEntries, deleteEntryFiles, isInitialChange, RESTARTED_JOB_FIELDS } from '../outbox/entry-states';
+import { RESTARTED_JOB_FIELDS } from '../outbox/entry-states';
 import { insertNewMemo } from '../outbox/memo-actions';
-import { listEntries } from '../outbox/outbox-queries';
 import type { AccountContext } from '../runtime/account-context';
 import { stageFile, type StagedFile } from './prepare-file';
 import { updateJob } from './upload-jobs';
@@ -65,30 +62,4 @@ export async function replaceFile(context: AccountContext, memo: DisplayedMemo, 
 
 export async function retryUpload(context: AccountContext, jobId: string): Promise<void> {
   await updateJob(context, jobId, RESTARTED_JOB_FIELDS);
-}
-
-/** Deletes the file. Cancelling a memo's first upload also discards the memo. */
-export async function cancelUpload(context: AccountContext, jobId: string): Promise<void> {
-  const deletedEntries = await context.database.runTransaction(async (transaction) => {
-    const [entry] = await listEntries(transaction, and(eq(outbox.id, jobId), eq(outbox.state, 'pending')));
-    if (!entry) return [];
-    const { targetId, sequence, change } = entry;
-    if (!isInitialChange(change)) {
-      const entries = await deleteEntries(transaction, eq(outbox.id, jobId));
-      await rebuildMemos(transaction, context.userId, [targetId]);
-      return entries;
-    }
-    // The memo's creation stays queued, because the server may have received it although no response arrived.
-    const isLaterEntry = and(
-      eq(outbox.targetId, targetId),
-      gte(outbox.sequence, sequence),
-      ne(outbox.state, 'accepted'),
-    );
-    const entries = await deleteEntries(transaction, isLaterEntry);
-    await insertMemoChange(transaction, context, { targetId, change: { type: 'deleteMemo' } });
-    return entries;
-  });
-  await deleteEntryFiles(context, deletedEntries);
-  // Without a connection, the server removes the partial file when it expires.
-  context.client.request(routes.cancelUpload, { params: { id: jobId } }).catch(() => undefined);
 }

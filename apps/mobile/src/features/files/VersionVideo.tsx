@@ -1,0 +1,53 @@
+import { buildRouteUrl } from '@project-documentation/api-client';
+import { routes } from '@project-documentation/domain';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { VideoPlayerProps } from '../../adapters/views';
+import type { VersionReference } from '../../files/file-cache';
+import type { Account } from '../../runtime/account';
+import { useAccount, useDependencies } from '../../runtime/hooks';
+import { PendingState } from '../../ui';
+
+/** A video that is not on the device is streamed. The player cannot renew its token, so it gets a new one. */
+async function fetchVideoSource(
+  { client, dependencies, fileCache }: Account,
+  version: VersionReference,
+): Promise<VideoPlayerProps['source']> {
+  const path = await fileCache.findFile(version, 'file');
+  if (path) return { uri: dependencies.fileSystem.getUri(path) };
+  return {
+    uri: buildRouteUrl(client.baseUrl, routes.getVersionFile, { params: { id: version.id } }),
+    headers: { Authorization: `Bearer ${await client.refreshAccessToken()}` },
+  };
+}
+
+export function VersionVideo({
+  version,
+  style,
+}: {
+  version: VersionReference;
+  style?: StyleProp<ViewStyle>;
+}): ReactNode {
+  const account = useAccount();
+  const { VideoPlayer } = useDependencies();
+  const sourceQuery = useQuery({
+    queryKey: ['videoSource', version.id],
+    queryFn: () => fetchVideoSource(account, version),
+    gcTime: 0,
+  });
+  return (
+    <View style={[styles.frame, style]}>
+      {sourceQuery.data ? (
+        <VideoPlayer source={sourceQuery.data} accessibilityLabel={version.fileName} style={styles.player} />
+      ) : (
+        <PendingState query={sourceQuery} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { minHeight: 300 },
+  player: { ...StyleSheet.absoluteFill, backgroundColor: 'black' },
+});

@@ -1,0 +1,43 @@
+import { routes } from '@project-documentation/domain';
+import { createWorker } from '../../concurrency/worker';
+import type { Account } from '../../runtime/account';
+
+/** Keeps the server's push token equal to what the setting and the permission allow. Returns the function that stops. */
+export function startPushRegistration({ client, dependencies, settings, sync }: Account): () => void {
+  const { appLifecycle, notifications, permissions } = dependencies;
+  let registeredToken: string | null | undefined;
+  let hasFailed = false;
+
+  async function updateRegistration(): Promise<boolean> {
+    hasFailed = false;
+    const { isPushEnabled } = settings.getState();
+    let permission = await permissions.getState('notifications');
+    if (isPushEnabled && permission === 'undetermined') permission = await permissions.request('notifications');
+
+    const registration = isPushEnabled && permission === 'granted' ? await notifications.getPushRegistration() : null;
+    const token = registration?.token ?? null;
+    if (token === registeredToken) return false;
+    await (registration
+      ? client.request(routes.setPushToken, { body: registration })
+      : client.request(routes.deletePushToken));
+    registeredToken = token;
+    return false;
+  }
+
+  // A failure is normal without a connection. The next sync repeats the step.
+  const worker = createWorker({ runStep: updateRegistration, onError: () => (hasFailed = true) });
+  let reportedToken: string | undefined;
+  const stopFunctions = [
+    settings.subscribe(worker.wake),
+    appLifecycle.subscribeToForeground((isInForeground) => isInForeground && worker.wake()),
+    sync.status.subscribe(({ isOffline, isSyncing }) => hasFailed && !isOffline && !isSyncing && worker.wake()),
+    // The system also reports the token after each request for it.
+    notifications.subscribeToPushToken(({ token }) => {
+      if (token !== reportedToken) worker.wake();
+      reportedToken = token;
+    }),
+    worker.stop,
+  ];
+  worker.wake();
+  return () => stopFunctions.forEach((stop) => stop());
+}

@@ -1,0 +1,56 @@
+import { routes } from '@project-documentation/domain';
+import { and, eq, not, type SQL } from 'drizzle-orm';
+import { isOneOf } from '../database/batch-statements';
+import type { Transaction } from '../database/database';
+import { outbox } from '../database/schema';
+import { rebuildMemos } from '../memos/rebuild-memos';
+import type { AccountContext } from '../runtime/account-context';
+import { insertEntry } from './enqueue-changes';
+import { deleteEntries, deleteEntryFiles, isInitialChange } from './entry-states';
+import { listEntries, type EntryWithJob } from './outbox-queries';
+
+/**
+ * Deletes entries of one memo, and returns all that it deleted. If they include the memo's creation or its first file,
+ * the whole memo is discarded.
+ */
+export async function discardEntries(
+  transaction: Transaction,
+  context: AccountContext,
+  memoId: string,
+  condition: SQL,
+): Promise<EntryWithJob[]> {
+  const isOfMemo = eq(outbox.targetId, memoId);
+  const deletedEntries = await deleteEntries(transaction, and(isOfMemo, condition));
+  if (deletedEntries.some(({ change }) => isInitialChange(change))) {
+    // A pending creation stays queued, because the server may have received it although no response arrived.
+    const creationIds = (await listEntries(transaction, isOfMemo))
+      .filter(({ change, state }) => change.type === 'createMemo' && state !== 'rejected')
+      .map(({ id }) => id);
+    deletedEntries.push(...(await deleteEntries(transaction, and(isOfMemo, not(isOneOf(outbox.id, creationIds))))));
+    await transaction.update(outbox).set({ subject: null }).where(isOfMemo);
+    await insertEntry(transaction, context, { targetId: memoId, change: { type: 'deleteMemo' } });
+  }
+  await rebuildMemos(transaction, context.userId, [memoId]);
+  return deletedEntries;
+}
+
+async function discardEntriesAndFiles(context: AccountContext, memoId: string, condition: SQL): Promise<void> {
+  const entries = await context.database.runTransaction((transaction) =>
+    discardEntries(transaction, context, memoId, condition),
+  );
+  await deleteEntryFiles(context, entries);
+  for (const { job } of entries) {
+    // Without a connection, the server removes the partial file when it expires.
+    if (job) context.client.request(routes.cancelUpload, { params: { id: job.id } }).catch(() => undefined);
+  }
+}
+
+/** Cancelling a memo's first upload also discards the memo. An upload that has meanwhile been accepted stays. */
+export async function cancelUpload(context: AccountContext, jobId: string): Promise<void> {
+  const [entry] = await listEntries(context.database, and(eq(outbox.id, jobId), eq(outbox.state, 'pending')));
+  if (entry) await discardEntriesAndFiles(context, entry.targetId, eq(outbox.id, jobId));
+}
+
+export function discardRejectedChanges(context: AccountContext, memoId: string): Promise<void> {
+  return discardEntriesAndFiles(context, memoId, eq(outbox.state, 'rejected'));
+}

@@ -1,0 +1,122 @@
+import { defineTranslations } from './define-translations';
+
+export const captureTranslations = defineTranslations({
+  en: {
+    deviceFull: 'This phone has no free space left. Free some space and try again.',
+    noFolderTitle: 'You cannot add memos here',
+    noFolderMessage: 'The folder is archived, was removed, or is not shared with you for editing.',
+    permissions: {
+      camera: {
+        title: 'Camera access is off',
+        message:
+          'The app needs the camera to record photos and videos for your projects. You can allow it in the system settings, or import files instead.',
+      },
+      microphone: {
+        title: 'Microphone access is off',
+        message:
+          'The app needs the microphone to record videos and audio memos. You can allow it in the system settings, or import files instead.',
+      },
+    },
+    camera: {
+      takePhoto: 'Take photo',
+      startRecording: 'Start recording',
+      stopRecording: 'Stop recording',
+      torchOn: 'Turn the light on',
+      torchOff: 'Turn the light off',
+      zoomIn: 'Zoom in',
+      zoomOut: 'Zoom out',
+      describe: 'Title and tags',
+      describeShot: 'Title and tags for shot {{number}}',
+      saved_one: '{{count}} saved',
+      saved_other: '{{count}} saved',
+    },
+    audio: {
+      title: 'Audio memo',
+      idle: 'Tap to record. The memo is saved as soon as you stop.',
+      recording: 'Recording. Leaving the app stops and saves it.',
+    },
+    import: {
+      action: 'Import files',
+      added_one: '{{count}} file added',
+      added_other: '{{count}} files added',
+      failed_one: '{{count}} file was not added.',
+      failed_other: '{{count}} files were not added.',
+      sharedTitle_one: 'Save the shared item to',
+      sharedTitle_other: 'Save {{count}} shared items to',
+    },
+    editor: {
+      editTitle: 'Edit memo',
+      newDefect: 'New defect',
+      sharedTitleHint: 'Leave it empty to keep each title.',
+      dictationHint: 'To dictate, tap the microphone on your keyboard.',
+      autoTags: 'Automatic tags',
+      items: 'Items',
+      draftRestored: 'Your unsaved draft was restored.',
+    },
+    widget: {
+      newPhoto: 'New photo memo',
+      openApp: 'Open the app',
+      signedOut: 'Sign in to see your favourites.',
+      noFavorites: 'Projects and folders with a star appear here.',
+    },
+  },
+  de: {
+    deviceFull: 'Der Speicher dieses Geräts ist voll. Schaffen Sie Platz und versuchen Sie es erneut.',
+    noFolderTitle: 'Hier können Sie keine Memos anlegen',
+    noFolderMessage: 'Der Ordner ist archiviert, wurde entfernt oder ist für Sie nicht zum Bearbeiten freigegeben.',
+    permissions: {
+      camera: {
+        title: 'Kein Zugriff auf die Kamera',
+        message:
+          'Die App braucht die Kamera, um Fotos und Videos für Ihre Projekte aufzunehmen. Sie können das in den Systemeinstellungen erlauben oder Dateien importieren.',
+      },
+      microphone: {
+        title: 'Kein Zugriff auf das Mikrofon',
+        message:
+          'Die App braucht das Mikrofon für Videos und Sprachmemos. Sie können das in den Systemeinstellungen erlauben oder Dateien importieren.',
+      },
+    },
+    camera: {
+      takePhoto: 'Foto aufnehmen',
+      startRecording: 'Aufnahme starten',
+      stopRecording: 'Aufnahme beenden',
+      torchOn: 'Licht einschalten',
+      torchOff: 'Licht ausschalten',
+      zoomIn: 'Heranzoomen',
+      zoomOut: 'Herauszoomen',
+      describe: 'Beschriften',
+      describeShot: 'Aufnahme {{number}} beschriften',
+      saved_one: '{{count}} gespeichert',
+      saved_other: '{{count}} gespeichert',
+    },
+    audio: {
+      title: 'Sprachmemo',
+      idle: 'Zum Aufnehmen tippen. Das Memo wird gespeichert, sobald Sie die Aufnahme beenden.',
+      recording: 'Aufnahme läuft. Wenn Sie die App verlassen, wird sie beendet und gespeichert.',
+    },
+    import: {
+      action: 'Dateien importieren',
+      added_one: '{{count}} Datei hinzugefügt',
+      added_other: '{{count}} Dateien hinzugefügt',
+      failed_one: '{{count}} Datei wurde nicht hinzugefügt.',
+      failed_other: '{{count}} Dateien wurden nicht hinzugefügt.',
+      sharedTitle_one: 'Geteilten Inhalt speichern in',
+      sharedTitle_other: '{{count}} geteilte Inhalte speichern in',
+    },
+    editor: {
+      editTitle: 'Memo bearbeiten',
+      newDefect: 'Neuer Mangel',
+      sharedTitleHint: 'Leer lassen, um die einzelnen Titel zu behalten.',
+      dictationHint: 'Zum Diktieren auf das Mikrofon der Tastatur tippen.',
+      autoTags: 'Automatische Tags',
+      items: 'Punkte',
+      draftRestored: 'Ihr nicht gespeicherter Entwurf wurde wiederhergestellt.',
+    },
+    widget: {
+      newPhoto: 'Neues Fotomemo',
+      openApp: 'App öffnen',
+      signedOut: 'Melden Sie sich an, um Ihre Favoriten zu sehen.',
+      noFavorites: 'Projekte und Ordner mit Stern erscheinen hier.',
+    },
+  },
+});

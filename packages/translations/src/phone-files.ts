@@ -1,0 +1,68 @@
+import { defineTranslations } from './define-translations';
+
+export const fileTranslations = defineTranslations({
+  en: {
+    play: 'Play',
+    pause: 'Pause',
+    position: 'Playback position',
+    rewind: 'Back {{seconds}} seconds',
+    replaced: 'The file was added as a new version.',
+    downloading: 'Downloading the file…',
+    notRenderedYet: 'This version can be opened in another app once it has been sent.',
+    offline: {
+      title: 'Available offline',
+      hint: 'Keeps plans, forms and previews on this phone.',
+      downloading: '{{storedCount}} of {{fileCount}} files · {{size}}',
+      complete: 'Everything is on this phone · {{size}}',
+      incomplete: '{{storedCount}} of {{fileCount}} files · The rest follows with the next connection.',
+      deviceFull: '{{storedCount}} of {{fileCount}} files · This phone has too little free space for the rest.',
+    },
+    mobileData: {
+      title: 'Uploads',
+      videosOnWifi: 'Videos on Wi-Fi only',
+      save: 'Save mobile data',
+      saveHint: 'Sends smaller photos instead of the originals.',
+    },
+    storage: {
+      title: 'Storage on this phone',
+      unsent: 'Not sent yet',
+      sent: 'Sent in the last 7 days',
+      downloads: 'Downloads',
+      limit: 'Limit for downloads',
+      clear: 'Remove downloads',
+      footer: 'Unsent files and projects that are available offline are never removed.',
+    },
+  },
+  de: {
+    play: 'Abspielen',
+    pause: 'Pause',
+    position: 'Wiedergabeposition',
+    rewind: '{{seconds}} Sekunden zurück',
+    replaced: 'Die Datei wurde als neue Version hinzugefügt.',
+    downloading: 'Die Datei wird geladen…',
+    notRenderedYet: 'Diese Version lässt sich in einer anderen App öffnen, sobald sie gesendet wurde.',
+    offline: {
+      title: 'Offline verfügbar',
+      hint: 'Behält Pläne, Formulare und Vorschaubilder auf diesem Gerät.',
+      downloading: '{{storedCount}} von {{fileCount}} Dateien · {{size}}',
+      complete: 'Alles ist auf diesem Gerät · {{size}}',
+      incomplete: '{{storedCount}} von {{fileCount}} Dateien · Der Rest folgt bei der nächsten Verbindung.',
+      deviceFull: '{{storedCount}} von {{fileCount}} Dateien · Für den Rest ist zu wenig Speicher frei.',
+    },
+    mobileData: {
+      title: 'Uploads',
+      videosOnWifi: 'Videos nur im WLAN',
+      save: 'Mobile Daten sparen',
+      saveHint: 'Sendet verkleinerte Fotos statt der Originale.',
+    },
+    storage: {
+      title: 'Speicher auf diesem Gerät',
+      unsent: 'Noch nicht gesendet',
+      sent: 'In den letzten 7 Tagen gesendet',
+      downloads: 'Downloads',
+      limit: 'Grenze für Downloads',
+      clear: 'Downloads entfernen',
+      footer: 'Nicht gesendete Dateien und offline verfügbare Projekte werden nie entfernt.',
+    },
+  },
+});
