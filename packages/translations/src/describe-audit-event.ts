@@ -77,8 +77,10 @@ export function describeAuditEvent(
   event: Pick<AuditEvent, 'type' | 'details'>,
   context: AuditContext,
 ): { title: string; changes: string[] } {
+  // A new memo lists all of its fields, which is evidence but no change.
+  const changes = event.type === 'memo-created' ? [] : (event.details?.changes ?? []);
   return {
     title: historyTranslations[context.language].types[event.type],
-    changes: (event.details?.changes ?? []).flatMap((change) => describeChange(change, context)),
+    changes: changes.flatMap((change) => describeChange(change, context)),
   };
 }

@@ -40,6 +40,7 @@ interface Dialogs {
   showConfirmation: (confirmation: Confirmation) => void;
   showSuccess: (message: string) => void;
   showWarning: (message: string) => void;
+  showFailure: (message: string) => void;
   showError: (error: unknown) => void;
   /** Starts an action from an event handler, and shows its error if it fails. */
   runAction: (action: () => unknown) => void;
@@ -60,7 +61,8 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
   const closeToast = useCallback(() => setToast(null), []);
 
   const dialogs = useMemo((): Dialogs => {
-    const showError = (error: unknown): void => setToast({ message: describeError(error, language), tone: 'danger' });
+    const showFailure = (message: string): void => setToast({ message, tone: 'danger' });
+    const showError = (error: unknown): void => showFailure(describeError(error, language));
     const showSheet = (content: Menu | Confirmation): void => {
       Keyboard.dismiss();
       setSheet(content);
@@ -70,6 +72,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
       showConfirmation: showSheet,
       showSuccess: (message) => setToast({ message, tone: 'success' }),
       showWarning: (message) => setToast({ message, tone: 'warning' }),
+      showFailure,
       showError,
       runAction: (action) => void new Promise((resolve) => resolve(action())).catch(showError),
     };
