@@ -5,3 +5,7 @@ const sqliteDirectory = path.dirname(require.resolve('@sqlite.org/sqlite-wasm/sq
 for (const fileName of ['sqlite3.mjs', 'sqlite3.wasm']) {
   cpSync(path.join(sqliteDirectory, fileName), path.join(__dirname, 'public/sqlite', fileName));
 }
+cpSync(
+  require.resolve('@project-documentation/document-editor/editor.html'),
+  path.join(__dirname, 'public/editor.html'),
+);

@@ -1,7 +1,9 @@
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
 import type { AppDependencies } from '../src/adapters/app-dependencies';
+import { renderSvgAsPng } from '../src/adapters/native/render-svg-as-png';
 import type { KeyValueStorage } from '../src/adapters/storage';
 import { createFakeAppDependencies, type FileOrigin, type ProvidedFile } from './fakes/fake-app-dependencies';
+import { PreviewDocumentView } from './PreviewDocumentView';
 
 const ACCEPTED_TYPES: Record<FileOrigin, string> = {
   photo: 'image/*',
@@ -45,7 +47,8 @@ export function createPreviewDependencies(sqlite: Sqlite3Static): AppDependencie
     createSocket: (url, protocols) => new WebSocket(url, protocols),
     createObjectUrl: (content) => URL.createObjectURL(new Blob([content])),
     provideFiles: chooseFiles,
-    DocumentView: () => null,
+    renderSvgAsPng,
+    DocumentView: PreviewDocumentView,
   });
   addEventListener('online', () => fakes.network.setConnectionType('wifi'));
   addEventListener('offline', () => fakes.network.setConnectionType('none'));

@@ -44,7 +44,7 @@ export function createTestMemo({ client }, folder, fields = {}) {
 
 export function grantFolderAccess(admin, user, folder, level) {
   const body = { folderId: folder.id, principalType: 'user', principalId: user.id, level };
-  return admin.client.request(routes.createGrant, { body });
+  return admin.client.request(routes.saveGrant, { body });
 }
 
 export function fetchMemo({ client }, memoId) {

@@ -1,22 +1,26 @@
 import { palettes, radii, spacing } from '@project-documentation/design-tokens';
-import { useEffect, useImperativeHandle, useRef, useState, type ComponentType, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
-import type { CameraMode, CameraViewProps, QrScannerViewProps } from '../../src/adapters/capture';
+import type { AudioRecorder, CameraMode, CameraViewProps, QrScannerViewProps } from '../../src/adapters/capture';
 import type { SourceFile } from '../../src/adapters/files';
 import type { AudioPlayback, DateTimePickerProps, VideoPlayerProps } from '../../src/adapters/views';
+
+/** A recording that delivers its file when it is stopped. */
+export function createFakeRecorder(recordFile: () => Promise<SourceFile>): AudioRecorder {
+  let resolveStop: (() => void) | undefined;
+  return {
+    recordAudio: () => new Promise<void>((resolve) => (resolveStop = resolve)).then(recordFile),
+    stopRecording: () => resolveStop?.(),
+  };
+}
 
 export function createFakeCameraView(
   recordFile: (mode: CameraMode) => Promise<SourceFile>,
 ): ComponentType<CameraViewProps> {
-  return function FakeCameraView({ ref, onReady, style }) {
-    const stopRecordingRef = useRef<() => void>(undefined);
-    useEffect(() => onReady(), [onReady]);
-    useImperativeHandle(ref, () => ({
-      takePhoto: () => recordFile('photo'),
-      recordVideo: () =>
-        new Promise<void>((resolve) => (stopRecordingRef.current = resolve)).then(() => recordFile('video')),
-      stopRecording: () => stopRecordingRef.current?.(),
-    }));
+  const { recordAudio: recordVideo, stopRecording } = createFakeRecorder(() => recordFile('video'));
+  const handle = { takePhoto: () => recordFile('photo'), recordVideo, stopRecording };
+  return function FakeCameraView({ ref, style }) {
+    useImperativeHandle(ref, () => handle, []);
     return (
       <View style={[styles.surface, style]}>
         <Text style={styles.text}>Fake camera: the shutter asks for a file.</Text>

@@ -14,6 +14,7 @@ import {
 import type { Bytes } from './fake-file-system';
 import {
   createFakeCameraView,
+  createFakeRecorder,
   FakeDateTimePicker,
   FakeQrScannerView,
   FakeVideoPlayer,
@@ -28,7 +29,7 @@ export interface ProvidedFile {
   content: Bytes;
 }
 
-interface FakeAppOptions extends FakeDeviceOptions, Pick<AppDependencies, 'DocumentView'> {
+interface FakeAppOptions extends FakeDeviceOptions, Pick<AppDependencies, 'DocumentView' | 'renderSvgAsPng'> {
   /** Supplies what the camera or the microphone records, and what the user picks. */
   provideFiles: (origin: FileOrigin) => Promise<ProvidedFile[]>;
 }
@@ -56,7 +57,7 @@ export function createFakeAppDependencies(options: FakeAppOptions): FakeAppDepen
     return file;
   }
 
-  const audioRecorder = { start: () => Promise.resolve(), stop: () => recordFile('audio') };
+  const audioRecorder = createFakeRecorder(() => recordFile('audio'));
   const fakes: FakeAppDependencies = {
     ...core,
     clipboard: { text: null, copyText: (text) => assignAsync(fakes.clipboard, { text }) },
@@ -87,6 +88,7 @@ export function createFakeAppDependencies(options: FakeAppOptions): FakeAppDepen
       getPosition: () =>
         Promise.resolve(core.permissions.states.location === 'granted' ? fakes.locator.position : null),
     },
+    renderSvgAsPng: options.renderSvgAsPng,
     shareSheet: {
       lastItem: null,
       shareText: (lastItem) => assignAsync(fakes.shareSheet, { lastItem }),

@@ -1,5 +1,6 @@
 import type { CreateSocket } from '@project-documentation/api-client';
 import type { ComponentType } from 'react';
+import type { Svg } from 'react-native-svg';
 import type { BackgroundTask } from './background-task';
 import type { AudioRecorder, CameraViewProps, QrScannerViewProps } from './capture';
 import type { Clock } from './clock';
@@ -43,6 +44,8 @@ export interface AppDependencies extends CoreDependencies {
   incomingShare: IncomingShare;
   linking: Linking;
   locator: Locator;
+  /** Returns Base64. */
+  renderSvgAsPng: (svg: Svg) => Promise<string>;
   shareSheet: ShareSheet;
   useAudioPlayback: (uri: string) => AudioPlayback;
   useAudioRecorder: () => AudioRecorder;

@@ -14,12 +14,12 @@ export interface CameraHandle {
 }
 
 export interface CameraViewProps {
+  /** Set only while the camera is ready. */
   ref: Ref<CameraHandle>;
   mode: CameraMode;
   isTorchOn: boolean;
   /** From 0 (none) to 1 (the camera's maximum). */
   zoom: number;
-  onReady: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +31,7 @@ export interface QrScannerViewProps {
 }
 
 export interface AudioRecorder {
-  start: () => Promise<void>;
-  stop: () => Promise<SourceFile>;
+  /** Resolves after stopRecording. */
+  recordAudio: () => Promise<SourceFile>;
+  stopRecording: () => void;
 }

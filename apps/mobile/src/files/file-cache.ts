@@ -14,6 +14,7 @@ const ROUTES_BY_VARIANT = {
   thumbnail: routes.getVersionThumbnail,
   preview: routes.getVersionPreview,
   file: routes.getVersionFile,
+  planExcerpt: routes.getPlanExcerpt,
 };
 
 export type FileVariant = keyof typeof ROUTES_BY_VARIANT;
@@ -22,6 +23,8 @@ export interface VersionReference {
   id: string;
   memoId: string;
   fileName: string;
+  /** Only for a plan excerpt, whose id is that of the pinned memo: it changes whenever the image does. */
+  revision?: string;
 }
 
 export interface FileCache {
@@ -36,7 +39,7 @@ export interface FileCache {
 export function getCachePath(userId: string, version: VersionReference, variant: FileVariant): string {
   // iOS players and the share sheet derive the type from the extension.
   const extension = variant === 'file' ? splitFileName(version.fileName).extension || 'bin' : 'jpg';
-  return `${getAccountDirectory(userId, 'cache')}/${version.id}-${variant}.${extension}`;
+  return `${getAccountDirectory(userId, 'cache')}/${version.id}-${version.revision ?? variant}.${extension}`;
 }
 
 export function createFileCache(context: AccountContext): FileCache {

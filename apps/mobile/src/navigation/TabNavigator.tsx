@@ -6,6 +6,8 @@ import { DashboardScreen } from '../features/dashboard/DashboardScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { ProjectListScreen } from '../features/projects/ProjectListScreen';
 import { ScanScreen } from '../features/scan/ScanScreen';
+import { UploadsScreen } from '../features/uploads/UploadsScreen';
+import { useUploadBadgeCount } from '../features/uploads/use-upload-badge-count';
 import { Icon, type IconName } from '../ui';
 import type { ProjectsStackParams, TabParams } from './params';
 import { renderScreenLayout } from './render-screen-layout';
@@ -28,6 +30,7 @@ function createSingleScreenStack(name: string, component: ComponentType): Compon
 
 const DashboardTab = createSingleScreenStack('Dashboard', DashboardScreen);
 const ScanTab = createSingleScreenStack('Scan', ScanScreen);
+const UploadsTab = createSingleScreenStack('Uploads', UploadsScreen);
 const ProfileTab = createSingleScreenStack('Profile', ProfileScreen);
 
 function ProjectsTab(): ReactNode {
@@ -48,11 +51,17 @@ function getTabOptions(title: string, icon: IconName): BottomTabNavigationOption
 
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
+  const unsentCount = useUploadBadgeCount();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }}>
       <Tab.Screen name="DashboardTab" component={DashboardTab} options={getTabOptions(t('tabs.dashboard'), 'house')} />
       <Tab.Screen name="ProjectsTab" component={ProjectsTab} options={getTabOptions(t('tabs.projects'), 'folders')} />
       <Tab.Screen name="ScanTab" component={ScanTab} options={getTabOptions(t('tabs.scan'), 'scan-line')} />
+      <Tab.Screen
+        name="UploadsTab"
+        component={UploadsTab}
+        options={{ ...getTabOptions(t('tabs.uploads'), 'cloud-upload'), tabBarBadge: unsentCount }}
+      />
       <Tab.Screen name="ProfileTab" component={ProfileTab} options={getTabOptions(t('tabs.profile'), 'user')} />
     </Tab.Navigator>
   );

@@ -4,6 +4,8 @@ import { eq, ne, sql } from 'drizzle-orm';
 import type { CoreDependencies } from '../adapters/app-dependencies';
 import { openDatabase, type Database } from '../database/database';
 import * as schema from '../database/schema';
+import { startPushRegistration } from '../features/push/push-registration';
+import { startWidgetUpdates } from '../features/widgets/widget-updates';
 import { createFileCache, type FileCache } from '../files/file-cache';
 import { createOfflineDownloads, type OfflineDownloads } from '../files/offline-downloads';
 import { deleteEntries, deleteEntryFiles } from '../outbox/entry-states';
@@ -73,6 +75,8 @@ export async function openAccount({
   const stopFunctions = [
     startSyncTriggers(context, sync),
     startBackgroundExecution(context, sync, uploads),
+    startPushRegistration(context, sync),
+    startWidgetUpdates(context),
     offlineDownloads.stop,
     fileCache.stop,
     uploads.stop,

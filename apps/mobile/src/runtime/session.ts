@@ -9,6 +9,7 @@ import {
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreDependencies } from '../adapters/app-dependencies';
 import { createMutex } from '../concurrency/mutex';
+import { buildSignedOutSnapshot } from '../features/widgets/widget-updates';
 import { deleteCachedData, openAccount, type Account, type CachedSession } from './account';
 import type { SettingsStore } from './settings';
 import { createAnonymousClient, discardTokens, reportEndedSession, saveTokens } from './token-storage';
@@ -36,12 +37,13 @@ export interface SessionStore extends StoreApi<SessionState> {
 }
 
 export function createSessionStore(dependencies: CoreDependencies, settings: SettingsStore): SessionStore {
-  const { device, notifications, preferences, reportError, secureStorage } = dependencies;
+  const { device, notifications, preferences, reportError, secureStorage, widgets } = dependencies;
   const store = createStore<SessionState>(() => ({ account: null, wasRevoked: false, lastEmail: null }));
   const runExclusively = createMutex();
   let lastUserId: string | undefined;
 
   const createClient = (): ApiClient => createAnonymousClient(dependencies, settings.getState().serverUrl);
+  const clearWidgets = (): Promise<void> => widgets.publishSnapshot(buildSignedOutSnapshot(settings.getLanguage()));
   // A failure keeps the token for the next start.
   const tryReportEndedSession = (): void => void reportEndedSession(dependencies).catch(() => undefined);
 
@@ -72,8 +74,9 @@ export function createSessionStore(dependencies: CoreDependencies, settings: Set
         await account.close();
         await deleteCachedData(dependencies, account.userId, false);
         await preferences.removeItem(STORAGE_KEY);
-        await discardTokens(secureStorage, account.serverUrl);
+        await clearWidgets();
         await notifications.dismissAll();
+        await discardTokens(secureStorage, account.serverUrl);
       }
       tryReportEndedSession();
     });
@@ -85,6 +88,7 @@ export function createSessionStore(dependencies: CoreDependencies, settings: Set
     async load() {
       const text = await preferences.getItem(STORAGE_KEY);
       if (text) await openSession(JSON.parse(text) as CachedSession);
+      else await clearWidgets();
       tryReportEndedSession();
     },
     signUp: (input) =>

@@ -15,6 +15,7 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -26,6 +27,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eraser from 'lucide-react-native/icons/eraser';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -56,6 +58,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Maximize from 'lucide-react-native/icons/maximize';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
@@ -92,6 +95,8 @@ import Video from 'lucide-react-native/icons/video';
 import Webhook from 'lucide-react-native/icons/webhook';
 import Wifi from 'lucide-react-native/icons/wifi';
 import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 
 export const icons = {
   archive: Archive,
@@ -110,6 +115,7 @@ export const icons = {
   'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
+  'chevron-up': ChevronUp,
   circle: Circle,
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
@@ -121,6 +127,7 @@ export const icons = {
   copy: Copy,
   download: Download,
   ellipsis: Ellipsis,
+  eraser: Eraser,
   'external-link': ExternalLink,
   eye: Eye,
   'eye-off': EyeOff,
@@ -151,6 +158,7 @@ export const icons = {
   'log-out': LogOut,
   mail: Mail,
   'map-pin': MapPin,
+  maximize: Maximize,
   'message-square': MessageSquare,
   mic: Mic,
   pause: Pause,
@@ -187,6 +195,8 @@ export const icons = {
   webhook: Webhook,
   wifi: Wifi,
   x: X,
+  'zoom-in': ZoomIn,
+  'zoom-out': ZoomOut,
 };
 
 export type IconName = keyof typeof icons;

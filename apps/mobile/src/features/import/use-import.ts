@@ -27,7 +27,7 @@ export function useImport(): Import {
       .slice(0, MAX_LISTED_FAILURE_COUNT)
       .map(({ fileName, error }) => `${fileName}: ${describeCaptureError(error)}`);
     if (failures.length > 0)
-      dialogs.showWarning([t('import.failed', { count: failures.length }), ...reasons].join('\n'));
+      dialogs.showFailure([t('import.failed', { count: failures.length }), ...reasons].join('\n'));
     else if (memoIds.length > 0) dialogs.showSuccess(t('import.added', { count: memoIds.length }));
     return memoIds;
   }

@@ -1,9 +1,10 @@
 import { routes } from '@project-documentation/domain';
 import { createWorker } from '../../concurrency/worker';
-import type { Account } from '../../runtime/account';
+import type { AccountContext } from '../../runtime/account-context';
+import type { SyncLoop } from '../../sync/sync-loop';
 
 /** Keeps the server's push token equal to what the setting and the permission allow. Returns the function that stops. */
-export function startPushRegistration({ client, dependencies, settings, sync }: Account): () => void {
+export function startPushRegistration({ client, dependencies, settings }: AccountContext, sync: SyncLoop): () => void {
   const { appLifecycle, notifications, permissions } = dependencies;
   let registeredToken: string | null | undefined;
   let hasFailed = false;
@@ -12,7 +13,9 @@ export function startPushRegistration({ client, dependencies, settings, sync }: 
     hasFailed = false;
     const { isPushEnabled } = settings.getState();
     let permission = await permissions.getState('notifications');
-    if (isPushEnabled && permission === 'undetermined') permission = await permissions.request('notifications');
+    if (isPushEnabled && permission === 'undetermined' && appLifecycle.isInForeground()) {
+      permission = await permissions.request('notifications');
+    }
 
     const registration = isPushEnabled && permission === 'granted' ? await notifications.getPushRegistration() : null;
     const token = registration?.token ?? null;

@@ -1,0 +1,117 @@
+import type { Folder } from '@project-documentation/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SharedContent } from '../../adapters/files';
+import { toFolderTarget, useOpenTarget } from '../../navigation/actions';
+import type { ScreenProps } from '../../navigation/params';
+import { createMemo } from '../../outbox/memo-actions';
+import { useAccount, useDependencies } from '../../runtime/hooks';
+import {
+  Button,
+  EmptyState,
+  Header,
+  joinDetails,
+  Panel,
+  PendingState,
+  PickerField,
+  Row,
+  ScrollScreen,
+  Section,
+  useDialogs,
+} from '../../ui';
+import { findCaptureFolder, type CaptureFolder } from '../camera/capture-folder';
+import { useLastFolder } from '../camera/use-last-folder';
+import { FolderPickerSheet } from '../folders/FolderPickerSheet';
+import { buildTitle } from './import-files';
+import { useImport } from './use-import';
+
+const getFirstLine = (text: string): string => buildTitle(text.trim().split('\n')[0] ?? '');
+
+/** Files become file memos and texts become notes. The last used folder is preselected. */
+export function IncomingShareScreen({ route }: ScreenProps<'IncomingShare'>): ReactNode {
+  const { t } = useTranslation(['capture', 'common']);
+  const account = useAccount();
+  const { incomingShare } = useDependencies();
+  const { runAction } = useDialogs();
+  const { importSharedFiles } = useImport();
+  const openTarget = useOpenTarget();
+  const contentQuery = useQuery({
+    queryKey: ['sharedContent', route.key],
+    queryFn: incomingShare.getContent,
+    gcTime: 0,
+  });
+  const lastFolder = useLastFolder();
+  const [chosenFolder, setChosenFolder] = useState<CaptureFolder | null>(null);
+  const [activity, setActivity] = useState<'picking' | 'saving' | null>(null);
+  const content = contentQuery.data;
+  const folder = chosenFolder ?? lastFolder;
+
+  async function chooseFolder({ id }: Folder): Promise<void> {
+    setActivity(null);
+    setChosenFolder(await findCaptureFolder(account.database, id));
+  }
+
+  async function saveContent({ files, texts }: SharedContent): Promise<void> {
+    if (!folder) return setActivity('picking');
+    setActivity('saving');
+    try {
+      for (const description of texts) {
+        await createMemo(account, { folderId: folder.id, kind: 'note', title: getFirstLine(description), description });
+      }
+      await importSharedFiles(folder.id, files);
+      incomingShare.clear();
+      openTarget(toFolderTarget(folder.id));
+    } finally {
+      setActivity(null);
+    }
+  }
+
+  return (
+    <ScrollScreen
+      footer={
+        content && (
+          <Button
+            label={t('common:save')}
+            isLoading={activity === 'saving'}
+            onPress={() => runAction(() => saveContent(content))}
+          />
+        )
+      }
+    >
+      <Header title={t('import.sharedTitle')} />
+      {content === undefined && <PendingState query={contentQuery} />}
+      {content === null && (
+        <EmptyState icon="share-2" title={t('import.nothingShared')} message={t('import.nothingSharedHint')} />
+      )}
+      {content && (
+        <>
+          <Panel>
+            <PickerField
+              label={t('common:folder')}
+              placeholder={t('common:choose')}
+              valueLabel={folder ? joinDetails([folder.projectName, folder.name]) : undefined}
+              onPress={() => setActivity('picking')}
+            />
+          </Panel>
+          <Section title={t('common:memoCount', { count: content.files.length + content.texts.length })}>
+            {content.texts.map((text, index) => (
+              <Row key={index} icon="sticky-note" title={getFirstLine(text)} />
+            ))}
+            {content.files.map(({ uri, fileName }) => (
+              <Row key={uri} icon="file" title={fileName} />
+            ))}
+          </Section>
+        </>
+      )}
+      {activity === 'picking' && (
+        <FolderPickerSheet
+          title={t('common:folder')}
+          projectId={folder?.projectId}
+          onSelect={(selectedFolder) => runAction(() => chooseFolder(selectedFolder))}
+          onClose={() => setActivity(null)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,86 @@
+import type { Folder } from '@project-documentation/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../i18n/use-language';
+import { discardRejectedChanges } from '../../outbox/discard-changes';
+import { retryRejectedChanges, saveRejectedChangesToFolder } from '../../outbox/rejected-changes';
+import { useAccount, useDependencies } from '../../runtime/hooks';
+import { Button, IconButton, Inline, Text, useDialogs } from '../../ui';
+import { FolderPickerSheet } from '../folders/FolderPickerSheet';
+import { describeStoredError, listChangeTexts } from './describe-changes';
+import type { UploadItem } from './upload-items';
+import { UploadRow } from './UploadRow';
+
+export function RejectedItem({ item }: { item: UploadItem }): ReactNode {
+  const { t } = useTranslation(['uploads', 'common']);
+  const language = useLanguage();
+  const account = useAccount();
+  const { fileSystem, shareSheet } = useDependencies();
+  const { runAction, showConfirmation } = useDialogs();
+  const [isPickingFolder, setIsPickingFolder] = useState(false);
+  const error = item.entries[0]?.error;
+  const job = item.upload?.job;
+  const texts = item.entries.flatMap(({ change }) => listChangeTexts(change, language)).filter(Boolean);
+
+  function confirmDiscard(): void {
+    showConfirmation({
+      title: t('discardTitle', { name: item.title }),
+      message: t('discardMessage'),
+      confirmLabel: t('common:discard'),
+      isDestructive: true,
+      onConfirm: () => discardRejectedChanges(account, item.memoId),
+    });
+  }
+
+  const shareButton = job && (
+    <IconButton
+      icon="share-2"
+      label={t('shareFile')}
+      onPress={() => runAction(() => shareSheet.shareFile({ ...job, uri: fileSystem.getUri(job.localUri) }))}
+    />
+  );
+  return (
+    <UploadRow item={item} status={{ label: t('states.rejected'), icon: 'circle-alert', tone: 'danger' }}>
+      <Text variant="secondary" color="danger">
+        {error && describeStoredError(error, language)}
+      </Text>
+      {texts.length > 0 && (
+        <Text selectable variant="secondary" color="text" numberOfLines={12}>
+          {texts.join('\n')}
+        </Text>
+      )}
+      <Button variant="secondary" label={t('saveToFolder')} onPress={() => setIsPickingFolder(true)} />
+      <Inline wrap>
+        <Button
+          fill
+          variant="secondary"
+          label={t('common:retry')}
+          onPress={() => runAction(() => retryRejectedChanges(account, item.memoId))}
+        />
+        <Button fill variant="danger" label={t('common:discard')} onPress={confirmDiscard} />
+        {shareButton}
+      </Inline>
+      {isPickingFolder && <SaveToFolderSheet memoIds={[item.memoId]} onClose={() => setIsPickingFolder(false)} />}
+    </UploadRow>
+  );
+}
+
+export function SaveToFolderSheet({ memoIds, onClose }: { memoIds: string[]; onClose: () => void }): ReactNode {
+  const { t } = useTranslation('uploads');
+  const account = useAccount();
+  const { runAction, showSuccess } = useDialogs();
+
+  async function saveToFolder(folder: Folder): Promise<void> {
+    onClose();
+    for (const memoId of memoIds) await saveRejectedChangesToFolder(account, memoId, folder);
+    showSuccess(t('savedToFolder', { name: folder.name }));
+  }
+
+  return (
+    <FolderPickerSheet
+      title={t('saveToFolder')}
+      onSelect={(folder) => runAction(() => saveToFolder(folder))}
+      onClose={onClose}
+    />
+  );
+}

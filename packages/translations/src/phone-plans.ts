@@ -1,0 +1,38 @@
+import { defineTranslations } from './define-translations';
+
+export const planTranslations = defineTranslations({
+  en: {
+    password: 'Password',
+    noFileYet: 'The file has not reached the server yet.',
+    outdated: 'This is version {{number}}. There is a newer one.',
+    savedAsVersion: 'Saved as a new version',
+    unsavedTitle: 'Your changes are not saved',
+    keepDraft: 'Keep as a draft on this phone',
+    nextSigner: 'Next signer',
+    useOwnName: 'Use my name',
+    pinHint: 'Press and hold a point to add a photo or a defect there.',
+    atThisPoint: 'At this point',
+    photoHere: 'Take photos',
+    defectWithPhoto: 'Report a defect with a photo',
+    defectAsText: 'Report a defect without a photo',
+    pickPoint: 'Tap the point on the plan.',
+    showOnPlan: 'Show on {{name}}',
+  },
+  de: {
+    password: 'Passwort',
+    noFileYet: 'Die Datei ist noch nicht auf dem Server angekommen.',
+    outdated: 'Dies ist Version {{number}}. Es gibt eine neuere.',
+    savedAsVersion: 'Als neue Version gespeichert',
+    unsavedTitle: 'Ihre Änderungen sind nicht gespeichert',
+    keepDraft: 'Als Entwurf auf diesem Gerät behalten',
+    nextSigner: 'Nächste Person',
+    useOwnName: 'Meinen Namen einsetzen',
+    pinHint: 'Eine Stelle gedrückt halten, um dort ein Foto oder einen Mangel zu erfassen.',
+    atThisPoint: 'An dieser Stelle',
+    photoHere: 'Fotos aufnehmen',
+    defectWithPhoto: 'Mangel mit Foto melden',
+    defectAsText: 'Mangel ohne Foto melden',
+    pickPoint: 'Tippen Sie auf die Stelle im Plan.',
+    showOnPlan: 'Auf {{name}} zeigen',
+  },
+});
