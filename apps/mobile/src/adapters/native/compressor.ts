@@ -1,0 +1,46 @@
+import { File, Paths } from 'expo-file-system';
+import { createVideoThumbnail, getImageMetaData, getVideoMetaData, Image, Video } from 'react-native-compressor';
+import type { Compressor } from '../files';
+import { deleteIfPresent } from './directories';
+
+const MAX_VIDEO_EDGE_PIXELS = 1920;
+const VIDEO_BITS_PER_SECOND = 4_000_000;
+const MAX_DURATION_LOSS_SECONDS = 1;
+const MAX_PHOTO_EDGE_PIXELS = 2560;
+
+/** getVideoMetaData never settles on iOS for a file without a video track. Decoding a frame fails for such a file. */
+async function getDurationSeconds(uri: string): Promise<number> {
+  const { path } = await createVideoThumbnail(uri);
+  deleteIfPresent(new File(new URL(path, 'file://').href));
+  return (await getVideoMetaData(uri)).duration;
+}
+
+// Both functions return their input when they cannot reduce it. Their defaults would shrink it to 640 or 1280 pixels.
+export const compressor: Compressor = {
+  async compressVideo(uri) {
+    const expectedSeconds = await getDurationSeconds(uri);
+    const options = {
+      compressionMethod: 'manual',
+      maxSize: MAX_VIDEO_EDGE_PIXELS,
+      bitrate: VIDEO_BITS_PER_SECOND,
+    } as const;
+    const output = new File(await Video.compress(uri, options));
+    if (output.name === new File(uri).name) return uri;
+
+    const durationSeconds = await getDurationSeconds(output.uri);
+    if (durationSeconds < expectedSeconds - MAX_DURATION_LOSS_SECONDS) {
+      throw new Error(`durationSeconds ${durationSeconds} of the output is below the input's ${expectedSeconds}`);
+    }
+    // On iOS the output is in tmp, from where importFile would copy it instead of moving it.
+    await output.move(new File(Paths.cache, `compressed-${output.name}`));
+    return output.uri;
+  },
+
+  async compressPhoto(uri) {
+    const size = { maxWidth: MAX_PHOTO_EDGE_PIXELS, maxHeight: MAX_PHOTO_EDGE_PIXELS };
+    const outputUri = await Image.compress(uri, { compressionMethod: 'manual', ...size, quality: 0.8, output: 'jpg' });
+    const { ImageWidth: width } = await getImageMetaData(outputUri);
+    if (!(width > 0)) throw new Error(`the output has width ${width}`);
+    return outputUri;
+  },
+};

@@ -1,0 +1,42 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
+import type { FilePicker } from '../files';
+
+export const UNKNOWN_MIME_TYPE = 'application/octet-stream';
+
+// The system pickers need no permission, and each returns a copy in the cache directory.
+export const filePicker: FilePicker = {
+  async pickMedia(selection) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: ['images', 'videos'],
+      allowsMultipleSelection: selection === 'multiple',
+      // Any other quality or representation encodes the photo again and drops its EXIF data.
+      quality: 1,
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+      shouldDownloadFromNetwork: true,
+    });
+    return (assets ?? []).map(({ uri, fileName, mimeType }) => ({
+      uri,
+      fileName: fileName ?? Paths.basename(uri),
+      mimeType: mimeType ?? UNKNOWN_MIME_TYPE,
+    }));
+  },
+
+  async pickDocuments(selection) {
+    const { assets } = await getDocumentAsync({ multiple: selection === 'multiple', copyToCacheDirectory: true });
+    return (assets ?? []).map(({ uri, name, mimeType }) => ({
+      uri,
+      fileName: name,
+      mimeType: mimeType ?? UNKNOWN_MIME_TYPE,
+    }));
+  },
+
+  async pickImageBase64() {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    return assets?.[0] ? new File(assets[0].uri).base64() : null;
+  },
+};

@@ -1,0 +1,48 @@
+import { Directory, File, Paths } from 'expo-file-system';
+// Only the legacy API reports a download's HTTP status and reads a range as Base64.
+import { downloadAsync, FileSystemSessionType, getFreeDiskStorageAsync, readAsStringAsync } from 'expo-file-system/legacy';
+import BlobUtil from 'react-native-blob-util';
+import type { FileSystem } from '../files';
+import { dataDirectory, deleteIfPresent, getAbsolutePath } from './directories';
+
+function prepareDestination(path: string): File {
+  const file = new File(dataDirectory, path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const fileSystem: FileSystem = {
+  getUri: (path) => Paths.join(dataDirectory, path),
+
+  getSizeBytes(uri) {
+    const file = new File(uri);
+    return Promise.resolve(file.exists ? file.size : null);
+  },
+
+  // Unlike Paths.availableDiskSpace, this includes the space that iOS frees on demand.
+getFreeBytes: getFreeDiskStorageAsync,
+
+  async importFile(sourceUri, path) {
+    const source = new File(sourceUri);
+    const destination = prepareDestination(path);
+    if (source.uri.startsWith(Paths.cache.uri)) await source.move(destination, { overwrite: true });
+    else await source.copy(destination, { overwrite: true });
+  },
+
+  async downloadFile({ url, headers, path }) {
+    // A background session would wait for a connection instead of failing.
+    const options = { headers, sessionType: FileSystemSessionType.FOREGROUND };
+    return (await downloadAsync(url, prepareDestination(path).uri, options)).status;
+  },
+
+  computeSha256: (path) => BlobUtil.fs.hash(getAbsolutePath(new File(dataDirectory, path)), 'sha256'),
+
+  readBase64: (path, position, length) =>
+    readAsStringAsync(fileSystem.getUri(path), { encoding: 'base64', position, length }),
+
+  deletePath(path) {
+    const uri = fileSystem.getUri(path);
+    deleteIfPresent(Paths.info(uri).isDirectory ? new Directory(uri) : new File(uri));
+    return Promise.resolve();
+  },
+};
