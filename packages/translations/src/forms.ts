@@ -73,6 +73,7 @@ export const formTranslations = defineTranslations({
       itemCount_one: '{{count}} item',
       itemCount_other: '{{count}} items',
     },
+    changeSign: 'Switch between plus and minus',
   },
   de: {
     chooseTemplate: 'Formular auswählen',
@@ -147,5 +148,6 @@ export const formTranslations = defineTranslations({
       itemCount_one: '{{count}} Punkt',
       itemCount_other: '{{count}} Punkte',
     },
+    changeSign: 'Vorzeichen wechseln',
   },
 });

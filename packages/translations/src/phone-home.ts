@@ -56,6 +56,7 @@ export const phoneHomeTranslations = defineTranslations({
         '{{count}} change has not been sent yet. It stays on this device, hidden from others, and is sent when you sign in again.',
       signOutUnsent_other:
         '{{count}} changes have not been sent yet. They stay on this device, hidden from others, and are sent when you sign in again.',
+      deletionUnsent: 'Changes on this device have not been sent yet and would be lost. Check the Uploads tab first.',
     },
   },
   de: {
@@ -117,6 +118,8 @@ export const phoneHomeTranslations = defineTranslations({
         '{{count}} Änderung wurde noch nicht gesendet. Sie bleibt für andere unsichtbar auf diesem Gerät und wird gesendet, sobald Sie sich wieder anmelden.',
       signOutUnsent_other:
         '{{count}} Änderungen wurden noch nicht gesendet. Sie bleiben für andere unsichtbar auf diesem Gerät und werden gesendet, sobald Sie sich wieder anmelden.',
+      deletionUnsent:
+        'Änderungen auf diesem Gerät wurden noch nicht gesendet und gingen verloren. Prüfen Sie zuerst den Tab „Uploads“.',
     },
   },
 });

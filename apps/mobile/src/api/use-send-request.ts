@@ -16,7 +16,8 @@ export function useSendRequest(): ApiClient['request'] {
   };
 }
 
-/** One id for all attempts of a creation, so that a retry after a lost response creates no duplicate. */
-export function useNewId(): string {
-  return useState(useDependencies().createId)[0];
+/** The id of the edited entity. A new one keeps its id across attempts, so a lost response creates no duplicate. */
+export function useEntityId(entity: { id: string } | undefined): string {
+  const [newId] = useState(useDependencies().createId);
+  return entity?.id ?? newId;
 }

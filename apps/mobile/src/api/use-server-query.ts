@@ -8,31 +8,22 @@ export const SERVER_QUERY_KEY = 'server';
 
 // A screen that opens again must not show an outdated answer, such as a revoked grant, while it loads.
 const QUERY_OPTIONS = { gcTime: 0 };
+const POLL_INTERVAL_MS = 2_000;
 
 interface ServerQueryOptions<Data> {
   key: unknown[];
   fetch: (client: ApiClient) => Promise<Data>;
   enabled?: boolean;
-  /** Repeats the request while this returns true. */
-  shouldPoll?: (data: Data) => boolean;
 }
 
-const POLL_INTERVAL_MS = 2_000;
-
 /** Loads data that is not replicated to the device. */
-export function useServerQuery<Data>({
-  key,
-  fetch,
-  enabled,
-  shouldPoll,
-}: ServerQueryOptions<Data>): UseQueryResult<Data> {
+export function useServerQuery<Data>({ key, fetch, enabled }: ServerQueryOptions<Data>): UseQueryResult<Data> {
   const { client } = useAccount();
   return useQuery({
     ...QUERY_OPTIONS,
     queryKey: [SERVER_QUERY_KEY, ...key],
     queryFn: () => fetch(client),
     enabled,
-    refetchInterval: ({ state }) => (state.data !== undefined && shouldPoll?.(state.data) ? POLL_INTERVAL_MS : false),
   });
 }
 
@@ -41,6 +32,8 @@ export function useServerPages<Item>(options: {
   key: unknown[];
   fetchPage: (client: ApiClient, cursor: string | undefined) => Promise<Page<Item>>;
   enabled?: boolean;
+  /** The list is polled while this is true for any item. */
+  isChanging?: (item: NoInfer<Item>) => boolean;
 }): { query: UseInfiniteQueryResult<Item[]>; loadMore: () => void } {
   const { client } = useAccount();
   const query = useInfiniteQuery({
@@ -51,6 +44,10 @@ export function useServerPages<Item>(options: {
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     enabled: options.enabled,
+    refetchInterval: ({ state }) =>
+      state.data?.pages.some(({ items }) => items.some((item) => options.isChanging?.(item)))
+        ? POLL_INTERVAL_MS
+        : false,
   });
   return { query, loadMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })) };
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DashboardScreen } from '../features/dashboard/DashboardScreen';
+import { FolderScreen } from '../features/folders/FolderScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
 import { ProjectListScreen } from '../features/projects/ProjectListScreen';
 import { ScanScreen } from '../features/scan/ScanScreen';
@@ -37,6 +38,7 @@ function ProjectsTab(): ReactNode {
   return (
     <ProjectsStack.Navigator screenOptions={STACK_OPTIONS} screenLayout={renderScreenLayout}>
       <ProjectsStack.Screen name="ProjectList" component={ProjectListScreen} />
+      <ProjectsStack.Screen name="Folder" component={FolderScreen} />
     </ProjectsStack.Navigator>
   );
 }

@@ -1,6 +1,6 @@
 import { radii, spacing, touchTargets } from '@project-documentation/design-tokens';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Text } from './Text';
@@ -18,6 +18,8 @@ const VARIANT_COLORS: Record<ButtonVariant, { text: ColorName; fill?: ColorName 
 
 export interface ButtonProps {
   label: string;
+  /** A second, smaller line. */
+  description?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
@@ -37,6 +39,7 @@ export function Button(props: ButtonProps): ReactNode {
     <Pressable
       role="button"
       aria-label={props.accessibilityLabel ?? label}
+      accessibilityHint={props.description}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
@@ -49,9 +52,16 @@ export function Button(props: ButtonProps): ReactNode {
       ]}
     >
       {isLoading ? <ActivityIndicator color={colors[text]} /> : icon && <Icon name={icon} color={text} />}
-      <Text variant="strong" color={text} align="center" style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text variant="strong" color={text} align={props.description ? undefined : 'center'}>
+          {label}
+        </Text>
+        {props.description && (
+          <Text variant="caption" color={text} numberOfLines={1}>
+            {props.description}
+          </Text>
+        )}
+      </View>
     </Pressable>
   );
 }

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useLanguage } from '../i18n/use-language';
 import { useDependencies } from '../runtime/hooks';
-import { IconButton } from './Button';
 import { PickerField, type FieldProps } from './Field';
 
 const PATTERN_BY_MODE = { date: 'yyyy-MM-dd', time: 'HH:mm' };
@@ -48,16 +47,7 @@ export function DateField(props: DateFieldProps): ReactNode {
         {...fieldProps}
         valueLabel={value && mode === 'date' ? formatDate(value, language) : (value ?? undefined)}
         icon={mode === 'date' ? 'calendar' : 'clock'}
-        trailing={
-          value !== null && (
-            <IconButton
-              icon="x"
-              color="textMuted"
-              label={t('removeItem', { name: props.label })}
-              onPress={clearValue}
-            />
-          )
-        }
+        onClear={clearValue}
         onPress={togglePicker}
       />
       {isOpen && (

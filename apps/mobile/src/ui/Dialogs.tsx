@@ -30,6 +30,7 @@ interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   /** A rejected promise is shown as an error. */
   onConfirm: () => unknown;
@@ -127,14 +128,14 @@ function ConfirmationSheet(props: Confirmation & DialogSheetProps): ReactNode {
   return (
     <Sheet title={title} onClose={onClose}>
       <Stack padding="lg" gap="lg">
-        <Text>{message}</Text>
+        <Text selectable>{message}</Text>
         <Stack gap="sm">
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
             onPress={() => onSelect(onConfirm)}
           />
-          <Button label={t('cancel')} variant="plain" onPress={onClose} />
+          <Button label={props.cancelLabel ?? t('cancel')} variant="plain" onPress={onClose} />
         </Stack>
       </Stack>
     </Sheet>

@@ -1,6 +1,8 @@
 import { fontSizes, radii, spacing, touchTargets } from '@project-documentation/design-tokens';
 import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, TextInput, View, type TextInputProps } from 'react-native';
+import { IconButton } from './Button';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Inline, Stack } from './Stack';
@@ -15,6 +17,18 @@ export interface FieldProps {
   error?: string;
 }
 
+export function FieldErrorText({ message }: { message: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Inline gap="xs">
+      <Icon name="circle-alert" size={16} color="danger" />
+      <Text role="alert" variant="secondary" color="danger" style={styles.fill}>
+        {message}
+      </Text>
+    </Inline>
+  );
+}
+
 /** The label, hint and error around any input. */
 export function Field({
   label,
@@ -23,21 +37,11 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
-  const styles = useStyles();
   return (
     <Stack gap="xs">
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       {children}
-      {error ? (
-        <Inline gap="xs">
-          <Icon name="circle-alert" size={16} color="danger" />
-          <Text role="alert" variant="secondary" color="danger" style={styles.fill}>
-            {error}
-          </Text>
-        </Inline>
-      ) : (
-        hint !== undefined && <Text variant="caption">{hint}</Text>
-      )}
+      {error ? <FieldErrorText message={error} /> : hint !== undefined && <Text variant="caption">{hint}</Text>}
     </Stack>
   );
 }
@@ -88,14 +92,16 @@ interface PickerFieldProps extends FieldProps {
   valueLabel: string | undefined;
   placeholder?: string;
   icon?: IconName;
-  /** Replaces the icon. */
-  trailing?: ReactNode;
+  /** Offers a button that removes the value. */
+  onClear?: () => void;
   onPress: () => void;
 }
 
 /** Looks like a TextField, and opens a picker when pressed. */
 export function PickerField(props: PickerFieldProps): ReactNode {
-  const { valueLabel, placeholder, icon = 'chevron-down', trailing, onPress, ...fieldProps } = props;
+  const { valueLabel, placeholder, icon = 'chevron-down', onClear, onPress, ...fieldProps } = props;
+  const { t } = useTranslation();
+  const canClear = onClear !== undefined && valueLabel !== undefined;
   const styles = useStyles();
   return (
     <Field {...fieldProps}>
@@ -113,9 +119,11 @@ export function PickerField(props: PickerFieldProps): ReactNode {
           <Text color={valueLabel === undefined ? 'textMuted' : 'text'} style={styles.fill}>
             {valueLabel ?? placeholder}
           </Text>
-          {!trailing && <Icon name={icon} size={20} />}
+          {!canClear && <Icon name={icon} size={20} />}
         </Pressable>
-        {trailing}
+        {canClear && (
+          <IconButton icon="x" color="textMuted" label={t('removeItem', { name: props.label })} onPress={onClear} />
+        )}
       </View>
     </Field>
   );

@@ -4,13 +4,14 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useBottomInset } from './Screen';
 
-/** A virtualized list. A row renders again only when its item or extraData changes. */
+/** A virtualized list. Its visible rows render again with their parent, so wrap an expensive row in `memo`. */
 export function List<Item>(props: LegendListProps<Item> & { ref?: Ref<LegendListRef> }): ReactNode {
   const paddingBottom = useBottomInset() + spacing.xl;
   return (
     <LegendList
       estimatedItemSize={72}
       recycleItems={false}
+      extraData={props.renderItem}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       style={styles.list}

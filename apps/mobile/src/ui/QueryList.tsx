@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { List } from './List';
 import { PendingState } from './States';
 
-interface QueryListProps<Item> {
+export interface QueryListProps<Item> {
   query: { data: Item[] | undefined; error: unknown; refetch: () => unknown };
   emptyState: ReactElement;
   renderItem: (item: Item) => ReactNode;

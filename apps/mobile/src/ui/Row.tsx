@@ -115,8 +115,12 @@ const CHOICE_ICONS = {
   checkbox: { checked: 'square-check', unchecked: 'square' },
 } as const;
 
+export function getChoiceIcon(role: ChoiceRowProps['role'], isChecked: boolean): IconName {
+  return CHOICE_ICONS[role][isChecked ? 'checked' : 'unchecked'];
+}
+
 export function ChoiceRow({ isChecked, ...rowProps }: ChoiceRowProps): ReactNode {
-  const iconName = CHOICE_ICONS[rowProps.role][isChecked ? 'checked' : 'unchecked'];
+  const iconName = getChoiceIcon(rowProps.role, isChecked);
   const mark = <Icon name={iconName} size={24} color={isChecked ? 'primary' : 'borderStrong'} />;
   return <Row {...rowProps} aria-checked={isChecked} trailing={mark} />;
 }

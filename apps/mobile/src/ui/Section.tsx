@@ -1,6 +1,7 @@
 import { spacing, touchTargets } from '@project-documentation/design-tokens';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { FieldErrorText } from './Field';
 import { Text } from './Text';
 import { createStyles } from './theme';
 
@@ -45,11 +46,18 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode 
 }
 
 /** A heading above rows. */
-export function Section(props: SectionHeaderProps & { footer?: string; children: ReactNode }): ReactNode {
+export function Section(
+  props: SectionHeaderProps & { footer?: string; error?: string; children: ReactNode },
+): ReactNode {
   const styles = useStyles();
   return (
     <View>
       <SectionHeader title={props.title} action={props.action} />
+      {props.error !== undefined && (
+        <Panel>
+          <FieldErrorText message={props.error} />
+        </Panel>
+      )}
       {props.children}
       {props.footer !== undefined && (
         <Text variant="caption" style={styles.footer}>

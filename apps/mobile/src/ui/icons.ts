@@ -25,6 +25,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Copy from 'lucide-react-native/icons/copy';
+import Diff from 'lucide-react-native/icons/diff';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eraser from 'lucide-react-native/icons/eraser';
@@ -41,6 +42,8 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import FolderTree from 'lucide-react-native/icons/folder-tree';
 import Folders from 'lucide-react-native/icons/folders';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Hash from 'lucide-react-native/icons/hash';
+import Heading from 'lucide-react-native/icons/heading';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Image from 'lucide-react-native/icons/image';
@@ -59,6 +62,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Maximize from 'lucide-react-native/icons/maximize';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Mic from 'lucide-react-native/icons/mic';
 import Pause from 'lucide-react-native/icons/pause';
@@ -125,6 +129,7 @@ export const icons = {
   'cloud-off': CloudOff,
   'cloud-upload': CloudUpload,
   copy: Copy,
+  diff: Diff,
   download: Download,
   ellipsis: Ellipsis,
   eraser: Eraser,
@@ -141,6 +146,8 @@ export const icons = {
   'folder-tree': FolderTree,
   folders: Folders,
   'hard-drive': HardDrive,
+  hash: Hash,
+  heading: Heading,
   history: History,
   house: House,
   image: Image,
@@ -159,6 +166,7 @@ export const icons = {
   mail: Mail,
   'map-pin': MapPin,
   maximize: Maximize,
+  'maximize-2': Maximize2,
   'message-square': MessageSquare,
   mic: Mic,
   pause: Pause,

@@ -31,6 +31,8 @@ export * from './TextPromptSheet';
 export * from './theme';
 export * from './UnreadDot';
 export * from './use-close-guard';
+export * from './use-copy-text';
+export * from './use-editor-form';
 export * from './use-row-limit';
 export * from './use-schema-form';
 export type { IconName } from './icons';

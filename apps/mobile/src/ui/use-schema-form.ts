@@ -36,7 +36,7 @@ function createResolver<Input extends FieldValues, Output>(
   };
 }
 
-interface SchemaFormOptions<Input extends FieldValues, Output> {
+export interface SchemaFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
   defaultValues: NoInfer<DefaultValues<Input>>;
   onSubmit: (values: Output) => unknown;

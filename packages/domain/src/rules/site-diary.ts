@@ -3,7 +3,7 @@ import type { Language, User } from '../schemas/accounts';
 import type { FormAnswers, FormField, FormTemplate } from '../schemas/forms';
 import type { Memo } from '../schemas/memos';
 import type { Folder } from '../schemas/projects';
-import { listAdditionalReaderIds, type ProjectAudience } from './access-levels';
+import { hasLevel, listAdditionalReaderIds, type ProjectAudience } from './access-levels';
 import { getFormAnswers, listVersionOperations } from './document-state';
 import { isEmptyAnswer, isValidAnswer } from './form-answers';
 import { getLocalDate } from './local-date';
@@ -29,6 +29,33 @@ export function isSharedWithFolder(
   return listAdditionalReaderIds(access.audience, getPathIds(memo.folderId), getPathIds(reportFolderId)).length === 0;
 }
 
+/** The folder of the previous report, or one named like a site diary, or else the first that the user can add to. */
+export function suggestDiaryFolder(
+  folders: Folder[],
+  previousReport: Pick<Memo, 'folderId'> | null,
+): Folder | undefined {
+  const candidates = folders.filter(({ level }) => hasLevel(level, 'edit'));
+  return (
+    candidates.find(({ id }) => id === previousReport?.folderId) ??
+    candidates.find(({ name }) => /diary|daily|tagebuch|tagesbericht/i.test(name)) ??
+    candidates[0]
+  );
+}
+
+function isOnLocalDate(timestamp: string | null | undefined, date: string, timeZone: string): boolean {
+  return timestamp ? getLocalDate(timestamp, timeZone) === date : false;
+}
+
+/** Whether the memo was recorded on the date, or had an item ticked or its defect opened or resolved on it. */
+export function isDiarySource(memo: Memo, date: string, timeZone: string): boolean {
+  const timestamps = [
+    memo.defect?.openedAt,
+    memo.defect?.resolvedAt,
+    ...memo.checklistItems.map(({ doneAt }) => doneAt),
+  ];
+  return memo.captureDate === date || timestamps.some((timestamp) => isOnLocalDate(timestamp, date, timeZone));
+}
+
 export interface SiteDiarySources {
   date: string;
   timeZone: string;
@@ -51,8 +78,7 @@ const describeDefect = ({ title, defect }: Memo): string => (defect?.number ? `#
 
 /** Fills the built-in daily site report. Fields that the company has removed or changed are left out. */
 export function draftSiteDiary({ date, timeZone, fields, users, ...sources }: SiteDiarySources): FormAnswers {
-  const isOnDate = (timestamp: string | null | undefined): boolean =>
-    timestamp ? getLocalDate(timestamp, timeZone) === date : false;
+  const isOnDate = (timestamp: string | null | undefined): boolean => isOnLocalDate(timestamp, date, timeZone);
   const memos = sources.memos
     .filter((memo) => !memo.deleted && memo.diaryDate === null)
     .sort((first, second) => first.createdAt.localeCompare(second.createdAt));

@@ -1,8 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Header } from '../../ui';
+import { useRefreshControl } from '../../api/use-refresh-control';
+import { markAllAsRead } from '../../outbox/user-state-actions';
+import { useAccount } from '../../runtime/runtime-context';
+import { useDatabaseQuery } from '../../runtime/use-database-query';
+import { EmptyState, Header, IconButton, PendingState, Row, ScrollScreen, useDialogs } from '../../ui';
+import { useOwnPrincipalIds } from '../people/use-people';
+import { NoProjectsState } from '../projects/NoProjectsState';
+import { useProjects } from '../projects/use-projects';
+import { CaptureBar } from './CaptureBar';
+import { listActivities, listAssignedDefects, listUnreadMemos } from './dashboard-queries';
+import { Favorites } from './Favorites';
+import { MemoSection } from './MemoSection';
+import { NearbyProject } from './NearbyProject';
+
+/** Reading the listed memos makes room for older ones. */
+const MAX_MEMO_COUNT = 50;
 
 export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Header title={t('tabs.dashboard')} />;
+  const navigation = useNavigation();
+  const refreshControl = useRefreshControl();
+  const query = useProjects();
+  const projects = query.data;
+  return (
+    <ScrollScreen
+      refreshControl={refreshControl}
+      footer={projects?.some(({ status }) => status === 'active') && <CaptureBar />}
+    >
+      <Header title={t('tabs.dashboard')}>
+        <IconButton icon="search" label={t('search')} onPress={() => navigation.navigate('Search')} />
+      </Header>
+      {!projects && <PendingState query={query} />}
+      {projects?.length === 0 && <NoProjectsState />}
+      {projects && projects.length > 0 && (
+        <>
+          <NearbyProject projects={projects} />
+          <Favorites />
+          <Inbox />
+        </>
+      )}
+    </ScrollScreen>
+  );
+}
+
+function Inbox(): ReactNode {
+  const { t } = useTranslation(['home', 'defects']);
+  const account = useAccount();
+  const ownIds = useOwnPrincipalIds();
+  const { runAction, showConfirmation } = useDialogs();
+  const query = useDatabaseQuery({
+    key: ['inbox', ownIds],
+    topics: ['memos', 'projects'],
+    keepsPreviousData: true,
+    query: async (reader) => ({
+      activities: await listActivities(reader, account.userId, MAX_MEMO_COUNT),
+      defects: await listAssignedDefects(reader, ownIds, MAX_MEMO_COUNT),
+      unreadMemos: await listUnreadMemos(reader, MAX_MEMO_COUNT),
+    }),
+  });
+  if (!query.data) return <PendingState query={query} />;
+
+  const { activities, defects, unreadMemos } = query.data;
+  const mentions = activities.filter(({ kind }) => kind === 'mention');
+  const comments = activities.filter(({ kind }) => kind === 'comment');
+  const notifications = activities.filter(({ kind }) => kind !== 'mention' && kind !== 'comment');
+
+  function clearInbox(): void {
+    const title = t('dashboard.markAllAsRead');
+    const onConfirm = (): Promise<void> => markAllAsRead(account);
+    if (mentions.length === 0) runAction(onConfirm);
+    else showConfirmation({ title, message: t('dashboard.markAllAsReadMessage'), confirmLabel: title, onConfirm });
+  }
+
+  return (
+    <>
+      <MemoSection title={t('dashboard.mentions')} items={mentions} />
+      <MemoSection title={t('dashboard.notifications')} items={notifications} />
+      <MemoSection title={t('defects:assignedToMe')} items={defects} />
+      <MemoSection title={t('dashboard.newComments')} items={comments} />
+      <MemoSection title={t('dashboard.unreadMemos')} items={unreadMemos} />
+      {activities.length + unreadMemos.length > 0 ? (
+        <Row icon="check-check" color="primary" title={t('dashboard.markAllAsRead')} onPress={clearInbox} />
+      ) : (
+        <EmptyState icon="check-check" title={t('dashboard.upToDate')} message={t('dashboard.upToDateMessage')} />
+      )}
+    </>
+  );
 }

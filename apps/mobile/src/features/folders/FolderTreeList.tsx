@@ -1,12 +1,9 @@
-import { spacing } from '@project-documentation/design-tokens';
 import type { Folder } from '@project-documentation/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { EmptyState, Icon, List, LoadingState, Row } from '../../ui';
+import { EmptyState, List, LoadingState, Row } from '../../ui';
 import { useProjectFolders } from './folder-hooks';
-
-const MAX_INDENT_DEPTH = 6;
+import { IndentedFolderIcon } from './IndentedFolderIcon';
 
 /** Returns the folders with each parent directly before its subtree. Siblings keep their order. */
 function sortAsTree(folders: Folder[]): Folder[] {
@@ -41,15 +38,12 @@ export function FolderTreeList({ projectId, canSelect, onSelect }: FolderTreeLis
       ListEmptyComponent={<EmptyState icon="folder" title={t('folder.noneEditable')} />}
       renderItem={({ item }) => {
         const isSelectable = canSelect(item);
-        const marginLeft = Math.min(item.pathIds.length - 1, MAX_INDENT_DEPTH) * spacing.xl;
         return (
           <Row
             title={item.name}
             color={isSelectable ? 'text' : 'textMuted'}
             leading={
-              <View style={{ marginLeft }}>
-                <Icon name="folder" color={isSelectable ? 'primary' : 'textMuted'} />
-              </View>
+              <IndentedFolderIcon depth={item.pathIds.length - 1} color={isSelectable ? 'primary' : 'textMuted'} />
             }
             onPress={isSelectable ? () => onSelect(item) : undefined}
           />

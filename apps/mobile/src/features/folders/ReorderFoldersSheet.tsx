@@ -23,7 +23,7 @@ export function ReorderFoldersSheet({
       <List
         data={siblings ?? []}
         keyExtractor={({ id }) => id}
-        extraData={siblings}
+
         ListEmptyComponent={siblings && <EmptyState icon="folder" title={t('folder.noSubfolders')} />}
         renderItem={({ item: { id, name }, index, data }) => {
           const moveFolder = (offset: number): void =>

@@ -11,7 +11,7 @@ import { alias } from 'drizzle-orm/sqlite-core';
 import type { Reader } from '../../database/database';
 import { folders, memos, projects } from '../../database/schema';
 import type { MemoCard } from '../../memos/displayed-memo';
-import { isUnread, NEWEST_CAPTURE_FIRST } from '../memos/memo-conditions';
+import { isUnread, listCards } from '../memos/card-queries';
 
 /** A folder or the top level of a project, with what the user may do there. */
 export interface FolderContext {
@@ -94,27 +94,20 @@ export interface MemoFilter {
   unread?: true;
 }
 
-export async function listFolderCards(
+export function listFolderCards(
   reader: Reader,
   folderId: string,
   filter: MemoFilter,
   limit: number,
 ): Promise<MemoCard[]> {
-  const rows = await reader
-    .select({ card: memos.card })
-    .from(memos)
-    .where(
-      and(
-        eq(memos.folderId, folderId),
-        filter.kind && eq(memos.kind, filter.kind),
-        filter.unread && isUnread,
-        filter.authorId ? eq(memos.createdBy, filter.authorId) : undefined,
-        filter.tag ? sql`${filter.tag} in (select value from json_each(${memos.card}, '$.tags'))` : undefined,
-      ),
-    )
-    .orderBy(...NEWEST_CAPTURE_FIRST)
-    .limit(limit);
-  return rows.map(({ card }) => card);
+  const condition = and(
+    eq(memos.folderId, folderId),
+    filter.kind && eq(memos.kind, filter.kind),
+    filter.unread && isUnread,
+    filter.authorId ? eq(memos.createdBy, filter.authorId) : undefined,
+    filter.tag ? sql`${filter.tag} in (select value from json_each(${memos.card}, '$.tags'))` : undefined,
+  );
+  return listCards(reader, condition, limit);
 }
 
 /** The values that a folder's memos can be filtered by. */

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useNewId, useSendRequest } from '../../api/use-send-request';
+import { useEntityId, useSendRequest } from '../../api/use-send-request';
 import { toProjectTarget, useOpenTarget } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/params';
 import { useManifest } from '../../runtime/hooks';
@@ -40,7 +40,7 @@ export function ProjectEditorScreen({ route }: ScreenProps<'ProjectEditor'>): Re
   const sendRequest = useSendRequest();
   const openTarget = useOpenTarget();
   const { showWarning } = useDialogs();
-  const id = useNewId();
+  const id = useEntityId(project);
   const form = useSchemaForm({
     schema: projectFormSchema,
     defaultValues: project
@@ -60,7 +60,7 @@ export function ProjectEditorScreen({ route }: ScreenProps<'ProjectEditor'>): Re
 
   async function saveProject(body: ProjectFormValues): Promise<void> {
     const savedProject = project
-      ? await sendRequest(routes.updateProject, { params: { id: project.id }, body })
+      ? await sendRequest(routes.updateProject, { params: { id }, body })
       : await sendRequest(routes.createProject, { body: { ...body, id } });
     if (body.address && body.address !== project?.address && savedProject.lat === null)
       showWarning(t('project.addressNotFound'));

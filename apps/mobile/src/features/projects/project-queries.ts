@@ -2,7 +2,7 @@ import type { Project } from '@project-documentation/domain';
 import { and, eq, exists, getTableColumns, isNotNull } from 'drizzle-orm';
 import type { Reader } from '../../database/database';
 import { favorites, memos, projects } from '../../database/schema';
-import { isUnread } from '../memos/memo-conditions';
+import { isUnread } from '../memos/card-queries';
 
 export interface ProjectListItem extends Project {
   hasUnreadMemos: boolean;

@@ -1,0 +1,123 @@
+import { toggleItem } from '@project-documentation/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRefreshControl } from '../../api/use-refresh-control';
+import { useDates } from '../../i18n/use-dates';
+import type { MemoCard } from '../../memos/displayed-memo';
+import { toFolderTarget, useOpenMemo } from '../../navigation/actions';
+import type { ProjectsScreenProps } from '../../navigation/params';
+import { useDependencies, useSettings } from '../../runtime/hooks';
+import { Chevron, Icon, Inline, joinDetails, List, Row, Section, SectionHeader, UnreadDot } from '../../ui';
+import { OfflineProjectRow } from '../files/OfflineProjectRow';
+import { MemoCardRow } from '../memos/MemoCardRow';
+import { MemoTile, TileRow, useGridColumnCount } from '../memos/MemoTile';
+import { ProjectOverview } from '../projects/ProjectOverview';
+import { buildFolderItems, type FolderItem } from './build-folder-items';
+import type { FolderContext, Subfolder } from './folder-queries';
+
+interface FolderContentListProps {
+  context: FolderContext;
+  subfolders: Subfolder[];
+  cards: MemoCard[];
+  /** Null outside the selection mode. */
+  selectedIds: string[] | null;
+  /** Missing when the user cannot change memos here. */
+  onChangeSelection?: (memoIds: string[]) => void;
+  emptyState: ReactElement;
+  onEndReached: () => void;
+}
+
+export function FolderContentList(props: FolderContentListProps): ReactNode {
+  const { context, subfolders, cards, selectedIds, onChangeSelection, emptyState, onEndReached } = props;
+  const { t } = useTranslation('projects');
+  const { formatDay } = useDates();
+  const { haptics } = useDependencies();
+  const refreshControl = useRefreshControl();
+  const openMemo = useOpenMemo();
+  const isGrid = useSettings().folderLayout === 'grid';
+  const gridColumnCount = useGridColumnCount();
+  const columnCount = isGrid ? gridColumnCount : 1;
+
+  const toggleMemo = useCallback(
+    (memoId: string) => {
+      haptics.play('selection');
+      onChangeSelection?.(toggleItem(selectedIds ?? [], memoId));
+    },
+    [haptics, onChangeSelection, selectedIds],
+  );
+
+  function renderItem({ item }: { item: FolderItem }): ReactNode {
+    if (item.type === 'folder') return <SubfolderRow folder={item.folder} />;
+    if (item.type === 'day') {
+      const action = selectedIds && {
+        label: t('selection.selectDay'),
+        onPress: () => onChangeSelection?.([...new Set([...selectedIds, ...item.memoIds])]),
+      };
+      return <SectionHeader title={formatDay(item.date)} action={action ?? undefined} />;
+    }
+    const Card = isGrid ? MemoTile : MemoCardRow;
+    const elements = item.cards.map((card) => (
+      <Card
+        key={card.id}
+        card={card}
+        isSelected={selectedIds?.includes(card.id)}
+        onPress={selectedIds ? toggleMemo : openMemo}
+        onLongPress={onChangeSelection && toggleMemo}
+      />
+    ));
+    return isGrid ? <TileRow>{elements}</TileRow> : elements;
+  }
+
+  const projectId = context.project.id;
+  return (
+    <List
+      key={columnCount}
+      data={buildFolderItems(subfolders, cards, columnCount)}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={renderItem}
+      estimatedItemSize={100}
+      refreshControl={refreshControl}
+      onEndReached={onEndReached}
+      ListEmptyComponent={emptyState}
+      ListHeaderComponent={
+        context.folder ? null : (
+          <>
+            <ProjectOverview project={context.project} />
+            <SectionHeader title={t('folder.folders')} />
+          </>
+        )
+      }
+      ListFooterComponent={
+        context.folder ? null : (
+          <Section>
+            <OfflineProjectRow projectId={projectId} />
+          </Section>
+        )
+      }
+    />
+  );
+}
+
+function SubfolderRow({ folder }: { folder: Subfolder }): ReactNode {
+  const { t } = useTranslation(['common', 'projects']);
+  const navigation = useNavigation<ProjectsScreenProps<'Folder'>['navigation']>();
+  return (
+    <Row
+      leading={<Icon name="folder" size={26} color="primary" />}
+      title={folder.name}
+      subtitle={joinDetails([
+        folder.folderCount > 0 && t('folderCount', { count: folder.folderCount }),
+        folder.memoCount > 0 && t('memoCount', { count: folder.memoCount }),
+      ])}
+      trailing={
+        <Inline>
+          {folder.hasUnreadMemos && <UnreadDot label={t('projects:folder.hasUnread')} />}
+          <Chevron />
+        </Inline>
+      }
+      onPress={() => navigation.push('Folder', toFolderTarget(folder.id))}
+    />
+  );
+}
