@@ -7,6 +7,8 @@ export default defineProject({
     include: ['{src,test}/**/*.test.ts'],
     globalSetup: 'test/setup/start-server.js',
     setupFiles: 'test/setup/vitest-setup.ts',
+    expect: { poll: { timeout: 15_000, interval: 20 } },
+    isolate: false,
     testTimeout: 30_000,
   },
 });

@@ -7,6 +7,9 @@ import { updateJob, type UploadEntry } from './upload-jobs';
 /** A detached transfer whose offset stands still for this long is taken to have ended. */
 const DETACHED_POLL_INTERVAL_MS = 10_000;
 
+/** A smaller file is sent again at once. The server skips the bytes that it already has. */
+const MIN_AWAITED_BYTES = 5_000_000;
+
 /** Statuses of a PATCH that repeating createUpload corrects: an expired token, a removed upload, a wrong offset. */
 const RENEWABLE_STATUSES = [401, 404, 409];
 
@@ -62,8 +65,9 @@ export async function transferFile(
   async function waitForDetachedTransfer(): Promise<void> {
     let previousBytes = -1;
     while ((await fetchStatus()).state === 'uploading' && confirmedBytes > previousBytes && !control.signal.aborted) {
+      // Until the offset has advanced once, the job may still need JavaScript to send the file.
+      control.setDetached(previousBytes >= 0);
       previousBytes = confirmedBytes;
-      control.setDetached(true);
       await new Promise<void>((resolve) => clock.startTimer(resolve, DETACHED_POLL_INTERVAL_MS));
     }
     control.setDetached(false);
@@ -97,8 +101,8 @@ export async function transferFile(
     }
   }
 
-  if (job.state === 'uploading' && mediaStore.hasDetachedTransfers)
-    await waitForDetachedTransfer().catch(ignoreNotFound);
+  const mayBeRunning = job.state === 'uploading' && mediaStore.hasDetachedTransfers;
+  if (mayBeRunning && job.totalBytes >= MIN_AWAITED_BYTES) await waitForDetachedTransfer().catch(ignoreNotFound);
 
   let upload = await createUpload();
   let { state } = upload;
