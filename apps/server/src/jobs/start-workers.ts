@@ -10,7 +10,7 @@ import { startJobRecovery } from './job-recovery';
 
 /** New jobs wake a worker at once. Polling finds only retries and delayed jobs. */
 const POLL_INTERVAL_MS = 5_000;
-const SHARED_CONNECTION_COUNT = 3;
+const SHARED_CONNECTION_COUNT = 4;
 
 async function listRunnableJobs({ logger }: Services): Promise<JobName[]> {
   const jobNames = Object.keys(JOB_DEFINITIONS) as JobName[];

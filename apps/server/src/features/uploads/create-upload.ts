@@ -24,6 +24,11 @@ const upsertUpload = prepareQuery('upsert_upload', (database) =>
     }),
 );
 
+/** Without TLS the server is on a local network, where clients reach it under different names and addresses. */
+function getUploadOrigin(publicUrl: string, requestHost: string): string {
+  return publicUrl.startsWith('https:') ? publicUrl : `http://${requestHost}`;
+}
+
 function saveUpload(context: RequestContext, memoId: string, input: CreateUploadInput): Promise<UploadRow> {
   const { id = randomUUID(), fileName, sizeBytes, sha256, capturedAt = null } = input;
   return runMemoTransaction(context, memoId, async (transaction, memo) => {
@@ -66,6 +71,7 @@ export async function createUpload(
   callerContext: CallerContext,
   memoId: string,
   input: CreateUploadInput,
+  requestHost: string,
 ): Promise<Upload> {
   requireAcceptableFile(input);
   const context = omitIdempotency(callerContext);
@@ -75,7 +81,7 @@ export async function createUpload(
   const { user, credential, secrets, settings } = callerContext;
   return {
     ...(awaitsCompletion ? await transferUpload(context, status.id) : status),
-    uploadUrl: `${settings.publicUrl}${TUS_PATH}/${status.id}`,
+    uploadUrl: `${getUploadOrigin(settings.publicUrl, requestHost)}${TUS_PATH}/${status.id}`,
     uploadToken: await secrets.signToken('upload', { sub: user.id, credential, uploadId: status.id }),
   };
 }

@@ -8,7 +8,9 @@ import { registerTusRoutes } from './tus-routes';
 import { getOwnUpload, getUploadStatus } from './upload-rows';
 
 export function registerUploadRoutes(router: Router): void {
-  router.addRoute(routes.createUpload, (context, { params, body }) => createUpload(context, params.id, body));
+  router.addRoute(routes.createUpload, (context, { params, body, host }) =>
+    createUpload(context, params.id, body, host),
+  );
   router.addRoute(routes.getUpload, async (context, { params }) =>
     getUploadStatus(context, await getOwnUpload(context, params.id)),
   );

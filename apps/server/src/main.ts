@@ -1,0 +1,24 @@
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { createProductionDependencies } from './adapters/production/create-dependencies';
+import { parseConfiguration } from './configuration';
+import { createServer, type Server } from './create-server';
+import { describeStartError } from './describe-start-error';
+
+/** A job that runs longer is taken over by the next process. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+async function startServer(): Promise<Server> {
+  try {
+    return await createServer(await createProductionDependencies(parseConfiguration(process.env), import.meta.dirname));
+  } catch (error) {
+    console.error(`The server cannot start: ${describeStartError(error)}`);
+    process.exit(1);
+  }
+}
+
+const server = await startServer();
+await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+server.services.logger.info('shutting down');
+await Promise.race([server.close(), sleep(SHUTDOWN_TIMEOUT_MS)]);
+process.exit();
