@@ -20,6 +20,7 @@ export async function startRuntime(dependencies, user) {
   runtimes.add(runtime);
   await runtime.start();
   if (user) {
+    await runtime.settings.update({ serverUrl: user.client.baseUrl });
     await runtime.session.logIn({ email: user.email, password: TEST_PASSWORD });
     await runUntilIdle(runtime);
   }

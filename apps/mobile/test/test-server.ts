@@ -7,26 +7,26 @@ export const TEST_PASSWORD = 'correct horse';
 export const getServerUrl = () => process.env.TEST_SERVER_URL;
 
 /** Returns the user together with an API client that acts as that user. */
-async function signUp(fields) {
+async function signUp(baseUrl, fields) {
   let session;
   const tokenStore = {
     getTokens: async () => session,
     saveSession: async (newSession) => void (session = newSession),
     handleSessionEnd: () => undefined,
   };
-  const client = createApiClient({ baseUrl: getServerUrl(), fetch: (url, init) => fetch(url, init), tokenStore });
+  const client = createApiClient({ baseUrl, fetch: (url, init) => fetch(url, init), tokenStore });
   const body = { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD, ...fields };
   session = await client.request(routes.signUp, { body });
   return { ...session.user, client };
 }
 
-export function createTestAdmin(displayName = 'Anna Admin') {
-  return signUp({ displayName, companyName: 'Dachbau GmbH' });
+export function createTestAdmin(displayName = 'Anna Admin', serverUrl = getServerUrl()) {
+  return signUp(serverUrl, { displayName, companyName: 'Dachbau GmbH' });
 }
 
 export async function createTestUser(admin, { role = 'member', displayName = 'Ben Bauer', groupIds = [] } = {}) {
   const invite = await admin.client.request(routes.createInvite, { body: { role, groupIds } });
-  return signUp({ displayName, inviteCode: invite.code });
+  return signUp(admin.client.baseUrl, { displayName, inviteCode: invite.code });
 }
 
 /** Creates a project for the folder unless projectId is given. */

@@ -4,12 +4,13 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { VideoPlayerProps } from '../../adapters/views';
+import { fetchAuthorizationHeaders } from '../../api/fetch-authorization-headers';
 import type { VersionReference } from '../../files/file-cache';
 import type { Account } from '../../runtime/account';
 import { useAccount, useDependencies } from '../../runtime/hooks';
 import { PendingState } from '../../ui';
 
-/** A video that is not on the device is streamed. The player cannot renew its token, so it gets a new one. */
+/** A video that is not on the device is streamed. */
 async function fetchVideoSource(
   { client, dependencies, fileCache }: Account,
   version: VersionReference,
@@ -18,7 +19,7 @@ async function fetchVideoSource(
   if (path) return { uri: dependencies.fileSystem.getUri(path) };
   return {
     uri: buildRouteUrl(client.baseUrl, routes.getVersionFile, { params: { id: version.id } }),
-    headers: { Authorization: `Bearer ${await client.refreshAccessToken()}` },
+    headers: await fetchAuthorizationHeaders(client),
   };
 }
 

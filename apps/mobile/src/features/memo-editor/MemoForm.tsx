@@ -19,6 +19,7 @@ import {
   useDialogs,
 } from '../../ui';
 import { ChecklistEditor } from '../checklists/ChecklistEditor';
+import { DefectFields } from '../defects/DefectFields';
 import { useTagSuggestions } from '../memos/use-tag-suggestions';
 import type { MemoValues } from './memo-values';
 
@@ -46,6 +47,7 @@ export function MemoForm(props: MemoFormProps): ReactNode {
   const [isSaving, setIsSaving] = useState(false);
   const [fieldErrors, setFieldErrors] = useState<FieldError[]>([]);
   const { initialValues, values } = draft.value;
+  const { defect } = values;
 
   function changeValues(changes: Partial<MemoValues>): void {
     setHasTyped(true);
@@ -107,6 +109,13 @@ export function MemoForm(props: MemoFormProps): ReactNode {
           value={values.description}
           onChangeText={(description) => changeValues({ description })}
         />
+        {defect && (
+          <DefectFields
+            projectId={props.projectId}
+            value={defect}
+            onChange={(changes) => changeValues({ defect: { ...defect, ...changes } })}
+          />
+        )}
         <TagInput
           value={values.tags}
           suggestions={tagSuggestions}
