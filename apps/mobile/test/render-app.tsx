@@ -1,8 +1,9 @@
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { createFakeAppDependencies } from '../dev/fakes/fake-app-dependencies';
 import { App } from '../src/App';
-import { createTestFile, createTestPdf, createTestPhoto } from './test-files';
+import { createFakeDocumentPage } from './fake-document-page';
+import { createTestFile, createTestPdf, createTestPhoto, TEST_PNG_BASE64 } from './test-files';
 import { getFakeDeviceOptions, startPhoneOnDevice, stopRuntimes } from './test-phone';
 
 const LAYOUT_INTERVAL_MS = 25;
@@ -48,18 +49,20 @@ export function createTestDevice() {
     media: [createTestPhoto()],
     documents: [createTestPdf()],
   };
+  const documentPage = createFakeDocumentPage();
   const dependencies = createFakeAppDependencies({
     ...getFakeDeviceOptions({ platform: Platform.OS }),
     provideFiles: async (origin) => files[origin],
-    DocumentView: () => null,
+    renderSvgAsPng: async () => TEST_PNG_BASE64,
+    DocumentView: documentPage.View,
   });
-  return Object.assign(dependencies, { files });
+  return Object.assign(dependencies, { files, documentPage });
 }
 
 /** Renders the whole app against the test server. With a user, it starts signed in and synced. */
 export async function renderApp(user, device = createTestDevice()) {
   const phone = await startPhoneOnDevice(device, user);
-  await act(async () => void render(<App runtime={phone.runtime} />));
+  render(<App runtime={phone.runtime} />);
   clearInterval(layoutInterval);
   layoutInterval = setInterval(emitListLayouts, LAYOUT_INTERVAL_MS);
   return phone;
