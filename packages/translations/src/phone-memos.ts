@@ -17,6 +17,8 @@ export const phoneMemoTranslations = defineTranslations({
       annotatePhoto: 'Annotate',
       replaceFile: 'Replace file',
       openInOtherApp: 'Open in another app',
+      pin: 'Pin to a plan',
+      removePin: 'Remove from the plan',
     },
     details: {
       title: 'Details',
@@ -50,6 +52,8 @@ export const phoneMemoTranslations = defineTranslations({
       edited: 'edited',
       unreachable: 'No access to this memo, so not notified: {{names}}',
     },
+    noPlans: 'No plans yet',
+    noPlansMessage: 'Add a plan to this project as a PDF first.',
   },
   de: {
     unread: 'Ungelesen',
@@ -68,6 +72,8 @@ export const phoneMemoTranslations = defineTranslations({
       annotatePhoto: 'Markieren',
       replaceFile: 'Datei ersetzen',
       openInOtherApp: 'In anderer App öffnen',
+      pin: 'Im Plan verorten',
+      removePin: 'Aus dem Plan entfernen',
     },
     details: {
       title: 'Details',
@@ -101,5 +107,7 @@ export const phoneMemoTranslations = defineTranslations({
       edited: 'bearbeitet',
       unreachable: 'Ohne Zugriff auf dieses Memo, daher nicht benachrichtigt: {{names}}',
     },
+    noPlans: 'Noch keine Pläne',
+    noPlansMessage: 'Fügen Sie dem Projekt zuerst einen Plan als PDF hinzu.',
   },
 });

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DashboardScreen } from '../features/dashboard/DashboardScreen';
 import { FolderScreen } from '../features/folders/FolderScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
@@ -9,10 +10,12 @@ import { ProjectListScreen } from '../features/projects/ProjectListScreen';
 import { ScanScreen } from '../features/scan/ScanScreen';
 import { UploadsScreen } from '../features/uploads/UploadsScreen';
 import { useUploadBadgeCount } from '../features/uploads/use-upload-badge-count';
-import { Icon, type IconName } from '../ui';
+import { Icon, useColors, type IconName } from '../ui';
 import type { ProjectsStackParams, TabParams } from './params';
 import { renderScreenLayout } from './render-screen-layout';
 import { STACK_OPTIONS } from './screen-options';
+
+const TAB_BAR_HEIGHT = 56;
 
 const Tab = createBottomTabNavigator<TabParams>();
 const ProjectsStack = createNativeStackNavigator<ProjectsStackParams>();
@@ -52,10 +55,19 @@ function getTabOptions(title: string, icon: IconName): BottomTabNavigationOption
 }
 
 export function TabNavigator(): ReactNode {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
   const { t } = useTranslation();
   const unsentCount = useUploadBadgeCount();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelStyle: { fontSize: 11 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+      }}
+    >
       <Tab.Screen name="DashboardTab" component={DashboardTab} options={getTabOptions(t('tabs.dashboard'), 'house')} />
       <Tab.Screen name="ProjectsTab" component={ProjectsTab} options={getTabOptions(t('tabs.projects'), 'folders')} />
       <Tab.Screen name="ScanTab" component={ScanTab} options={getTabOptions(t('tabs.scan'), 'scan-line')} />

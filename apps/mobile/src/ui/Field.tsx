@@ -140,7 +140,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {
     flex: 1,
     minWidth: 0,

@@ -21,7 +21,7 @@ import {
   useRowLimit,
   type FieldProps,
 } from '../../ui';
-import { listCards } from '../memos/card-queries';
+import { listCards, listProjectPhotos } from '../memos/card-queries';
 import { MemoTile, TileRow, useGridColumnCount } from '../memos/MemoTile';
 import { PhotoGrid } from './PhotoGrid';
 
@@ -98,7 +98,7 @@ function PhotoPickerSheet({
   const { data: cards } = useDatabaseQuery({
     key: ['projectPhotos', projectId, limit],
     topics: [`projectMemos:${projectId}`],
-    query: (reader) => listCards(reader, and(eq(memos.projectId, projectId), eq(memos.kind, 'photo')), limit),
+    query: (reader) => listProjectPhotos(reader, projectId, limit),
     keepsPreviousData: true,
   });
   return (

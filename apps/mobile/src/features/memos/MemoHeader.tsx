@@ -2,25 +2,27 @@ import { canDeleteMemo, canMoveMemo, hasLevel, requiresUpload } from '@project-d
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { updateMemo } from '../../outbox/memo-actions';
 import { useAccount } from '../../runtime/runtime-context';
 import { Header, IconButton, useDialogs } from '../../ui';
 import { DefectSheet } from '../defects/DefectSheet';
 import { useFileActions } from '../files/use-file-actions';
 import type { MemoContext } from './memo-context';
 import { MoveMemosSheet } from './MoveMemosSheet';
+import { PlanPickerSheet } from './PlanPickerSheet';
 import { useConfirmMemoDeletion } from './use-confirm-memo-deletion';
 
 export function MemoHeader({ context }: { context: MemoContext }): ReactNode {
   const { t } = useTranslation(['memos', 'common', 'defects', 'history']);
   const { memo, project, writeLevel } = context;
   const navigation = useNavigation();
-  const { userId } = useAccount();
+  const account = useAccount();
   const { showMenu } = useDialogs();
   const { replaceFile, openInOtherApp } = useFileActions();
   const confirmDeletion = useConfirmMemoDeletion();
-  const [sheetName, setSheetName] = useState<'move' | 'defect' | null>(null);
+  const [sheetName, setSheetName] = useState<'move' | 'defect' | 'plan' | null>(null);
   const version = memo.versions.at(-1);
-  const isOwn = memo.createdBy === userId;
+  const isOwn = memo.createdBy === account.userId;
   const isSigned = version?.signed ?? false;
   const canEdit = hasLevel(writeLevel, 'edit');
 
@@ -38,6 +40,13 @@ export function MemoHeader({ context }: { context: MemoContext }): ReactNode {
             label: t('defects:markAsDefect'),
             icon: 'triangle-alert',
             onPress: () => setSheetName('defect'),
+          },
+        canEdit && { label: t('actions.pin'), icon: 'map-pin', onPress: () => setSheetName('plan') },
+        canEdit &&
+          memo.pin !== null && {
+            label: t('actions.removePin'),
+            icon: 'x',
+            onPress: () => updateMemo(account, memo.id, { pin: null }),
           },
         canMoveMemo(writeLevel, isOwn) && {
           label: t('common:move'),
@@ -77,6 +86,7 @@ export function MemoHeader({ context }: { context: MemoContext }): ReactNode {
       {sheetName === 'move' && (
         <MoveMemosSheet projectId={project.id} memos={[memo]} onClose={() => setSheetName(null)} />
       )}
+      {sheetName === 'plan' && <PlanPickerSheet memo={memo} onClose={() => setSheetName(null)} />}
       {sheetName === 'defect' && <DefectSheet context={context} onClose={() => setSheetName(null)} />}
     </>
   );

@@ -1,21 +1,57 @@
+import { radii } from '@project-documentation/design-tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chevron, Icon, Inline, joinDetails, Row, Text, UnreadDot } from '../../ui';
+import { View } from 'react-native';
+import { useDatabaseQuery } from '../../runtime/use-database-query';
+import { createStyles, Icon, joinDetails, Row, Stack, Text, UnreadDot } from '../../ui';
+import { MemoThumbnail } from '../files/MemoThumbnail';
+import { listProjectPhotos } from '../memos/card-queries';
 import type { ProjectListItem } from './project-queries';
 
 export function ProjectRow({ project, onPress }: { project: ProjectListItem; onPress: () => void }): ReactNode {
   const { t } = useTranslation('projects');
+  const styles = useStyles();
   const marks = (
-    <Inline>
+    <Stack gap="sm" style={styles.marks}>
       {project.isFavorite && <Icon name="star" size={16} isFilled />}
       {project.hasUnreadMemos && project.status === 'active' && <UnreadDot label={t('folder.hasUnread')} />}
-      <Chevron />
-    </Inline>
+    </Stack>
+  );
+  const { data: [newestPhoto] = [] } = useDatabaseQuery({
+    key: ['projectPhotos', project.id, 1],
+    topics: [`projectMemos:${project.id}`],
+    query: (reader) => listProjectPhotos(reader, project.id, 1),
+  });
+  const cover = newestPhoto ? (
+    <MemoThumbnail card={newestPhoto} style={styles.cover} />
+  ) : (
+    <View style={styles.cover}>
+      <Icon name="building-2" size={26} />
+    </View>
   );
   const reference = joinDetails([project.projectNumber, project.customerName]);
   return (
-    <Row title={project.name} isStrong subtitle={project.address ?? undefined} trailing={marks} onPress={onPress}>
+    <Row
+      leading={cover}
+      title={project.name}
+      isStrong
+      subtitle={project.address ?? undefined}
+      trailing={marks}
+      onPress={onPress}
+    >
       {reference !== '' && <Text variant="caption">{reference}</Text>}
     </Row>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  cover: {
+    width: 68,
+    height: 68,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceMuted,
+  },
+  marks: { alignItems: 'center' },
+}));
