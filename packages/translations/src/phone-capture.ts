@@ -21,6 +21,7 @@ export const captureTranslations = defineTranslations({
       takePhoto: 'Take photo',
       startRecording: 'Start recording',
       stopRecording: 'Stop recording',
+      switchTo: { photo: 'Switch to photo', video: 'Switch to video' },
       torchOn: 'Turn the light on',
       torchOff: 'Turn the light off',
       zoomIn: 'Zoom in',
@@ -50,7 +51,6 @@ export const captureTranslations = defineTranslations({
       newDefect: 'New defect',
       sharedTitleHint: 'One title for all',
       dictationHint: 'To dictate, tap the microphone on your keyboard.',
-      autoTags: 'Automatic tags',
       draftRestored: 'Your unsaved draft was restored.',
     },
     widget: {
@@ -80,6 +80,7 @@ export const captureTranslations = defineTranslations({
       takePhoto: 'Foto aufnehmen',
       startRecording: 'Aufnahme starten',
       stopRecording: 'Aufnahme beenden',
+      switchTo: { photo: 'Zu Foto wechseln', video: 'Zu Video wechseln' },
       torchOn: 'Licht einschalten',
       torchOff: 'Licht ausschalten',
       zoomIn: 'Heranzoomen',
@@ -109,7 +110,6 @@ export const captureTranslations = defineTranslations({
       newDefect: 'Neuer Mangel',
       sharedTitleHint: 'Ein Titel für alle',
       dictationHint: 'Zum Diktieren auf das Mikrofon der Tastatur tippen.',
-      autoTags: 'Automatische Tags',
       draftRestored: 'Ihr nicht gespeicherter Entwurf wurde wiederhergestellt.',
     },
     widget: {

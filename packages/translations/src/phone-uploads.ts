@@ -41,7 +41,6 @@ export const uploadTranslations = defineTranslations({
     cancelConfirm: 'Cancel upload and delete',
     saveToFolder: 'Save to another folder',
     savedToFolder: 'Saved to "{{name}}"',
-    shareFile: 'Send the file with another app',
     discardTitle: 'Discard "{{name}}"?',
     discardMessage: 'This exists only on this phone and cannot be restored.',
     notifications: {
@@ -90,7 +89,6 @@ export const uploadTranslations = defineTranslations({
     cancelConfirm: 'Upload abbrechen und löschen',
     saveToFolder: 'In anderem Ordner speichern',
     savedToFolder: 'In „{{name}}“ gespeichert',
-    shareFile: 'Datei mit einer anderen App senden',
     discardTitle: '„{{name}}“ verwerfen?',
     discardMessage: 'Das gibt es nur auf diesem Gerät. Es lässt sich nicht wiederherstellen.',
     notifications: {

@@ -46,7 +46,7 @@ export type ChangeOfType<Type extends Change['type']> = Extract<Change, { type: 
 export interface ChangeSubject {
   title: string;
   kind: MemoKind;
-  /** The project's name and the folder's path. */
+  /** The names of the project and the folder. */
   destination: string;
 }
 

@@ -70,9 +70,9 @@ async function describeSubject(reader: Reader, { targetId, change }: NewEntry<Me
 
 async function describeFolder(reader: Reader, folderId: string): Promise<string> {
   const [folder] = await reader
-    .select({ path: folders.path, projectName: projects.name })
+    .select({ name: folders.name, projectName: projects.name })
     .from(folders)
     .innerJoin(projects, eq(projects.id, folders.projectId))
     .where(eq(folders.id, folderId));
-  return folder ? `${folder.projectName} · ${folder.path}` : '';
+  return folder ? `${folder.projectName} · ${folder.name}` : '';
 }

@@ -6,9 +6,9 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import type { CameraHandle, CameraMode } from '../../adapters/capture';
+import type { CameraHandle } from '../../adapters/capture';
 import type { ScreenProps } from '../../navigation/params';
-import { Badge, Button, IconButton, Inline, SegmentedControl, Stack, Text, ThemeOverride } from '../../ui';
+import { Badge, Button, IconButton, Inline, Stack, Text, ThemeOverride } from '../../ui';
 import type { CaptureFolder } from './capture-folder';
 import { MissingFolderState, PermissionGate } from './CaptureGate';
 import { ShotStrip } from './ShotStrip';
@@ -20,7 +20,7 @@ import { Viewfinder } from './Viewfinder';
 
 /** A recorder writes its index after it has reached the size limit. */
 const MAX_RECORDING_BYTES = LIMITS.maxFileSizeBytes * 0.98;
-const CAMERA_MODES: CameraMode[] = ['photo', 'video'];
+const SHOT_SIZE = touchTargets.minimum + spacing.xs;
 
 export function CameraScreen(props: ScreenProps<'Camera'>): ReactNode {
   const { t } = useTranslation(['common', 'capture']);
@@ -79,6 +79,7 @@ function Camera({ navigation, route, folder, memoIds, onSaved }: CameraProps): R
   const stopRecording = useCallback(() => camera?.stopRecording(), [camera]);
   const { isCapturing, startCapture } = useCapture({ getFields, stopRecording, onSaved });
   const isRecording = mode === 'video' && isCapturing;
+  const otherMode = mode === 'photo' ? 'video' : 'photo';
   const isLandscape = width > height;
 
   function handleShutter(): void {
@@ -100,7 +101,7 @@ function Camera({ navigation, route, folder, memoIds, onSaved }: CameraProps): R
           viewfinder
         )}
       </Stack>
-      <Stack gap="sm" padding="md" style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
+      <Stack gap="lg" padding="md" style={isLandscape ? styles.sidePanel : styles.bottomPanel}>
         <Inline style={styles.shots}>
           {isRecording ? (
             <RecordingTime variant="heading" />
@@ -125,25 +126,27 @@ function Camera({ navigation, route, folder, memoIds, onSaved }: CameraProps): R
             )
           )}
         </Inline>
-        <Inline>
-          <Stack fill>
+        <Inline gap="xl">
+          <Stack fill style={styles.sideButton}>
             {!isRecording && (
-              <SegmentedControl
-                options={CAMERA_MODES.map((value) => ({ value, label: t(`kinds.${value}`) }))}
-                value={mode}
-                onChange={(newMode) => !isCapturing && setMode(newMode)}
+              <IconButton
+                icon={otherMode === 'video' ? 'video' : 'camera'}
+                color="text"
+                label={t(`capture:camera.switchTo.${otherMode}`)}
+                isDisabled={isCapturing}
+                onPress={() => setMode(otherMode)}
               />
             )}
           </Stack>
           <Shutter kind={mode} isRecording={isRecording} isDisabled={!camera} onPress={handleShutter} />
-          <Stack fill>{memoIds.length > 0 && <Button label={t('done')} onPress={() => navigation.goBack()} />}</Stack>
+          <Stack fill style={styles.sideButton}>
+            {memoIds.length > 0 && !isRecording && <Button label={t('done')} onPress={() => navigation.goBack()} />}
+          </Stack>
         </Inline>
       </Stack>
     </View>
   );
 }
-
-const SHOT_SIZE = touchTargets.minimum + spacing.xs;
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: 'black' },
@@ -151,5 +154,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   bottomPanel: { width: '100%', maxWidth: 480, alignSelf: 'center' },
   sidePanel: { width: 350, justifyContent: 'flex-end' },
+  sideButton: { alignItems: 'center' },
   shots: { minHeight: SHOT_SIZE, justifyContent: 'center' },
 });

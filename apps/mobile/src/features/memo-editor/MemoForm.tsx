@@ -37,7 +37,7 @@ interface MemoFormProps {
 
 /** Every change goes into a draft, so neither leaving the screen nor the end of the app loses any input. */
 export function MemoForm(props: MemoFormProps): ReactNode {
-  const { t } = useTranslation(['common', 'capture']);
+  const { t } = useTranslation(['common', 'capture', 'memos']);
   const language = useLanguage();
   const navigation = useNavigation();
   const { showError, runAction } = useDialogs();
@@ -122,7 +122,7 @@ export function MemoForm(props: MemoFormProps): ReactNode {
           error={getError('tags')}
           onChange={(tags) => changeValues({ tags })}
         />
-        <Field label={t('capture:editor.autoTags')}>
+        <Field label={t('memos:details.autoTags')}>
           <Inline wrap>
             {[...new Set(props.autoTags)].map((tag) => (
               <Badge key={tag} label={tag} />

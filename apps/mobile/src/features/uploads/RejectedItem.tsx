@@ -5,7 +5,7 @@ import { useLanguage } from '../../i18n/use-language';
 import { discardRejectedChanges } from '../../outbox/discard-changes';
 import { retryRejectedChanges, saveRejectedChangesToFolder } from '../../outbox/rejected-changes';
 import { useAccount, useDependencies } from '../../runtime/hooks';
-import { Button, IconButton, Inline, Text, useDialogs } from '../../ui';
+import { Chip, ChipGroup, Text, useDialogs } from '../../ui';
 import { FolderPickerSheet } from '../folders/FolderPickerSheet';
 import { describeStoredError, listChangeTexts } from './describe-changes';
 import type { UploadItem } from './upload-items';
@@ -32,13 +32,6 @@ export function RejectedItem({ item }: { item: UploadItem }): ReactNode {
     });
   }
 
-  const shareButton = job && (
-    <IconButton
-      icon="share-2"
-      label={t('shareFile')}
-      onPress={() => runAction(() => shareSheet.shareFile({ ...job, uri: fileSystem.getUri(job.localUri) }))}
-    />
-  );
   return (
     <UploadRow item={item} status={{ label: t('states.rejected'), icon: 'circle-alert', tone: 'danger' }}>
       <Text variant="secondary" color="danger">
@@ -49,17 +42,22 @@ export function RejectedItem({ item }: { item: UploadItem }): ReactNode {
           {texts.join('\n')}
         </Text>
       )}
-      <Button variant="secondary" label={t('saveToFolder')} onPress={() => setIsPickingFolder(true)} />
-      <Inline wrap>
-        <Button
-          fill
-          variant="secondary"
+      <ChipGroup>
+        <Chip icon="folder-input" label={t('saveToFolder')} onPress={() => setIsPickingFolder(true)} />
+        <Chip
+          icon="refresh-cw"
           label={t('common:retry')}
           onPress={() => runAction(() => retryRejectedChanges(account, item.memoId))}
         />
-        <Button fill variant="danger" label={t('common:discard')} onPress={confirmDiscard} />
-        {shareButton}
-      </Inline>
+        {job && (
+          <Chip
+            icon="share-2"
+            label={t('common:share')}
+            onPress={() => runAction(() => shareSheet.shareFile({ ...job, uri: fileSystem.getUri(job.localUri) }))}
+          />
+        )}
+        <Chip icon="trash-2" label={t('common:discard')} onPress={confirmDiscard} />
+      </ChipGroup>
       {isPickingFolder && <SaveToFolderSheet memoIds={[item.memoId]} onClose={() => setIsPickingFolder(false)} />}
     </UploadRow>
   );
