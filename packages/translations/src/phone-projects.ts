@@ -32,6 +32,7 @@ export const phoneProjectTranslations = defineTranslations({
       addressNotFound: 'Saved, but without a position for this address. On site, choose "Use my position".',
       radius: 'Radius in metres',
       archivedNotice: 'This project is archived and read-only.',
+      latestPhotos: 'Latest photos',
     },
     folder: {
       folders: 'Folders',
@@ -117,6 +118,7 @@ export const phoneProjectTranslations = defineTranslations({
         'Gespeichert, aber ohne Standort zu dieser Adresse. Wählen Sie vor Ort „Meinen Standort verwenden“.',
       radius: 'Radius in Metern',
       archivedNotice: 'Dieses Projekt ist archiviert und schreibgeschützt.',
+      latestPhotos: 'Neueste Fotos',
     },
     folder: {
       folders: 'Ordner',

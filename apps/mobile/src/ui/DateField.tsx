@@ -15,13 +15,14 @@ interface DateFieldProps extends FieldProps {
   /** yyyy-mm-dd or HH:mm. */
   value: string | null;
   onChange: (value: string | null) => void;
-  placeholder?: string;
+  /** The value can be changed but not removed. */
+  isRequired?: boolean;
   minimumDate?: string;
   maximumDate?: string;
 }
 
 export function DateField(props: DateFieldProps): ReactNode {
-  const { mode = 'date', value, onChange, minimumDate, maximumDate, ...fieldProps } = props;
+  const { mode = 'date', value, onChange, isRequired, minimumDate, maximumDate, ...fieldProps } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const { DateTimePicker, clock } = useDependencies();
@@ -47,7 +48,7 @@ export function DateField(props: DateFieldProps): ReactNode {
         {...fieldProps}
         valueLabel={value && mode === 'date' ? formatDate(value, language) : (value ?? undefined)}
         icon={mode === 'date' ? 'calendar' : 'clock'}
-        onClear={clearValue}
+        onClear={isRequired ? undefined : clearValue}
         onPress={togglePicker}
       />
       {isOpen && (

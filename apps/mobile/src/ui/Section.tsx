@@ -11,7 +11,7 @@ export interface Action {
 }
 
 /** A compact text button for headings and banners. */
-export function LinkButton({ label, onPress }: Action): ReactNode {
+export function LinkButton({ label, onPress, numberOfLines }: Action & { numberOfLines?: number }): ReactNode {
   const styles = useStyles();
   return (
     <Pressable
@@ -19,7 +19,7 @@ export function LinkButton({ label, onPress }: Action): ReactNode {
       onPress={() => onPress()}
       style={({ pressed }) => [styles.link, pressed && styles.pressed]}
     >
-      <Text variant="label" color="primary">
+      <Text variant="label" color="primary" numberOfLines={numberOfLines}>
         {label}
       </Text>
     </Pressable>

@@ -1,10 +1,10 @@
 import { radii, spacing } from '@project-documentation/design-tokens';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Banner } from './Banner';
-import { createStyles, MAX_CONTENT_WIDTH } from './theme';
+import { MAX_CONTENT_WIDTH, ThemeOverride, useThemeName } from './theme';
 
 const DURATION_MS_BY_TONE = { success: 3_000, warning: 7_000, danger: 7_000 };
 const HEADER_HEIGHT = 64;
@@ -14,9 +14,9 @@ export interface ToastContent {
   tone: keyof typeof DURATION_MS_BY_TONE;
 }
 
-/** Appears under the header, where neither the keyboard nor a hand covers it. */
+/** Appears in the opposite theme under the header, where neither the keyboard nor a hand covers it. */
 export function Toast({ content, onClose }: { content: ToastContent; onClose: () => void }): ReactNode {
-  const styles = useStyles();
+  const isDark = useThemeName() === 'dark';
   const { top } = useSafeAreaInsets();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(content.message);
@@ -27,7 +27,9 @@ export function Toast({ content, onClose }: { content: ToastContent; onClose: ()
   const toast = (
     <View style={[styles.container, { top: top + HEADER_HEIGHT }]}>
       <View style={styles.toast}>
-        <Banner {...content} />
+        <ThemeOverride value={isDark ? 'light' : 'dark'}>
+          <Banner {...content} />
+        </ThemeOverride>
       </View>
     </View>
   );
@@ -36,14 +38,12 @@ export function Toast({ content, onClose }: { content: ToastContent; onClose: ()
   return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{toast}</FullWindowOverlay>;
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'none' },
   toast: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.borderStrong,
     borderRadius: radii.md,
   },
-}));
+});

@@ -1,27 +1,23 @@
 import { spacing } from '@project-documentation/design-tokens';
 import type { Folder, Project, Target } from '@project-documentation/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { toFolderTarget, toProjectTarget } from '../../navigation/actions';
 import type { ProjectsScreenProps } from '../../navigation/params';
 import { useDatabaseQuery } from '../../runtime/use-database-query';
-import { Chevron, Inline, LinkButton } from '../../ui';
+import { Chevron, Inline, LinkButton, useDialogs, type Action } from '../../ui';
 import { listAncestors } from './folder-queries';
 
-/** The project and the folders above the open one. */
+/** The project and the parent of the open folder. The folders between them open from "…". */
 export function Breadcrumb({ project, folder }: { project: Project; folder: Folder }): ReactNode {
   const navigation = useNavigation<ProjectsScreenProps<'Folder'>['navigation']>();
-  const scrollView = useRef<ScrollView>(null);
+  const { showMenu } = useDialogs();
   const { data: ancestors = [] } = useDatabaseQuery({
     key: ['ancestors', folder.pathIds],
     topics: ['folders'],
     query: (reader) => listAncestors(reader, folder),
   });
-  const entries = [
-    { name: project.name, target: toProjectTarget(project.id) },
-    ...ancestors.map(({ id, name }) => ({ name, target: toFolderTarget(id) })),
-  ];
 
   function openAncestor(target: Target): void {
     const stack = navigation.getState().routes;
@@ -31,22 +27,27 @@ export function Breadcrumb({ project, folder }: { project: Project; folder: Fold
     else navigation.pop(stack.length - 1 - index);
   }
 
+  const folderLinks = ancestors.map(({ id, name }): Action => ({
+    label: name,
+    onPress: () => openAncestor(toFolderTarget(id)),
+  }));
+  const links: Action[] = [
+    { label: project.name, onPress: () => openAncestor(toProjectTarget(project.id)) },
+    ...(ancestors.length > 1
+      ? [{ label: '…', onPress: () => showMenu({ title: project.name, items: folderLinks }) }]
+      : []),
+    ...folderLinks.slice(-1),
+  ];
   return (
-    <ScrollView
-      ref={scrollView}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollView.current?.scrollToEnd({ animated: false })}
-      contentContainerStyle={styles.content}
-    >
-      {entries.map(({ name, target }) => (
-        <Inline key={target.targetId} gap="xs">
-          <LinkButton label={name} onPress={() => openAncestor(target)} />
-          <Chevron />
-        </Inline>
+    <Inline fill gap="xs" style={styles.breadcrumb}>
+      {links.map((link, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Chevron />}
+          <LinkButton {...link} numberOfLines={1} />
+        </Fragment>
       ))}
-    </ScrollView>
+    </Inline>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.xs, paddingLeft: spacing.lg } });
+const styles = StyleSheet.create({ breadcrumb: { paddingLeft: spacing.lg, paddingRight: spacing.sm } });

@@ -8,11 +8,10 @@ import type { MemoCard } from '../../memos/displayed-memo';
 import { toFolderTarget, useOpenMemo } from '../../navigation/actions';
 import type { ProjectsScreenProps } from '../../navigation/params';
 import { useDependencies, useSettings } from '../../runtime/hooks';
-import { Chevron, Icon, Inline, joinDetails, List, Row, Section, SectionHeader, UnreadDot } from '../../ui';
-import { OfflineProjectRow } from '../files/OfflineProjectRow';
+import { Chevron, Icon, Inline, joinDetails, List, Row, SectionHeader, UnreadDot } from '../../ui';
 import { MemoCardRow } from '../memos/MemoCardRow';
 import { MemoTile, TileRow, useGridColumnCount } from '../memos/MemoTile';
-import { ProjectOverview } from '../projects/ProjectOverview';
+import { ProjectFooter, ProjectOverview } from '../projects/ProjectOverview';
 import { buildFolderItems, type FolderItem } from './build-folder-items';
 import type { FolderContext, Subfolder } from './folder-queries';
 
@@ -69,7 +68,6 @@ export function FolderContentList(props: FolderContentListProps): ReactNode {
     return isGrid ? <TileRow>{elements}</TileRow> : elements;
   }
 
-  const projectId = context.project.id;
   return (
     <List
       key={columnCount}
@@ -89,13 +87,7 @@ export function FolderContentList(props: FolderContentListProps): ReactNode {
           </>
         )
       }
-      ListFooterComponent={
-        context.folder ? null : (
-          <Section>
-            <OfflineProjectRow projectId={projectId} />
-          </Section>
-        )
-      }
+      ListFooterComponent={context.folder ? null : <ProjectFooter projectId={context.project.id} />}
     />
   );
 }

@@ -94,7 +94,7 @@ export function FolderHeader({
   const promptProps = { label: t('common:name'), schema: nameSchema, onClose };
   return (
     <>
-      <Header title={name}>
+      <Header title={folder ? name : t('common:project')}>
         {(folder === null || folder.level !== null) && <FavoriteButton target={target} />}
         {canShare && (
           <IconButton

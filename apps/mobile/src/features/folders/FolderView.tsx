@@ -11,6 +11,7 @@ import { listFolderCards, listSubfolders, type FolderContext, type MemoFilter } 
 import { FolderContentList } from './FolderContentList';
 import { FolderHeader } from './FolderHeader';
 import { MemoListControls } from './MemoListControls';
+import { ProjectCameraButton } from './ProjectCameraButton';
 import { SelectionBar } from './SelectionBar';
 
 const PAGE_SIZE = 60;
@@ -59,17 +60,16 @@ export function FolderView({ context }: { context: FolderContext }): ReactNode {
     );
   }
 
-  const footer = selectedIds ? (
-    <SelectionBar
-      context={context}
-      cards={cards.filter(({ id }) => selectedIds.includes(id))}
-      onClose={() => setSelectedIds(null)}
-    />
-  ) : (
-    <AddMemoBar folderId={target.targetId} />
-  );
+  function renderFooter(): ReactNode {
+    if (!folder) return hasLevel(context.writeLevel, 'edit') && <ProjectCameraButton projectId={project.id} />;
+    if (!canAdd) return null;
+    if (!selectedIds) return <AddMemoBar folderId={folder.id} />;
+    const selectedCards = cards.filter(({ id }) => selectedIds.includes(id));
+    return <SelectionBar context={context} cards={selectedCards} onClose={() => setSelectedIds(null)} />;
+  }
+
   return (
-    <Screen footer={canAdd && footer}>
+    <Screen footer={renderFooter()}>
       <FolderHeader
         context={context}
         onSelectMemos={canAdd && cards.length > 0 ? () => setSelectedIds([]) : undefined}

@@ -42,7 +42,14 @@ export function AnswerInput(props: AnswerInputProps): ReactNode {
   switch (field.type) {
     case 'text':
       return (
-        <TextField label={label} error={error} multiline={field.multiline} value={text ?? ''} onChangeText={onChange} />
+        <TextField
+          label={label}
+          error={error}
+          multiline={field.multiline}
+          minLineCount={2}
+          value={text ?? ''}
+          onChangeText={onChange}
+        />
       );
     case 'number':
       return <NumberInput {...props} field={field} />;

@@ -8,7 +8,6 @@ import { memos } from '../../database/schema';
 import type { MemoCard } from '../../memos/displayed-memo';
 import { useOpenMemo } from '../../navigation/actions';
 import { useAccount } from '../../runtime/runtime-context';
-import { useDatabaseQuery } from '../../runtime/use-database-query';
 import {
   Button,
   EmptyState,
@@ -21,8 +20,9 @@ import {
   useRowLimit,
   type FieldProps,
 } from '../../ui';
-import { listCards, listProjectPhotos } from '../memos/card-queries';
+import { listCards } from '../memos/card-queries';
 import { MemoTile, TileRow, useGridColumnCount } from '../memos/MemoTile';
+import { useProjectPhotos } from '../projects/use-projects';
 import { PhotoGrid } from './PhotoGrid';
 
 const PAGE_SIZE = 60;
@@ -95,12 +95,7 @@ function PhotoPickerSheet({
   const { t } = useTranslation(['forms', 'common']);
   const columnCount = useGridColumnCount();
   const { limit, loadMore } = useRowLimit(PAGE_SIZE);
-  const { data: cards } = useDatabaseQuery({
-    key: ['projectPhotos', projectId, limit],
-    topics: [`projectMemos:${projectId}`],
-    query: (reader) => listProjectPhotos(reader, projectId, limit),
-    keepsPreviousData: true,
-  });
+  const cards = useProjectPhotos(projectId, limit);
   return (
     <Sheet
       title={t('choosePhotos')}

@@ -2,7 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useRefreshControl } from '../../api/use-refresh-control';
 import type { DisplayedMemo } from '../../memos/displayed-memo';
@@ -71,10 +71,10 @@ function MemoDetail({ context, linkedCommentId }: { context: MemoContext; linked
           refreshControl={refreshControl}
           onLoad={() => setIsListLoaded(true)}
           ListHeaderComponent={
-            <>
+            <View>
               <MemoContent context={context} />
               <SectionHeader title={t('comments.title')} />
-            </>
+            </View>
           }
           ListEmptyComponent={
             <Panel>

@@ -1,4 +1,4 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { desc, sql, type SQL } from 'drizzle-orm';
 import type { Reader } from '../../database/database';
 import { memos } from '../../database/schema';
 import type { MemoCard } from '../../memos/displayed-memo';
@@ -20,8 +20,4 @@ export async function listCards(
     .orderBy(...NEWEST_CAPTURE_FIRST)
     .limit(limit);
   return rows.map(({ card }) => card);
-}
-
-export function listProjectPhotos(reader: Reader, projectId: string, limit: number): Promise<MemoCard[]> {
-  return listCards(reader, and(eq(memos.projectId, projectId), eq(memos.kind, 'photo')), limit);
 }

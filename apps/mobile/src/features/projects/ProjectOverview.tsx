@@ -2,9 +2,13 @@ import type { Project } from '@project-documentation/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenMemo } from '../../navigation/actions';
 import { useDatabaseQuery } from '../../runtime/use-database-query';
-import { FactGrid, Row } from '../../ui';
+import { FactGrid, Panel, Row, Section, Text } from '../../ui';
 import { countOpenDefects } from '../defects/defect-queries';
+import { OfflineProjectRow } from '../files/OfflineProjectRow';
+import { MemoTile, TileRow, useGridColumnCount } from '../memos/MemoTile';
+import { useProjectPhotos } from './use-projects';
 
 /** The top of a project's Folder view. */
 export function ProjectOverview({ project }: { project: Project }): ReactNode {
@@ -18,6 +22,11 @@ export function ProjectOverview({ project }: { project: Project }): ReactNode {
   });
   return (
     <>
+      <Panel>
+        <Text role="heading" variant="heading">
+          {project.name}
+        </Text>
+      </Panel>
       <FactGrid
         facts={[
           { label: t('project.number'), value: project.projectNumber },
@@ -36,6 +45,29 @@ export function ProjectOverview({ project }: { project: Project }): ReactNode {
         title={t('defects:diary.title')}
         onPress={() => navigation.navigate('SiteDiary', { projectId })}
       />
+    </>
+  );
+}
+
+/** The end of a project's Folder view. */
+export function ProjectFooter({ projectId }: { projectId: string }): ReactNode {
+  const { t } = useTranslation('projects');
+  const openMemo = useOpenMemo();
+  const photos = useProjectPhotos(projectId, 2 * useGridColumnCount()) ?? [];
+  return (
+    <>
+      {photos.length > 0 && (
+        <Section title={t('project.latestPhotos')}>
+          <TileRow>
+            {photos.map((card) => (
+              <MemoTile key={card.id} card={card} onPress={openMemo} />
+            ))}
+          </TileRow>
+        </Section>
+      )}
+      <Section>
+        <OfflineProjectRow projectId={projectId} />
+      </Section>
     </>
   );
 }

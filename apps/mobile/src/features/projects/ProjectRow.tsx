@@ -2,11 +2,10 @@ import { radii } from '@project-documentation/design-tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDatabaseQuery } from '../../runtime/use-database-query';
 import { createStyles, Icon, joinDetails, Row, Stack, Text, UnreadDot } from '../../ui';
 import { MemoThumbnail } from '../files/MemoThumbnail';
-import { listProjectPhotos } from '../memos/card-queries';
 import type { ProjectListItem } from './project-queries';
+import { useProjectPhotos } from './use-projects';
 
 export function ProjectRow({ project, onPress }: { project: ProjectListItem; onPress: () => void }): ReactNode {
   const { t } = useTranslation('projects');
@@ -17,11 +16,7 @@ export function ProjectRow({ project, onPress }: { project: ProjectListItem; onP
       {project.hasUnreadMemos && project.status === 'active' && <UnreadDot label={t('folder.hasUnread')} />}
     </Stack>
   );
-  const { data: [newestPhoto] = [] } = useDatabaseQuery({
-    key: ['projectPhotos', project.id, 1],
-    topics: [`projectMemos:${project.id}`],
-    query: (reader) => listProjectPhotos(reader, project.id, 1),
-  });
+  const newestPhoto = useProjectPhotos(project.id, 1)?.[0];
   const cover = newestPhoto ? (
     <MemoThumbnail card={newestPhoto} style={styles.cover} />
   ) : (

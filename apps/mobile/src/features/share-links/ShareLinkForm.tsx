@@ -61,7 +61,9 @@ export function ShareLinkForm({ target }: { target: Target }): ReactNode {
             label={t('share.expiry')}
             value={expiry.value}
             onChange={expiry.onChange}
+            isRequired
             minimumDate={currentDate}
+            maximumDate={shiftDate(currentDate, 365)}
             error={fieldState.error?.message}
           />
         )}
