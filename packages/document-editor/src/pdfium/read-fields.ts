@@ -58,9 +58,7 @@ function readContent(
   type: PdfField['type'],
 ): Pick<PdfField, 'value' | 'options' | 'maxLength'> {
   if (type === 'checkbox' || type === 'radio') {
-    const option = readString(library, (...buffer) =>
-      library.FPDFAnnot_GetFormFieldExportValue(form, annotation, ...buffer),
-    );
+    const option = readString(library, (...buffer) => library.EPDFAnnot_GetButtonExportValue(annotation, ...buffer));
     return { value: library.FPDFAnnot_IsChecked(form, annotation), options: [option] };
   }
   const value = readString(library, (...buffer) => library.FPDFAnnot_GetFormFieldValue(form, annotation, ...buffer));
