@@ -1,19 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAppLink } from '../src/runtime/app-links';
 import { createTestDevice, pressButton, renderApp } from './render-app';
-import { createTestAdmin, createTestFolder, createTestUser, grantFolderAccess } from './test-server';
 
-/** A company with an admin and one folder, "Photos" in the project "Town hall". */
-export async function createTestCompany() {
-  const admin = await createTestAdmin();
-  return { admin, folder: await createTestFolder(admin) };
-}
-
-export async function createFolderMember(admin, folder, level, fields) {
-  const member = await createTestUser(admin, fields);
-  await grantFolderAccess(admin, member, folder, level);
-  return member;
-}
+export * from './test-company';
 
 /** Starts the app from a link such as `folders/<id>`. */
 export function renderAppAt(user, path, device = createTestDevice()) {
@@ -48,4 +37,11 @@ export async function drawSignature() {
   fireEvent(pad, 'responderGrant', { nativeEvent: { locationX: 10, locationY: 10 } });
   fireEvent(pad, 'responderMove', { nativeEvent: { locationX: 120, locationY: 40 } });
   await pressButton('Done');
+}
+
+/** Fills the one input of the topmost sheet and presses Return. */
+export async function submitPrompt(label, text) {
+  const input = (await screen.findAllByLabelText(label)).findLast(({ props }) => props.autoFocus);
+  fireEvent.changeText(input, text);
+  fireEvent(input, 'submitEditing');
 }
