@@ -59,7 +59,8 @@ function readContent(
 ): Pick<PdfField, 'value' | 'options' | 'maxLength'> {
   if (type === 'checkbox' || type === 'radio') {
     const option = readString(library, (...buffer) => library.EPDFAnnot_GetButtonExportValue(annotation, ...buffer));
-    return { value: library.FPDFAnnot_IsChecked(form, annotation), options: [option] };
+    const state = readString(library, (...buffer) => library.FPDFAnnot_GetStringValue(annotation, 'AS', ...buffer));
+    return { value: state !== '' && state !== 'Off', options: [option] };
   }
   const value = readString(library, (...buffer) => library.FPDFAnnot_GetFormFieldValue(form, annotation, ...buffer));
   if (type === 'dropdown') {

@@ -61,7 +61,8 @@ export function setTextAppearance(target: FormTarget, widget: Widget, text: stri
     const { fontSize, runs } = layOutFieldText(font, convertToDrawableText(font, text), size, format);
     const style = { font, fontSize, resourceName: FONT_RESOURCE_NAME };
     return [
-      ops.beginMarkedContent('Tx'),
+      // Unlike the other operators, this one does not add the slash of a name.
+      ops.beginMarkedContent('/Tx'),
       ...runs.flatMap((run) => buildTextOperators(run.text, run.baselineStart, style)),
       ops.endMarkedContent(),
     ];
