@@ -33,7 +33,7 @@ function emitLayout(view, height) {
 
 /** Jest has no layout engine, and a list renders no rows until it and they have been measured. */
 function emitListLayouts() {
-  if (screen.isDetached || !screen.toJSON()) return;
+  if (screen.isDetached) return;
   for (const list of screen.UNSAFE_root.findAll((node) => node.type === 'RCTScrollView')) {
     emitLayout(list, VIEWPORT_HEIGHT);
     for (const row of list.findAll((node) => node.type === 'View' && node.props.onLayout)) emitLayout(row, ROW_HEIGHT);
@@ -65,6 +65,7 @@ export async function renderApp(user, device = createTestDevice()) {
   render(<App runtime={phone.runtime} />);
   clearInterval(layoutInterval);
   layoutInterval = setInterval(emitListLayouts, LAYOUT_INTERVAL_MS);
+  await screen.findAllByText(/./, { includeHiddenElements: true });
   return phone;
 }
 
@@ -75,9 +76,17 @@ export async function killApp(phone) {
   await phone.kill();
 }
 
+/** A list ignores touches until its rows are measured. */
+const isTouchable = (view) => !view || (view.props.pointerEvents !== 'none' && isTouchable(view.parent));
+
 /** Waits until a control with this accessible name is enabled, and presses it. */
 export async function pressButton(name, role = 'button') {
-  fireEvent.press(await waitFor(() => screen.getAllByRole(role, { name, disabled: false }).at(-1)));
+  const button = await waitFor(() => {
+    const candidate = screen.getAllByRole(role, { name, disabled: false }).at(-1);
+    expect(isTouchable(candidate)).toBe(true);
+    return candidate;
+  });
+  fireEvent.press(button);
 }
 
 export async function typeText(label, text) {

@@ -75,7 +75,7 @@ function Camera({ navigation, route, folder, memoIds, onSaved }: CameraProps): R
   const isFocused = useIsFocused();
   const [mode, setMode] = useState(route.params.mode ?? 'photo');
   const [camera, setCamera] = useState<CameraHandle | null>(null);
-  const { position, getFields } = useNewMemoFields(route.params, folder, true);
+  const { getPosition, getFields } = useNewMemoFields(route.params, folder, true);
   const stopRecording = useCallback(() => camera?.stopRecording(), [camera]);
   const { isCapturing, startCapture } = useCapture({ getFields, stopRecording, onSaved });
   const isRecording = mode === 'video' && isCapturing;
@@ -85,7 +85,9 @@ function Camera({ navigation, route, folder, memoIds, onSaved }: CameraProps): R
   function handleShutter(): void {
     if (isRecording) stopRecording();
     else if (camera)
-      startCapture(() => (mode === 'photo' ? camera.takePhoto(position) : camera.recordVideo(MAX_RECORDING_BYTES)));
+      startCapture(() =>
+        mode === 'photo' ? camera.takePhoto(getPosition()) : camera.recordVideo(MAX_RECORDING_BYTES),
+      );
   }
 
   // Only one camera preview can be active, and it keeps the sensor on, so it exists only while the screen is in front.

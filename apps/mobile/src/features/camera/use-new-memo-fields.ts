@@ -1,6 +1,6 @@
 import type { CreateMemoInput, Position } from '@project-documentation/domain';
 import { formatDateTime } from '@project-documentation/translations';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useLanguage } from '../../i18n/use-language';
 import type { NewMemoParams } from '../../navigation/params';
 import { useDependencies, useSettings } from '../../runtime/hooks';
@@ -9,7 +9,7 @@ import type { CaptureFolder } from './capture-folder';
 const POSITION_INTERVAL_MS = 20_000;
 
 interface NewMemoFields {
-  position: Position | null;
+  getPosition: () => Position | null;
   /** The fields that a memo gets without any typing. */
   getFields: () => Omit<CreateMemoInput, 'kind'>;
 }
@@ -19,8 +19,11 @@ export function useNewMemoFields(params: NewMemoParams, folder: CaptureFolder, a
   const language = useLanguage();
   const { clock, locator, permissions } = useDependencies();
   const { isLocationEnabled } = useSettings();
-  const { data } = useQuery({
-    queryKey: ['capturePosition', asksForLocation],
+  const queryClient = useQueryClient();
+  const queryKey = ['capturePosition', asksForLocation];
+  useQuery({
+    queryKey,
+    notifyOnChangeProps: [],
     async queryFn() {
       if (asksForLocation && (await permissions.getState('location')) === 'undetermined')
         await permissions.request('location');
@@ -30,12 +33,13 @@ export function useNewMemoFields(params: NewMemoParams, folder: CaptureFolder, a
     refetchInterval: POSITION_INTERVAL_MS,
     gcTime: 0,
   });
-  const position = (isLocationEnabled && data) || null;
+  const getPosition = (): Position | null =>
+    (isLocationEnabled && queryClient.getQueryData<Position>(queryKey)) || null;
 
   return {
-    position,
+    getPosition,
     getFields: () => ({
-      ...position,
+      ...getPosition(),
       folderId: folder.id,
       title: `${folder.name}, ${formatDateTime(new Date(clock.getTime()).toISOString(), language)}`,
       pin: params.pin,

@@ -95,7 +95,7 @@ function MemoChangeEditor({ memoIds, isNewRecording }: { memoIds: string[]; isNe
         autoTags.map((tag) => (tag === kind ? t(`kinds.${kind}`) : tag)),
       )}
       onSave={async (values, initialValues) => {
-        for (const editedMemo of editedMemos) await saveMemoChanges(account, editedMemo, initialValues, values);
+        for (const memoId of memoIds) await saveMemoChanges(account, memoId, initialValues, values);
       }}
     >
       <Header title={isSingle ? t('capture:editor.editTitle') : t('memoCount', { count: memoIds.length })} />

@@ -8,6 +8,7 @@ import {
   type UpdateMemoInput,
 } from '@project-documentation/domain';
 import type { DisplayedMemo } from '../../memos/displayed-memo';
+import { getMemo } from '../../memos/get-memo';
 import { createMemo, updateChecklist, updateMemo } from '../../outbox/memo-actions';
 import type { AccountContext } from '../../runtime/account-context';
 
@@ -57,20 +58,21 @@ export async function saveNewMemo(
 /** Saves only what the user changed since initialValues, so that a colleague's changes in between survive. */
 export async function saveMemoChanges(
   context: AccountContext,
-  memo: DisplayedMemo,
+  memoId: string,
   initialValues: MemoValues,
   values: MemoValues,
 ): Promise<void> {
   const { title, description, tags, checklistItems, defect } = pickChanges(initialValues, values);
-  const otherTags = memo.tags.filter((tag) => !initialValues.tags.includes(tag));
+  const currentTags = (await getMemo(context.database, memoId))?.tags ?? [];
+  const otherTags = currentTags.filter((tag) => !initialValues.tags.includes(tag));
   const fields: UpdateMemoInput = {
     title: title?.trim() || undefined,
     description,
     tags: tags && normalizeTags([...otherTags, ...tags]),
     defect: defect && initialValues.defect ? pickChanges(initialValues.defect, defect) : undefined,
   };
-  if (Object.values(fields).some((value) => value !== undefined)) await updateMemo(context, memo.id, fields);
+  if (Object.values(fields).some((value) => value !== undefined)) await updateMemo(context, memoId, fields);
 
   const checklistChanges = checklistItems && buildChecklistChanges(initialValues.checklistItems ?? [], checklistItems);
-  if (checklistChanges) await updateChecklist(context, memo.id, checklistChanges);
+  if (checklistChanges) await updateChecklist(context, memoId, checklistChanges);
 }
