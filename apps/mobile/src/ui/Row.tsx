@@ -7,7 +7,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { createStyles, useColors, type ColorName } from './theme';
 
-export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'accessible'> {
   title: string;
   isStrong?: boolean;
   subtitle?: string;
@@ -101,7 +101,8 @@ export function SwitchRow(props: ControlRowProps & { value: boolean; onChange: (
       />
     </View>
   );
-  return <Row {...rowProps} accessory={control} />;
+  // The whole row is the touch target. Screen readers use the switch itself.
+  return <Row {...rowProps} role="none" accessible={false} accessory={control} onPress={() => onChange(!value)} />;
 }
 
 interface ChoiceRowProps extends ControlRowProps {

@@ -12,6 +12,27 @@ export interface SearchHit {
   snippet: string | null;
 }
 
+/** Ranking every match of a common word would block the database for a second at 100,000 memos. */
+const CANDIDATES_PER_HIT = 10;
+
+/** The most recently stored memos that match an FTS5 expression. */
+async function listCandidateIds(
+  reader: Reader,
+  expression: string,
+  projectId: string | undefined,
+  limit: number,
+): Promise<string[]> {
+  const isInProject = projectId ? eq(memos.projectId, projectId) : undefined;
+  const rows = await reader
+    .select({ id: memos.id })
+    .from(memoSearch)
+    .crossJoin(memos)
+    .where(and(sql`${memoSearch} MATCH ${expression}`, eq(memoRowId, memoSearch.rowid), isInProject))
+    .orderBy(desc(memoSearch.rowid))
+    .limit(limit * CANDIDATES_PER_HIT);
+  return rows.map(({ id }) => id);
+}
+
 /** Searches the memos on the device. Matches in the title rank first, and among those the ones at a word's start. */
 export async function searchDevice(
   reader: Reader,
@@ -24,6 +45,10 @@ export async function searchDevice(
 
   // Terms hold only letters, digits and spaces, so quoting makes each a literal FTS5 phrase.
   const expression = terms.map((term) => `"${term}"`).join(' AND ');
+  const candidateIds = [
+    ...(await listCandidateIds(reader, `title: (${expression})`, projectId, limit)),
+    ...(await listCandidateIds(reader, expression, projectId, limit)),
+  ];
   const titleScore = sql.join(
     terms
       .flatMap((term) => [term, ` ${term.trimStart()}`])
@@ -32,15 +57,8 @@ export async function searchDevice(
   );
   const rows = await reader
     .select({ id: memos.id, card: memos.card })
-    .from(memoSearch)
-    .crossJoin(memos)
-    .where(
-      and(
-        sql`${memoSearch} MATCH ${expression}`,
-        eq(memoRowId, memoSearch.rowid),
-        projectId ? eq(memos.projectId, projectId) : undefined,
-      ),
-    )
+    .from(memos)
+    .where(isOneOf(memos.id, candidateIds))
     .orderBy(desc(titleScore), desc(memos.createdAt))
     .limit(limit);
 

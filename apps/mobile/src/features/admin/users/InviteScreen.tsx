@@ -41,7 +41,7 @@ function InviteForm({
 }): ReactNode {
   const { t } = useTranslation(['admin', 'common']);
   const { groups } = usePeople();
-  const roleOptions = useRoleOptions();
+  const roleOptions = useRoleOptions().reverse();
   const sendRequest = useSendRequest();
   const form = useSchemaForm({
     schema: createInviteSchema,
