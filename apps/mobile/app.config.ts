@@ -17,6 +17,7 @@ const permissionTexts = {
     NSCameraUsageDescription: 'The camera records photos and videos for your projects, and scans QR labels.',
     NSMicrophoneUsageDescription: 'The microphone records audio memos and the sound of videos.',
     NSLocationWhenInUseUsageDescription: 'Your position finds the nearest project and is stored with new memos.',
+    NSLocalNetworkUsageDescription: "The app connects to your company's server, also if it is in the local network.",
     NSPhotoLibraryUsageDescription: 'You can import photos and videos from your library into a project.',
   },
   de: {
@@ -24,6 +25,7 @@ const permissionTexts = {
     NSMicrophoneUsageDescription: 'Das Mikrofon nimmt Sprachmemos und den Ton von Videos auf.',
     NSLocationWhenInUseUsageDescription:
       'Ihr Standort zeigt das nächstgelegene Projekt und wird mit neuen Memos gespeichert.',
+    NSLocalNetworkUsageDescription: 'Die App verbindet sich mit dem Server Ihrer Firma, auch im lokalen Netzwerk.',
     NSPhotoLibraryUsageDescription: 'Sie können Fotos und Videos aus Ihrer Mediathek in ein Projekt importieren.',
   },
 };

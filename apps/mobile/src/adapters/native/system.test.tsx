@@ -1,0 +1,180 @@
+import * as Location from 'expo-location';
+import { addNetworkStateListener } from 'expo-network';
+import * as ExpoNotifications from 'expo-notifications';
+import * as SecureStore from 'expo-secure-store';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { AppRegistry, AppState, DeviceEventEmitter, Linking, NativeModules, Platform } from 'react-native';
+import BackgroundFetch from 'react-native-background-fetch';
+import { registerBackgroundFetch } from './background-fetch';
+import { createBackgroundTask } from './background-task';
+import { appLifecycle, createNetwork, locator, permissions } from './device';
+import { createNotifications } from './notifications';
+import { openSqliteConnection, secureStorage } from './storage';
+import { linking } from './system-ui';
+
+jest.mock('./directories', () => ({ getAbsolutePath: () => '/data' }));
+jest.mock('expo-location');
+jest.mock('expo-network');
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getDevicePushTokenAsync: async () => ({ data: 'device-token' }),
+  scheduleNotificationAsync: jest.fn(),
+}));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
+  setItemAsync: jest.fn(),
+}));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('expo-sqlite/kv-store', () => ({}));
+jest.mock('react-native-background-fetch', () => ({
+  registerHeadlessTask: jest.fn(),
+  configure: jest.fn(async () => 2),
+  finish: jest.fn(),
+}));
+// The library's own JavaScript runs over a fake of its native module.
+jest.mock('react-native-background-actions', () => {
+  const methodNames = ['start', 'stop', 'updateNotification', 'addListener', 'removeListeners'];
+  require('react-native').NativeModules.RNBackgroundActions = Object.fromEntries(
+    methodNames.map((name) => [name, jest.fn()]),
+  );
+  return jest.requireActual('react-native-background-actions');
+});
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('backgroundTask', () => {
+  const status = { title: 'Uploading', description: 'Files left: 1', progress: 0.5 };
+  const nativeModule = NativeModules.RNBackgroundActions;
+  const task = createBackgroundTask();
+
+  beforeEach(() => {
+    jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
+    AppState.currentState = 'active';
+  });
+  afterEach(() => task.stop());
+
+  it('starts a dataSync service with its progress', async () => {
+    await task.start(status, jest.fn());
+
+    expect(nativeModule.start.mock.calls).toMatchObject([
+      [{ foregroundServiceType: ['dataSync'], progressBar: { max: 100, value: 50 } }],
+    ]);
+  });
+
+  it('starts from the background on iOS, and on Android only once the app is active', async () => {
+    AppState.currentState = 'background';
+    await task.start(status, jest.fn());
+    expect(nativeModule.start).toHaveBeenCalledTimes(Platform.select({ ios: 1, android: 0 }));
+
+    AppState.currentState = 'active';
+    await task.update(status);
+    expect(nativeModule.start).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports the expiry', async () => {
+    const handleExpiry = jest.fn();
+    await task.start(status, handleExpiry);
+
+    DeviceEventEmitter.emit('expiration');
+
+    expect(handleExpiry).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('background fetch', () => {
+  async function runHeadlessTask(runWork, timeout) {
+    registerBackgroundFetch(runWork, jest.fn());
+    await BackgroundFetch.registerHeadlessTask.mock.calls[0][0]({ taskId: 'task', timeout });
+  }
+
+  it('finishes the task also when the work fails', async () => {
+    await runHeadlessTask(() => Promise.reject(new Error('failure')), false);
+
+    expect(BackgroundFetch.finish).toHaveBeenCalledWith('task');
+  });
+
+  it('finishes the task at once when its time is up', async () => {
+    await runHeadlessTask(() => new Promise(() => undefined), true);
+
+    expect(BackgroundFetch.finish).toHaveBeenCalledWith('task');
+  });
+});
+
+describe('device', () => {
+  it('reports a connection type once, although Android repeats it', () => {
+    const listener = jest.fn();
+    createNetwork().subscribe(listener);
+
+    for (const type of ['WIFI', 'WIFI', 'VPN']) addNetworkStateListener.mock.calls[0][0]({ isConnected: true, type });
+
+    expect(listener.mock.calls).toEqual([['wifi'], ['cellular']]);
+  });
+
+  it('does not take a permission prompt for the background', () => {
+    const listener = jest.fn();
+    appLifecycle.subscribeToForeground(listener);
+
+    for (const state of ['inactive', 'background']) AppState.addEventListener.mock.calls[0][1](state);
+
+    expect(listener.mock.calls).toEqual([[false]]);
+  });
+
+  it.each([
+    [true, 'undetermined'],
+    [false, 'denied'],
+  ])('reads denied notifications with canAskAgain %s as %s', async (canAskAgain, expectedState) => {
+    ExpoNotifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain });
+
+    expect(await permissions.getState('notifications')).toBe(expectedState);
+  });
+
+  it('returns no position, and shows no dialog, with location services off', async () => {
+    Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
+
+    expect(await locator.getPosition()).toBeNull();
+    expect(Location.getCurrentPositionAsync.mock.calls).toMatchObject([[{ mayShowUserSettingsDialog: false }]]);
+  });
+
+  it("turns the share extension's link into the app's", async () => {
+    Linking.getInitialURL.mockResolvedValue('projectdocs://expo-sharing');
+
+    expect(await linking.getInitialUrl()).toBe('projectdocs://incoming-share');
+  });
+});
+
+describe('notifications', () => {
+  it("registers the platform's own push token", async () => {
+    expect(await createNotifications().getPushRegistration()).toEqual({ platform: Platform.OS, token: 'device-token' });
+  });
+
+  it('schedules nothing without the permission', async () => {
+    ExpoNotifications.getPermissionsAsync.mockResolvedValue({ granted: false });
+
+    await createNotifications().show({ id: 'id', title: 'Title' });
+
+    expect(ExpoNotifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe('storage', () => {
+  it('stores tokens so that they are readable while the screen is locked', async () => {
+    await secureStorage.setItem('tokens', 'value');
+
+    expect(SecureStore.setItemAsync).toHaveBeenCalledWith('tokens', 'value', {
+      keychainAccessible: 'afterFirstUnlock',
+    });
+  });
+
+  it('finalizes a statement that fails, because an open one would keep the database from closing', async () => {
+    const statement = {
+      executeForRawResultAsync: () => Promise.reject(new Error('disk is full')),
+      finalizeAsync: jest.fn(),
+    };
+    openDatabaseAsync.mockResolvedValue({ prepareAsync: async () => statement });
+
+    await expect((await openSqliteConnection('user.db')).execute('INSERT', [])).rejects.toThrow('disk is full');
+
+    expect(statement.finalizeAsync).toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,130 @@
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { Platform } from 'react-native';
+import { useAudioRecorder } from './audio';
+import { CameraView } from './CameraViews';
+import { DateTimePicker, DocumentView } from './Views';
+import { createWidgets } from './widgets';
+
+const mockDrawnWidgets = [];
+
+jest.mock('./storage', () => ({ preferences: { setItem: jest.fn() } }));
+jest.mock('@expo/ui/community/datetime-picker', () => ({ DateTimePicker: 'DateTimePicker' }));
+jest.mock('@expo/ui/swift-ui', () => ({}));
+jest.mock('@project-documentation/document-editor/editor.html', () => 1, { virtual: true });
+jest.mock('expo-asset', () => ({ useAssets: () => [[{ localUri: 'file:///editor.html' }]] }));
+jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-video', () => ({}));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('expo-audio', () => {
+  const mode = {};
+  const recorder = {
+    prepareToRecordAsync: async () => void (recorder.uri = 'file:///recording.m4a'),
+    record: () => expect(mode.allowsRecording).toBe(true),
+    stop: jest.fn(),
+  };
+  return {
+    RecordingPresets: {},
+    useAudioRecorder: () => recorder,
+    setAudioModeAsync: async (changes) => Object.assign(mode, changes),
+  };
+});
+// The extension evaluates the layout's source text with only SwiftUI's components and modifiers in scope.
+jest.mock('expo-widgets', () => {
+  const createNode = (type, props) => ({ type, props });
+  const componentEntries = ['HStack', 'VStack', 'Image', 'Link', 'Spacer', 'Text'].map((name) => [name, name]);
+  const scope = {
+    ...Object.fromEntries(componentEntries),
+    ...require('@expo/ui/swift-ui/modifiers'),
+    _jsx: createNode,
+    _jsxs: createNode,
+  };
+  return {
+    createWidget: (_name, layout) => ({
+      updateSnapshot: (props) =>
+        mockDrawnWidgets.push(
+          require('node:vm').runInNewContext(`(${layout})`, scope)(props, { widgetFamily: 'systemMedium' }),
+        ),
+    }),
+  };
+});
+jest.mock('react-native-android-widget', () => {
+  require('react-native').NativeModules.AndroidWidget = {
+    getWidgetInfo: async () => [{ widgetId: 1, height: 160 }],
+    drawWidgetById: (tree) => mockDrawnWidgets.push(tree),
+  };
+  return jest.requireActual('react-native-android-widget');
+});
+
+describe('CameraView', () => {
+  function renderCamera() {
+    const nativeCamera = { takePictureAsync: jest.fn(async () => ({ uri: 'file:///1.jpg' })) };
+    const ref = createRef();
+    render(<CameraView ref={ref} mode="photo" zoom={0} />, { createNodeMock: () => nativeCamera });
+    return { nativeCamera, ref };
+  }
+
+  it('has no handle before the camera is ready', () => {
+    expect(renderCamera().ref.current).toBeNull();
+  });
+
+  it.each([
+    [
+      { lat: 48.5, lng: -9.25 },
+      { GPSLatitude: 48.5, GPSLongitude: -9.25 },
+    ],
+    [null, undefined],
+  ])('writes the position %j into the EXIF data', async (position, additionalExif) => {
+    const { nativeCamera, ref } = renderCamera();
+    fireEvent(screen.root, 'cameraReady');
+
+    await ref.current.takePhoto(position);
+
+    expect(nativeCamera.takePictureAsync.mock.calls).toMatchObject([[{ exif: true, additionalExif }]]);
+  });
+});
+
+describe('useAudioRecorder', () => {
+  it('delivers the file when it is stopped before the recorder has started', async () => {
+    const recorder = renderHook(useAudioRecorder).result.current;
+
+    const recording = recorder.recordAudio();
+    recorder.stopRecording();
+
+    expect(await recording).toMatchObject({ uri: 'file:///recording.m4a', mimeType: 'audio/mp4' });
+  });
+});
+
+describe('DocumentView', () => {
+  it.each(['contentProcessDidTerminate', 'renderProcessGone'])('replaces the WebView after %s', (eventName) => {
+    render(<DocumentView />);
+    const firstView = screen.root;
+
+    fireEvent(firstView, eventName);
+
+    expect(screen.root === firstView).toBe(false);
+  });
+});
+
+describe('DateTimePicker', () => {
+  it('closes after a choice on Android only', () => {
+    const handleClose = jest.fn();
+    render(<DateTimePicker mode="date" onChange={jest.fn()} onClose={handleClose} />);
+
+    fireEvent(screen.root, 'valueChange', {}, new Date());
+
+    expect(handleClose).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
+  });
+});
+
+describe('widgets', () => {
+  it("draws the camera's link and the favourites", async () => {
+    const capture = { title: 'New photo memo', subtitle: 'Roof', url: 'projectdocs://camera/1' };
+    const favorite = { title: 'Town hall', subtitle: '', url: 'projectdocs://projects/2' };
+
+    await act(() => createWidgets().publishSnapshot({ capture, favorites: [favorite], emptyText: '' }));
+
+    expect(JSON.stringify(mockDrawnWidgets)).toMatch(/camera\/1.*New photo memo.*projects\/2.*Town hall/);
+  });
+});
