@@ -330,7 +330,9 @@ CREATE TABLE "reports" (
 	"input" jsonb NOT NULL,
 	"state" text NOT NULL,
 	"progress" double precision DEFAULT 0 NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"memo_ids" uuid[] NOT NULL,
+	"related_memo_ids" uuid[] NOT NULL,
 	"error_code" text,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL

@@ -4,7 +4,7 @@ import packageJson from '../package.json' with { type: 'json' };
 
 // Workspace packages are TypeScript source and must be bundled. The others consist of hundreds of small modules,
 // which take longer to load one by one than the rest of the start.
-const BUNDLED_PACKAGE_PATTERN = /^(@project-documentation\/.*|zod|drizzle-orm|date-fns|jose)$/;
+const BUNDLED_PACKAGE_PATTERN = /^(@project-documentation\/.*|zod|drizzle-orm|date-fns|jose|lucide-static)$/;
 
 await rm('dist', { recursive: true, force: true });
 const { metafile } = await build({

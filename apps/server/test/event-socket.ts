@@ -15,5 +15,18 @@ export async function openEventSocket(client: TestClient, queryString = '') {
   socket.on('message', (message) => events.push(JSON.parse(String(message))));
   const closeCode = once(socket, 'close').then(([code]) => code);
   await Promise.race([once(socket, 'message'), closeCode]);
-  return { events, closeCode, listMemoIds: () => events.flatMap((event) => ('memoId' in event ? [event.memoId] : [])) };
+
+  /** Resolves when everything that the server sent before now has arrived. */
+  async function flushEvents() {
+    if (socket.readyState !== WebSocket.OPEN) return;
+    socket.ping();
+    await once(socket, 'pong');
+  }
+
+  return {
+    flushEvents,
+    events,
+    closeCode,
+    listMemoIds: () => events.flatMap((event) => ('memoId' in event ? [event.memoId] : [])),
+  };
 }

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { milliseconds, type Duration } from 'date-fns';
 import { startTestServer, type TestServer, type TestServerOptions } from './test-server';
 
@@ -29,7 +29,10 @@ export function advanceClock(duration: Duration) {
 /** Waits until no job is running or due. */
 export async function waitForJobs({ services }: Pick<TestServer, 'services'> = server) {
   const query = sql`select task_identifier from graphile_worker.jobs where locked_at is not null or (run_at <= now() and attempts < max_attempts)`;
-  await expect.poll(async () => (await services.database.execute(query)).rows, { interval: 15 }).toEqual([]);
+  await vi.waitFor(async () => expect((await services.database.execute(query)).rows).toEqual([]), {
+    interval: 15,
+    timeout: 60_000,
+  });
 }
 
 /** Runs the jobs with the given name that wait for a delay or a retry. */

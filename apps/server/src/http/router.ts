@@ -26,6 +26,7 @@ type Operation<R extends Route, Result> = (context: CallerContext, request: Pars
 export interface Router {
   app: FastifyInstance;
   services: Services;
+  limitRequest: RequestLimiter;
   addRoute<R extends Route>(route: R, operation: Operation<R, RouteResponse<R>>): void;
   addFileRoute<R extends Route & { returnsFile: true }>(route: R, operation: Operation<R, FileResponse>): void;
   addPublicRoute<R extends Route & { authentication: 'none' }>(
@@ -78,6 +79,7 @@ export function createRouter(app: FastifyInstance, services: Services, limitRequ
   return {
     app,
     services,
+    limitRequest,
     addRoute: (route, operation) => registerRoute(route, (request) => operation(buildContext(request), request)),
     addFileRoute: (route, operation) =>
       registerRoute(route, async (request, reply) =>

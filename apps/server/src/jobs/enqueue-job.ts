@@ -5,17 +5,17 @@ import { JOB_DEFINITIONS, type JobName } from './job-definitions';
 import type { JobPayload } from './job-handlers';
 
 interface JobOptions {
-  /** Jobs with the same queueName run one at a time. */
-  queueName?: string;
+  /** A process runs jobs with the same key one at a time. */
+  concurrencyKey?: string;
   delaySeconds?: number;
   /** Lower numbers run first. */
   priority?: number;
 }
 
 const addJob = prepareQuery('add_job', (database) => {
-  const job = createPlaceholders('name', 'payload', 'queueName', 'delaySeconds', 'maxAttempts', 'priority');
+  const job = createPlaceholders('name', 'payload', 'flags', 'delaySeconds', 'maxAttempts', 'priority');
   return database.select({ id: sql`id` }).from(sql`graphile_worker.add_job(
-    ${job.name}, ${job.payload}, queue_name => ${job.queueName}, max_attempts => ${job.maxAttempts},
+    ${job.name}, ${job.payload}, flags => ${job.flags}, max_attempts => ${job.maxAttempts},
     priority => ${job.priority}, run_at => now() + make_interval(secs => ${job.delaySeconds}))`);
 });
 
@@ -26,7 +26,14 @@ export async function enqueueJob<Name extends JobName>(
   payload: JobPayload<Name>,
   options: JobOptions = {},
 ): Promise<void> {
-  const { queueName = null, delaySeconds = 0, priority = 0 } = options;
+  const { concurrencyKey, delaySeconds = 0, priority = 0 } = options;
   const { maxAttempts } = JOB_DEFINITIONS[name];
-  await addJob(database, { name, payload: JSON.stringify(payload), queueName, delaySeconds, maxAttempts, priority });
+  await addJob(database, {
+    name,
+    payload: JSON.stringify(payload),
+    flags: concurrencyKey ? [concurrencyKey] : null,
+    delaySeconds,
+    maxAttempts,
+    priority,
+  });
 }

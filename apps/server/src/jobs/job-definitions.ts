@@ -21,6 +21,9 @@ export const JOB_DEFINITIONS = {
   sendMail: { pool: 'mail', maxAttempts: 12 },
   sendPush: { pool: 'push', maxAttempts: 6 },
   deliverWebhook: { pool: 'webhooks', maxAttempts: 8 },
+  generateReport: { pool: 'reports', maxAttempts: 8 },
+  createDailyCheckpoints: { pool: 'maintenance', maxAttempts: 5 },
+  timestampCheckpoint: { pool: 'maintenance', maxAttempts: 100 },
   deleteFiles: { pool: 'maintenance', maxAttempts: 25 },
   purgeCompany: { pool: 'maintenance', maxAttempts: 25 },
   removeExpiredData: { pool: 'maintenance', maxAttempts: 1 },
@@ -29,4 +32,7 @@ export const JOB_DEFINITIONS = {
 export type JobName = keyof typeof JOB_DEFINITIONS;
 
 /** Cron patterns in UTC. */
-export const JOB_SCHEDULES: Partial<Record<JobName, string>> = { removeExpiredData: '17 * * * *' };
+export const JOB_SCHEDULES: Partial<Record<JobName, string>> = {
+  removeExpiredData: '17 * * * *',
+  createDailyCheckpoints: '0 1 * * *',
+};

@@ -1,12 +1,12 @@
 import { EventEmitter } from 'node:events';
-import { Logger, parseCronItems, run, type Runner, type TaskList, type WorkerEvents } from 'graphile-worker';
+import { millisecondsInDay } from 'date-fns/constants';
+import { Logger, parseCronItems, run, type Runner, type WorkerEvents } from 'graphile-worker';
 import { createConnectionPool } from '../database/database';
-import { unwrapQueryError } from '../database/database-errors';
 import { isFfmpegAvailable } from '../features/media/ffmpeg';
 import type { Services } from '../services';
 import { CONCURRENCY_BY_POOL, JOB_DEFINITIONS, JOB_SCHEDULES, type JobName } from './job-definitions';
-import { jobHandlers } from './job-handlers';
 import { startJobRecovery } from './job-recovery';
+import { createTaskOptions } from './task-options';
 
 /** New jobs wake a worker at once. Polling finds only retries and delayed jobs. */
 const POLL_INTERVAL_MS = 5_000;
@@ -17,18 +17,6 @@ async function listRunnableJobs({ logger }: Services): Promise<JobName[]> {
   if (await isFfmpegAvailable()) return jobNames;
   logger.warn('ffmpeg or ffprobe is not on PATH: videos are stored, and their jobs wait for a start with ffmpeg');
   return jobNames.filter((name) => name !== 'processRecording');
-}
-
-function buildTaskList(services: Services, jobNames: JobName[]): TaskList {
-  const buildTask = (name: JobName) => async (payload: unknown) => {
-    try {
-      await jobHandlers[name](services, payload as never);
-    } catch (error) {
-      // graphile-worker logs and stores the message.
-      throw unwrapQueryError(error);
-    }
-  };
-  return Object.fromEntries(jobNames.map((name) => [name, buildTask(name)]));
 }
 
 /** Returns the function that waits for running jobs and then stops the workers. */
@@ -50,7 +38,19 @@ export async function startWorkers(services: Services): Promise<() => Promise<vo
     const jobNames = runnableJobs.filter((name) => JOB_DEFINITIONS[name].pool === poolName);
     const cronItems = jobNames.flatMap((task) => {
       const match = JOB_SCHEDULES[task];
-      return match ? [{ task, match, options: { maxAttempts: JOB_DEFINITIONS[task].maxAttempts } }] : [];
+      return match
+        ? [
+            {
+              task,
+              match,
+              options: {
+                maxAttempts: JOB_DEFINITIONS[task].maxAttempts,
+                backfillPeriod: millisecondsInDay,
+                jobKey: task,
+              },
+            },
+          ]
+        : [];
     });
     const events: WorkerEvents = new EventEmitter();
     events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
@@ -61,7 +61,7 @@ export async function startWorkers(services: Services): Promise<() => Promise<vo
       events,
       noHandleSignals: true,
       pollInterval: POLL_INTERVAL_MS,
-      taskList: buildTaskList(services, jobNames),
+      ...createTaskOptions(services, jobNames),
       parsedCronItems: parseCronItems(cronItems),
     });
   }

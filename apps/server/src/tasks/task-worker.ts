@@ -6,6 +6,19 @@ const taskLoaders = {
   renderPhoto: async () => (await import('../features/media/render-image')).renderPhoto,
   inspectPdf: async () => (await import('../features/media/inspect-pdf')).inspectPdf,
   extractOfficeText: async () => (await import('../features/media/extract-office-text')).extractOfficeText,
+  applyPdfOperations: async () =>
+    (await import('../features/documents/rendering/apply-pdf-operations')).applyPdfOperations,
+  applyPhotoOperations: async () =>
+    (await import('../features/documents/rendering/apply-photo-operations')).applyPhotoOperations,
+  renderFormPdf: async () => (await import('../features/forms/render-form-pdf')).renderFormPdf,
+  renderPlanExcerpts: async () => (await import('../features/pins/render-plan-excerpts')).renderPlanExcerpts,
+  renderSpreadsheet: async () => (await import('../features/printing/render-spreadsheet')).renderSpreadsheet,
+  renderReportPdf: async () => (await import('../features/reports/render-report-pdf')).renderReportPdf,
+  renderReportDocx: async () => (await import('../features/reports/word/render-report-docx')).renderReportDocx,
+  validateWordTemplate: async () =>
+    (await import('../features/reports/word/validate-word-template')).validateWordTemplate,
+  mergePdfs: async () => (await import('../features/site-diary/merge-pdfs')).mergePdfs,
+  renderExportOverview: async () => (await import('../features/export/render-overview')).renderExportOverview,
 };
 
 export type TaskName = keyof typeof taskLoaders;

@@ -124,7 +124,10 @@ export const reports = pgTable(
     input: jsonb().$type<CreateReportInput>().notNull(),
     state: text().$type<Report['state']>().notNull(),
     progress: doublePrecision().notNull().default(0),
+    attemptCount: integer().notNull().default(0),
     memoIds: uuid().array().notNull(),
+    /** Plans and repair photos that the report shows too. */
+    relatedMemoIds: uuid().array().notNull(),
     errorCode: text().$type<ErrorCode>(),
     createdBy: uuid().notNull(),
     createdAt: timestamp().notNull(),

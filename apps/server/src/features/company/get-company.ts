@@ -3,6 +3,8 @@ import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database';
 import { getOnlyRow, prepareQuery } from '../../database/queries';
 import { companies, companyLogos } from '../../database/schema';
+import { requireRow } from '../../errors';
+import type { FileResponse } from '../../http/send-file';
 
 /** Both a request context and a transaction have this shape. */
 export interface CompanyScope {
@@ -24,4 +26,8 @@ export function getCompany({ database, user }: CompanyScope): Promise<Company> {
 export async function findCompanyLogo({ database, user }: CompanyScope): Promise<Buffer | undefined> {
   const [logo] = await database.select().from(companyLogos).where(eq(companyLogos.companyId, user.companyId));
   return logo?.png;
+}
+
+export async function getLogoFile(scope: CompanyScope): Promise<FileResponse> {
+  return { content: requireRow(await findCompanyLogo(scope), 'the logo'), mimeType: 'image/png', fileName: 'logo.png' };
 }

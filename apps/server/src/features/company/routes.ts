@@ -1,7 +1,6 @@
 import { routes } from '@project-documentation/domain';
-import { requireRow } from '../../errors';
 import type { Router } from '../../http/router';
-import { findCompanyLogo, getCompany } from './get-company';
+import { getCompany, getLogoFile } from './get-company';
 import { getStorageUsage } from './storage-usage';
 import { setCompanyLogo, updateCompany } from './update-company';
 
@@ -10,9 +9,5 @@ export function registerCompanyRoutes(router: Router): void {
   router.addRoute(routes.updateCompany, (context, { body }) => updateCompany(context, body));
   router.addRoute(routes.setCompanyLogo, (context, { body }) => setCompanyLogo(context, body.imageBase64));
   router.addRoute(routes.getStorageUsage, getStorageUsage);
-  router.addFileRoute(routes.getCompanyLogo, async (context) => ({
-    content: requireRow(await findCompanyLogo(context), 'the logo'),
-    mimeType: 'image/png',
-    fileName: 'logo.png',
-  }));
+  router.addFileRoute(routes.getCompanyLogo, getLogoFile);
 }

@@ -1,5 +1,5 @@
 import { ApiError } from '@project-documentation/domain';
-import { and, arrayContains, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, sql } from 'drizzle-orm';
 import {
   auditEvents,
   checklistItems,
@@ -45,7 +45,12 @@ export async function eraseMemo(context: RequestContext, memoId: string): Promis
     const uploadRows = await database.delete(uploads).where(eq(uploads.memoId, memoId)).returning();
     const reportRows = await database
       .delete(reports)
-      .where(and(eq(reports.companyId, memo.companyId), arrayContains(reports.memoIds, [memoId])))
+      .where(
+        and(
+          eq(reports.companyId, memo.companyId),
+          sql`${memoId} = any(${reports.memoIds} || ${reports.relatedMemoIds})`,
+        ),
+      )
       .returning();
     for (const table of [comments, checklistItems, notifications, searchEntries])
       await database.delete(table).where(eq(table.memoId, memoId));

@@ -21,12 +21,14 @@ import { getUser, listUsers } from '../users/list-users';
 import { applyUserChanges } from '../users/update-user';
 import { scheduleCompanyDeletion } from './delete-company';
 import { deleteStoredResponses } from './erase-memo';
+import { eraseMentions } from './erase-mentions';
 
 /** The user's memos and comments are the company's records, and stay under a neutral name. */
 async function erasePersonalData(transaction: Transaction, userId: string): Promise<User> {
   const { database } = transaction;
   const previous = await getUser(transaction, userId);
   const displayName = documentTranslations[transaction.user.language].anonymizedUser;
+  await eraseMentions(transaction, previous, displayName);
   const user = await applyUserChanges(transaction, previous, {
     active: false,
     displayName,
@@ -41,7 +43,7 @@ async function erasePersonalData(transaction: Transaction, userId: string): Prom
     .update(auditEvents)
     .set({ details: null, nonce: null })
     .where(and(eq(auditEvents.companyId, user.companyId), eq(auditEvents.subjectId, userId)));
-  await deleteStoredResponses(transaction, previous.email);
+  for (const text of [previous.email, `@${previous.displayName}`]) await deleteStoredResponses(transaction, text);
   await appendAuditEvent(transaction, { type: 'user-anonymized', subjectId: userId });
   return user;
 }

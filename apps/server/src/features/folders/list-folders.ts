@@ -18,11 +18,15 @@ export async function getFolder({ database, user }: UserScope, folderId: string)
 }
 
 /** Returns the readable folders and their ancestors, in depth-first order. */
-export async function listVisibleFolders(database: Database, access: ProjectAccess): Promise<Folder[]> {
+export async function listVisibleFolders(
+  database: Database,
+  access: ProjectAccess,
+  { includeDeleted = false } = {},
+): Promise<Folder[]> {
   const rows = await database
     .select()
     .from(folders)
-    .where(and(eq(folders.projectId, access.project.id), not(folders.deleted)))
+    .where(and(eq(folders.projectId, access.project.id), includeDeleted ? undefined : not(folders.deleted)))
     .orderBy(folders.order, folders.id);
   const allFolders = rows.map((row) => toFolder(access, row));
   const visibleIds = new Set(allFolders.flatMap((folder) => (folder.level ? folder.pathIds : [])));

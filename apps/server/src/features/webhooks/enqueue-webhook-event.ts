@@ -23,14 +23,17 @@ const selectSubscribedWebhooks = prepareQuery('select_subscribed_webhooks', (dat
     ),
 );
 
-/** One queue per webhook, so that a slow receiver occupies at most one worker. */
+/** The concurrency key keeps a slow receiver from occupying more than one worker. */
 export function enqueueDeliveryAttempt(
   database: Database,
   delivery: Pick<WebhookDelivery, 'id' | 'webhookId' | 'attemptCount'>,
   delaySeconds = 0,
 ): Promise<void> {
   const payload = { deliveryId: delivery.id, attemptCount: delivery.attemptCount };
-  return enqueueJob(database, 'deliverWebhook', payload, { queueName: `webhook:${delivery.webhookId}`, delaySeconds });
+  return enqueueJob(database, 'deliverWebhook', payload, {
+    concurrencyKey: `webhook:${delivery.webhookId}`,
+    delaySeconds,
+  });
 }
 
 export async function insertDelivery(
