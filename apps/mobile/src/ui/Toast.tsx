@@ -1,6 +1,6 @@
 import { radii, spacing } from '@project-documentation/design-tokens';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Banner } from './Banner';
@@ -26,11 +26,11 @@ export function Toast({ content, onClose }: { content: ToastContent; onClose: ()
 
   const toast = (
     <View style={[styles.container, { top: top + HEADER_HEIGHT }]}>
-      <View style={styles.toast}>
+      <Pressable accessible={false} onPress={onClose} style={styles.toast}>
         <ThemeOverride value={isDark ? 'light' : 'dark'}>
           <Banner {...content} />
         </ThemeOverride>
-      </View>
+      </Pressable>
     </View>
   );
   if (Platform.OS !== 'ios') return toast;
@@ -39,7 +39,13 @@ export function Toast({ content, onClose }: { content: ToastContent; onClose: ()
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   toast: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

@@ -70,10 +70,12 @@ export function FolderView({ context }: { context: FolderContext }): ReactNode {
 
   return (
     <Screen footer={renderFooter()}>
-      <FolderHeader
-        context={context}
-        onSelectMemos={canAdd && cards.length > 0 ? () => setSelectedIds([]) : undefined}
-      />
+      {!(canAdd && selectedIds) && (
+        <FolderHeader
+          context={context}
+          onSelectMemos={canAdd && cards.length > 0 ? () => setSelectedIds([]) : undefined}
+        />
+      )}
       {folder && (
         <Toolbar>
           <Inline gap="xs">

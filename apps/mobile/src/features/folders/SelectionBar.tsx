@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MemoCard } from '../../memos/displayed-memo';
 import { useAccount } from '../../runtime/runtime-context';
-import { IconButton, Inline, Stack, Text } from '../../ui';
+import { Button, Header, IconButton, Inline, Text } from '../../ui';
 import { AddTagsSheet } from '../memos/AddTagsSheet';
 import { MoveMemosSheet } from '../memos/MoveMemosSheet';
 import { useConfirmMemoDeletion } from '../memos/use-confirm-memo-deletion';
@@ -15,7 +15,7 @@ interface SelectionBarProps {
   onClose: () => void;
 }
 
-/** Moves, tags or deletes the selected memos. */
+/** Moves, tags or deletes the selected memos. It also takes over the header. */
 export function SelectionBar({ context, cards, onClose }: SelectionBarProps): ReactNode {
   const { t } = useTranslation(['projects', 'common']);
   const { userId } = useAccount();
@@ -37,15 +37,14 @@ export function SelectionBar({ context, cards, onClose }: SelectionBarProps): Re
   };
   return (
     <>
+      <Header title={t('selection.count', { count: cards.length })}>
+        <IconButton icon="x" label={t('common:cancel')} onPress={onClose} />
+      </Header>
       {!canDelete && <Text variant="caption">{t('selection.ownOnly')}</Text>}
       <Inline gap="xs">
-        <IconButton icon="x" color="textMuted" label={t('common:cancel')} onPress={onClose} />
-        <Stack fill>
-          <Text variant="label" aria-live="polite">
-            {t('selection.count', { count: cards.length })}
-          </Text>
-        </Stack>
-        <IconButton
+        <Button
+          variant="secondary"
+          fill
           icon="folder-input"
           label={t('common:move')}
           isDisabled={isEmpty || !canMove}

@@ -9,7 +9,7 @@ import {
 } from '@project-documentation/domain';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Panel, SectionHeader, Text } from '../../ui';
+import { Button, Field, Panel, SectionHeader, Text } from '../../ui';
 import { AnswerInput } from './AnswerInput';
 import { PhotoInput } from './PhotoInput';
 import { RowsInput } from './RowsInput';
@@ -52,13 +52,15 @@ export function FormInputs({ folder, fields, answers, getError, onChange, onSign
         return <PhotoInput key={field.id} {...props} folder={folder} memoIds={getAnswerValues(answer)} />;
       case 'signature':
         return (
-          <Button
-            key={field.id}
-            label={t('signAs', { label: field.label })}
-            icon="signature"
-            variant="secondary"
-            onPress={() => onSign(field)}
-          />
+          <Field key={field.id} label={field.label}>
+            <Button
+              label={t('sign')}
+              accessibilityLabel={t('signAs', { label: field.label })}
+              icon="signature"
+              variant="secondary"
+              onPress={() => onSign(field)}
+            />
+          </Field>
         );
       default:
         return <AnswerInput key={field.id} {...props} field={field} answer={answer} />;

@@ -26,15 +26,17 @@ export function ProjectRow({ project, onPress }: { project: ProjectListItem; onP
   );
   const reference = joinDetails([project.projectNumber, project.customerName]);
   return (
-    <Row
-      leading={cover}
-      title={project.name}
-      isStrong
-      subtitle={project.address ?? undefined}
-      trailing={marks}
-      onPress={onPress}
-    >
-      {reference !== '' && <Text variant="caption">{reference}</Text>}
+    <Row leading={cover} title={project.name} isStrong trailing={marks} onPress={onPress}>
+      {project.address ? (
+        <Text variant="secondary" numberOfLines={1}>
+          {project.address}
+        </Text>
+      ) : null}
+      {reference !== '' && (
+        <Text variant="caption" numberOfLines={1}>
+          {reference}
+        </Text>
+      )}
     </Row>
   );
 }
