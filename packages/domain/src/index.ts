@@ -47,3 +47,4 @@ export * from './rules/site-diary';
 export * from './routes/route';
 export * from './routes/routes';
 export { EVENTS_PATH } from './routes/sync-routes';
+export * from './rules/matches-search';

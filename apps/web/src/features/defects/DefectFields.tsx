@@ -1,0 +1,64 @@
+import { Group, Select, TextInput, type ComboboxItem } from '@mantine/core';
+import { LIMITS, listMentionCandidates, normalizeText, type DefectChanges } from '@project-documentation/domain';
+import { useState, type ReactNode } from 'react';
+import { useCompany } from '../../api/use-company';
+import { defectText, desktopText } from '../../i18n/texts';
+import { getAssigneeKey, indexAssignees, useDefects, useGetAssigneeName } from './defect-hooks';
+
+interface DefectFieldsProps {
+  projectId: string;
+  value: DefectChanges;
+  isReadOnly?: boolean;
+  onChange: (changes: DefectChanges) => void;
+}
+
+export function DefectFields({
+  projectId,
+  value: { assignee, dueDate },
+  isReadOnly,
+  onChange,
+}: DefectFieldsProps): ReactNode {
+  const { users, groups } = useCompany();
+  const getAssigneeName = useGetAssigneeName();
+  const [searchText, setSearchText] = useState('');
+  const knownAssignees = [
+    ...listMentionCandidates(users, groups).map(({ type, id }) => ({ type, id })),
+    ...(useDefects(projectId).data ?? []).map(({ defect }) => defect?.assignee),
+    assignee,
+  ];
+  // Any other typed name is offered as a new outside firm.
+  const typedName = normalizeText(searchText);
+  const isNewName = typedName !== '' && !knownAssignees.map(getAssigneeName).includes(typedName);
+  const assigneesByKey = indexAssignees([...knownAssignees, isNewName ? { type: 'firm', name: typedName } : null]);
+  const listOptions = (isFirm: boolean): ComboboxItem[] =>
+    [...assigneesByKey].flatMap(([value, option]) =>
+      (option.type === 'firm') === isFirm ? { value, label: getAssigneeName(option) } : [],
+    );
+
+  return (
+    <Group align="start" gap={8} wrap="nowrap">
+      <Select
+        flex={1}
+        searchable
+        clearable
+        readOnly={isReadOnly}
+        label={defectText.assignee}
+        placeholder={desktopText.assigneePlaceholder}
+        maxLength={LIMITS.maxNameLength}
+        data={[...listOptions(false), { group: defectText.outsideFirm, items: listOptions(true) }]}
+        value={assignee ? getAssigneeKey(assignee) : null}
+        onSearchChange={setSearchText}
+        onChange={(key) => onChange({ assignee: assigneesByKey.get(key ?? '') ?? null })}
+      />
+      <TextInput
+        key={dueDate}
+        type="date"
+        w={140}
+        readOnly={isReadOnly}
+        label={defectText.dueDate}
+        defaultValue={dueDate ?? ''}
+        onBlur={({ target }) => target.value !== (dueDate ?? '') && onChange({ dueDate: target.value || null })}
+      />
+    </Group>
+  );
+}

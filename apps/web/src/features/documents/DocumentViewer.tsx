@@ -1,0 +1,185 @@
+import { Alert, Button, Text } from '@mantine/core';
+import {
+  addDraftOperation,
+  buildEditorPins,
+  listMovableOperationIds,
+  listOperationsToSave,
+  MARK_COLORS,
+  redoDraftOperation,
+  undoDraftOperation,
+  type DocumentPoint,
+  type EditorEvent,
+  type EditorTool,
+} from '@project-documentation/document-editor';
+import type { EditorHandle } from '@project-documentation/document-editor/view';
+import { hasLevel, type Memo, type MemoVersion } from '@project-documentation/domain';
+import { formatMessage } from '@project-documentation/translations';
+import { useMutation } from '@tanstack/react-query';
+import {
+  MapPinPlusIcon,
+  Redo2Icon,
+  SignatureIcon,
+  TextCursorInputIcon,
+  Undo2Icon,
+  type LucideIcon,
+} from 'lucide-react';
+import { useRef, useState, type ReactNode } from 'react';
+import { commonText, desktopText, editorText, planText } from '../../i18n/texts';
+import { useUrlParameters } from '../../navigation/use-url-parameters';
+import { IconButton } from '../../ui/buttons';
+import { confirmDiscarding, openDialog } from '../../ui/dialogs';
+import { showError, showSuccess } from '../../ui/feedback';
+import { FullScreenView } from '../../ui/FullScreenView';
+import type { MemoContext } from '../memos/memo-context';
+import { NewMemoForm } from '../memos/memo-forms';
+import { VersionDownloadLink } from '../memos/memo-tabs';
+import { MemoStepButtons } from '../memos/MemoStepButtons';
+import { PinList } from '../pins/PinList';
+import { usePlanPins } from '../pins/use-plan-pins';
+import { DocumentCanvas } from './DocumentCanvas';
+import { EditorToolbar } from './EditorToolbar';
+import { requestSignature, type Signature } from './SignatureDialog';
+import { useDocumentDraft } from './use-document-draft';
+
+function findNotice(memo: Memo, { id, number, signed, editRestriction }: MemoVersion, canEdit: boolean): string | null {
+  if (id !== memo.currentVersionId) return formatMessage(planText.outdated, { number });
+  const restriction = signed ? 'signed' : editRestriction;
+  return canEdit && restriction ? editorText.restrictions[restriction] : null;
+}
+
+export function DocumentViewer({ version, ...context }: MemoContext & { version: MemoVersion }): ReactNode {
+  const { memo, projectData, writeLevel } = context;
+  const { openMemo } = useUrlParameters();
+  const editorRef = useRef<EditorHandle>(null);
+  const [tool, setTool] = useState<EditorTool>('pan');
+  const [color, setColor] = useState<string>(MARK_COLORS.red);
+  /** Null until the document is open. */
+  const [fieldCount, setFieldCount] = useState<number | null>(null);
+  const { draft, baseVersions, changeDraft, discardDraft, saveDraft } = useDocumentDraft(memo, version);
+  const planPins = usePlanPins(memo, editorRef, fieldCount !== null);
+
+  const canEdit = hasLevel(writeLevel, 'edit') && version.id === memo.currentVersionId && !memo.formTemplateVersionId;
+  const canSign = canEdit && version.editRestriction !== 'password' && version.editRestriction !== 'damaged';
+  const canAnnotate = canSign && !version.signed;
+  const canPin =
+    writeLevel !== null &&
+    !memo.formTemplateVersionId &&
+    projectData.folders.some(({ level }) => hasLevel(level, 'edit'));
+  const hasChanges = listOperationsToSave(draft).length > 0;
+  const notice = findNotice(memo, version, canEdit);
+
+  const saving = useMutation({
+    mutationFn: saveDraft,
+    onMutate: () => setTool('pan'),
+    onError: showError,
+    onSuccess: ({ memoId }) => (memoId === memo.id ? showSuccess(planText.savedAsVersion) : openMemo(memoId)),
+  });
+
+  function reportDefect(point: DocumentPoint): void {
+    setTool('pan');
+    const initialFields = {
+      kind: 'note',
+      folderId: memo.folderId,
+      pin: { planMemoId: memo.id, ...point },
+      defect: {},
+    } as const;
+    openDialog(desktopText.newDefect, <NewMemoForm projectData={projectData} initialFields={initialFields} />, 'lg');
+  }
+
+  function handleEvent(event: EditorEvent): void {
+    if (event.type === 'opened') setFieldCount(event.fieldCount);
+    if (event.type === 'operation' && !saving.isPending) changeDraft(addDraftOperation(draft, event.operation));
+    if (event.type === 'pin-pressed') planPins.selectPin(event.pinId);
+    if ((event.type === 'point-picked' || event.type === 'long-pressed') && canPin) reportDefect(event.point);
+  }
+
+  function placeSignature(signature: Signature): void {
+    setTool('pan');
+    editorRef.current?.runCommand({ type: 'place-signature', ...signature });
+  }
+
+  const actions = (
+    <>
+      <MemoStepButtons handlesArrowKeys={!hasChanges} />
+      <VersionDownloadLink version={version} />
+      {hasChanges && (
+        <Button variant="default" onClick={() => confirmDiscarding(discardDraft)}>
+          {commonText.discard}
+        </Button>
+      )}
+      {canSign && (
+        <Button variant="filled" disabled={!hasChanges} loading={saving.isPending} onClick={() => saving.mutate()}>
+          {commonText.save}
+        </Button>
+      )}
+    </>
+  );
+  const renderToolButton = (name: EditorTool, Icon: LucideIcon, label: string): ReactNode => (
+    <Button
+      size="xs"
+      variant={tool === name ? 'light' : 'default'}
+      aria-pressed={tool === name}
+      leftSection={<Icon size={14} />}
+      onClick={() => setTool(tool === name ? 'pan' : name)}
+    >
+      {label}
+    </Button>
+  );
+
+  return (
+    <FullScreenView title={memo.title} actions={actions} onClose={() => openMemo(memo.id)}>
+      {(canSign || canPin) && (
+        <div className="toolbar">
+          {canAnnotate && <EditorToolbar tool={tool} color={color} onToolChange={setTool} onColorChange={setColor} />}
+          {canAnnotate && Boolean(fieldCount) && renderToolButton('fill', TextCursorInputIcon, editorText.fillForm)}
+          {canSign && (
+            <Button
+              size="xs"
+              variant="default"
+              leftSection={<SignatureIcon size={14} />}
+              disabled={fieldCount === null}
+              onClick={() => requestSignature(editorText.sign, placeSignature)}
+            >
+              {editorText.sign}
+            </Button>
+          )}
+          {canPin && renderToolButton('point', MapPinPlusIcon, desktopText.newDefect)}
+          <Text c="dimmed" flex={1} truncate>
+            {tool === 'point'
+              ? desktopText.pickPoint
+              : listMovableOperationIds(draft).length > 0 && editorText.placeSignature}
+          </Text>
+          <IconButton
+            icon={Undo2Icon}
+            label={editorText.undo}
+            bg="none"
+            disabled={draft.operations.length === 0}
+            onClick={() => changeDraft(undoDraftOperation(draft))}
+          />
+          <IconButton
+            icon={Redo2Icon}
+            label={editorText.redo}
+            bg="none"
+            disabled={draft.undoneOperations.length === 0}
+            onClick={() => changeDraft(redoDraftOperation(draft))}
+          />
+        </div>
+      )}
+      {notice && (
+        <Alert color="warning" radius={0} flex="none">
+          {notice}
+        </Alert>
+      )}
+      <div className="columns">
+        <DocumentCanvas
+          editorRef={editorRef}
+          versions={baseVersions}
+          draft={draft}
+          state={{ tool, color, pins: buildEditorPins(planPins.memos), selectedPinId: planPins.selectedId }}
+          onEvent={handleEvent}
+        />
+        {planPins.hasPins && <PinList planPins={planPins} />}
+      </div>
+    </FullScreenView>
+  );
+}

@@ -1,0 +1,121 @@
+import {
+  emailSchema,
+  normalizeSearchText,
+  normalizeText,
+  roleSchema,
+  type Group,
+  type Role,
+} from '@project-documentation/domain';
+import { commonTranslations } from '@project-documentation/translations/common';
+import Papa from 'papaparse';
+
+type Column = 'email' | 'role' | 'groups';
+
+export interface InviteRow {
+  /** As a spreadsheet counts rows: from 1, with empty ones. */
+  rowNumber: number;
+  email: string;
+  role: Role;
+  groupIds: string[];
+  /** `value` is the cell that caused it. */
+  problem?: {
+    code: 'invalidEmail' | 'unknownRole' | 'unknownGroup' | 'duplicate' | 'existing' | 'encoding' | 'quotes';
+    value: string;
+  };
+}
+
+interface InviteContext {
+  groups: Pick<Group, 'id' | 'name'>[];
+  /** The addresses of users and of open invites. */
+  existingEmails: string[];
+}
+
+const HEADING_PATTERNS: [Column, RegExp][] = [
+  ['email', /^(e ?)?mail/],
+  ['role', /^(role|rolle)/],
+  ['groups', /^(group|gruppe|team|kolonne)/],
+];
+const ROLES_BY_NAME = new Map(
+  roleSchema.options.flatMap((role) =>
+    [role, commonTranslations.en.roles[role], commonTranslations.de.roles[role]].map((name) => [
+      normalizeSearchText(name),
+      role,
+    ]),
+  ),
+);
+
+function findColumn(cell: string): Column | undefined {
+  return HEADING_PATTERNS.find(([, pattern]) => pattern.test(normalizeSearchText(cell)))?.[0];
+}
+
+/** Title rows mislead the parser's own guess, so the delimiter is taken from the first line with an address. */
+function findDelimiter(text: string): string {
+  const line =
+    text
+      .replace(/"[^"]*"/g, (cell) => (cell.includes('@') ? '@' : ''))
+      .split('\n')
+      .find((candidate) => candidate.includes('@')) ?? '';
+  const delimiters = ['\t', ';', '|', ','];
+  return (
+    delimiters.find((delimiter) => line.includes(delimiter)) ??
+    delimiters.find((delimiter) => text.includes(delimiter)) ??
+    ','
+  );
+}
+
+function parseRow(
+  cells: string[],
+  columns: (Column | undefined)[],
+  groups: InviteContext['groups'],
+): Omit<InviteRow, 'rowNumber'> {
+  const listCells = (column: Column): string[] => cells.filter((cell, index) => cell && columns[index] === column);
+  const findGroupId = (name: string): string | undefined =>
+    groups.find((group) => group.name.toLowerCase() === name.toLowerCase())?.id;
+
+  const [emailCell = ''] = listCells('email');
+  const [roleName = 'member'] = listCells('role');
+  const groupNames = listCells('groups').flatMap((cell) =>
+    findGroupId(cell) ? cell : cell.split(/\s*[,;\n]\s*/).filter(Boolean),
+  );
+  const email = emailSchema.safeParse(emailCell.replace(/^[^<]*<([^>]*)>$/, '$1').replace(/^mailto:/i, '')).data;
+  const role = ROLES_BY_NAME.get(normalizeSearchText(roleName));
+  const row = {
+    email: email ?? emailCell,
+    role: role ?? 'member',
+    groupIds: [...new Set(groupNames.flatMap((name) => findGroupId(name) ?? []))],
+  };
+
+  const undecodedCell = [emailCell, roleName, ...groupNames].find((cell) => cell.includes('\uFFFD'));
+  const unknownGroupName = groupNames.find((name) => !findGroupId(name));
+  if (undecodedCell) return { ...row, problem: { code: 'encoding', value: undecodedCell } };
+  if (!email) return { ...row, problem: { code: 'invalidEmail', value: emailCell } };
+  if (!role) return { ...row, problem: { code: 'unknownRole', value: roleName } };
+  return unknownGroupName ? { ...row, problem: { code: 'unknownGroup', value: unknownGroupName } } : row;
+}
+
+/** Reads CSV or pasted spreadsheet rows. Without headings, the columns are the address, the role and the groups. */
+export function parseInviteList(input: string, { groups, existingEmails }: InviteContext): InviteRow[] {
+  const text = input.replace(/\r\n?/g, '\n');
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter: findDelimiter(text) });
+  const table = data.map((cells) => cells.map((cell) => normalizeText(cell).replace(/[^\S\n]+/g, ' ')));
+  const firstAddressIndex = table.findIndex((cells) => cells.join().includes('@'));
+  if (firstAddressIndex === -1) return [];
+  const headingIndex = table
+    .slice(0, firstAddressIndex)
+    .findLastIndex((cells) => cells.map(findColumn).includes('email'));
+  const headings = table[headingIndex];
+  const listColumns = (cells: string[]): (Column | undefined)[] =>
+    headings?.map(findColumn) ?? ['email', 'role', ...cells.map(() => 'groups' as const)];
+
+  const seenEmails = new Set<string>();
+  return table.flatMap((cells, index): InviteRow | [] => {
+    if (index <= headingIndex || cells.every((cell) => !cell) || cells.join() === headings?.join()) return [];
+    const row = { rowNumber: index + 1, ...parseRow(cells, listColumns(cells), groups) };
+    if (errors.some((error) => error.row === index)) return { ...row, problem: { code: 'quotes', value: '' } };
+    if (row.problem) return row;
+    if (existingEmails.includes(row.email)) return { ...row, problem: { code: 'existing', value: row.email } };
+    if (seenEmails.has(row.email)) return { ...row, problem: { code: 'duplicate', value: row.email } };
+    seenEmails.add(row.email);
+    return row;
+  });
+}

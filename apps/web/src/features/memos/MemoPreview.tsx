@@ -1,0 +1,48 @@
+import { Alert, Box } from '@mantine/core';
+import { getKindForMimeType, routes, type Memo } from '@project-documentation/domain';
+import { formatMessage } from '@project-documentation/translations';
+import { useState, type ReactNode } from 'react';
+import { Link } from 'react-router';
+import { buildFileUrl } from '../../api/session';
+import { desktopText, memoText } from '../../i18n/texts';
+import { useUrlParameters } from '../../navigation/use-url-parameters';
+import { isViewableDocument } from './memo-context';
+import { Thumbnail } from './Thumbnail';
+
+export function MemoPreview({ memo }: { memo: Memo }): ReactNode {
+  const { buildMemoLink } = useUrlParameters();
+  const [unplayableVersionId, setUnplayableVersionId] = useState<string>();
+  const version = memo.versions.at(-1);
+  if (!version) return null;
+  const kind = getKindForMimeType(version.mimeType);
+  const previewUrl = version.previewState === 'ready' ? buildFileUrl(routes.getVersionPreview, version.id) : undefined;
+  const playerProps = {
+    controls: true,
+    preload: 'metadata',
+    src: buildFileUrl(routes.getVersionFile, version.id),
+    onError: () => setUnplayableVersionId(version.id),
+  };
+
+  if (unplayableVersionId === version.id)
+    return (
+      <Alert m="md" color="warning">
+        {desktopText.unplayable}
+      </Alert>
+    );
+  if (kind === 'video') return <video className="preview" poster={previewUrl} {...playerProps} />;
+  if (kind === 'audio') return <Box component="audio" w="100%" px="md" mt="md" {...playerProps} />;
+  if (!isViewableDocument(version)) return null;
+  return (
+    <Link
+      to={buildMemoLink(memo.id, { view: 'file' })}
+      aria-label={formatMessage(memoText.viewFile, { name: memo.title })}
+      style={{ cursor: 'zoom-in' }}
+    >
+      {previewUrl ? (
+        <img className="preview" src={previewUrl} alt="" />
+      ) : (
+        <Thumbnail memo={{ kind, currentVersion: null }} width="100%" height={220} />
+      )}
+    </Link>
+  );
+}

@@ -1,0 +1,32 @@
+import { isManagerOrAdmin } from '@project-documentation/domain';
+import { FoldersIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useCompany } from '../../api/use-company';
+import { projectText } from '../../i18n/texts';
+import { AddButton } from '../../ui/buttons';
+import { openDialog } from '../../ui/dialogs';
+import { EmptyState } from '../../ui/states';
+import { ProjectForm } from './ProjectForm';
+
+export function NewProjectButton(): ReactNode {
+  const { currentUser } = useCompany();
+  return (
+    isManagerOrAdmin(currentUser.role) && (
+      <AddButton onClick={() => openDialog(projectText.project.new, <ProjectForm />)}>
+        {projectText.project.new}
+      </AddButton>
+    )
+  );
+}
+
+export function NoProjectsState(): ReactNode {
+  const { currentUser } = useCompany();
+  const text = projectText.list;
+  if (!isManagerOrAdmin(currentUser.role))
+    return <EmptyState icon={FoldersIcon} title={text.noneShared} message={text.noneSharedMessage} />;
+  return (
+    <EmptyState icon={FoldersIcon} title={text.createFirst} message={text.createFirstMessage}>
+      <NewProjectButton />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,28 @@
+import { accessTranslations } from '@project-documentation/translations/access';
+import { accountTranslations } from '@project-documentation/translations/accounts';
+import { adminTranslations } from '@project-documentation/translations/admin';
+import { commonTranslations } from '@project-documentation/translations/common';
+import { defectTranslations } from '@project-documentation/translations/defects';
+import { desktopTranslations } from '@project-documentation/translations/desktop';
+import { documentEditorTranslations } from '@project-documentation/translations/document-editor';
+import { formTranslations } from '@project-documentation/translations/forms';
+import { historyTranslations } from '@project-documentation/translations/history';
+import { phoneHomeTranslations } from '@project-documentation/translations/phone-home';
+import { phoneMemoTranslations } from '@project-documentation/translations/phone-memos';
+import { planTranslations } from '@project-documentation/translations/phone-plans';
+import { phoneProjectTranslations } from '@project-documentation/translations/phone-projects';
+import { language } from './language';
+
+export const accessText = accessTranslations[language];
+export const accountText = accountTranslations[language];
+export const adminText = adminTranslations[language];
+export const commonText = commonTranslations[language];
+export const defectText = defectTranslations[language];
+export const desktopText = desktopTranslations[language];
+export const editorText = documentEditorTranslations[language];
+export const formText = formTranslations[language];
+export const historyText = historyTranslations[language];
+export const homeText = phoneHomeTranslations[language];
+export const memoText = phoneMemoTranslations[language];
+export const planText = planTranslations[language];
+export const projectText = phoneProjectTranslations[language];

@@ -1,0 +1,72 @@
+import { Text, TextInput } from '@mantine/core';
+import { modals } from '@mantine/modals';
+import { nameSchema } from '@project-documentation/domain';
+import { formatMessage } from '@project-documentation/translations';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { commonText } from '../i18n/texts';
+import { reportFailure } from './feedback';
+import { SchemaForm } from './SchemaForm';
+import type { Tone } from './theme';
+
+/** A form inside the dialog closes it with closeDialog once it is saved. */
+export function openDialog(title: string, children: ReactNode, size: 'md' | 'lg' | 'xl' = 'md'): void {
+  modals.open({ title, children, size, closeOnClickOutside: false });
+}
+
+export const closeDialog = (): void => modals.closeAll();
+
+interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel?: string;
+  tone?: Tone;
+  onConfirm: () => Promise<unknown>;
+}
+
+export function confirmAction({
+  title,
+  message,
+  confirmLabel = title,
+  tone = 'danger',
+  onConfirm,
+}: Confirmation): void {
+  modals.openConfirmModal({
+    title,
+    children: <Text>{message}</Text>,
+    labels: { confirm: confirmLabel, cancel: commonText.cancel },
+    confirmProps: { color: tone },
+    onConfirm: () => reportFailure(onConfirm()),
+  });
+}
+
+export function confirmDeletion(name: string, message: string, onConfirm: () => Promise<unknown>): void {
+  confirmAction({
+    title: formatMessage(commonText.deleteTitle, { name }),
+    message,
+    confirmLabel: commonText.delete,
+    onConfirm,
+  });
+}
+
+export function promptForName(title: string, initialName: string, onSubmit: (name: string) => Promise<unknown>): void {
+  openDialog(
+    title,
+    <SchemaForm
+      schema={z.object({ name: nameSchema })}
+      initialValues={{ name: initialName }}
+      onSubmit={({ name }) => onSubmit(name).then(closeDialog)}
+    >
+      {(form) => <TextInput data-autofocus label={commonText.name} {...form.getInputProps('name')} />}
+    </SchemaForm>,
+  );
+}
+
+export function confirmDiscarding(onDiscard: () => void): void {
+  confirmAction({
+    title: commonText.discardTitle,
+    message: commonText.discardMessage,
+    confirmLabel: commonText.discard,
+    onConfirm: () => Promise.resolve(onDiscard()),
+  });
+}
