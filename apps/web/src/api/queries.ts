@@ -44,7 +44,7 @@ export const requestRoute = api.request.bind(api) as <R extends Route>(
 
 function fetchPage<R extends Route>(route: R, input: RouteInput<R>, pageQuery: PageQuery): Promise<Page<PageItem<R>>> {
   const query = { ...(input as UrlParts).query, ...pageQuery };
-  return requestRoute(route, { ...input, query }) as Promise<Page<PageItem<R>>>;
+  return requestRoute(route, Object.assign({}, input, { query })) as Promise<Page<PageItem<R>>>;
 }
 
 export function useApiQuery<R extends Route>(

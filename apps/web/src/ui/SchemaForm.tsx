@@ -47,16 +47,18 @@ export function SchemaForm<Values extends Record<string, unknown>, Output>({
     <form noValidate onSubmit={form.onSubmit((values) => mutate(values))}>
       <Stack>
         {children(form)}
-        {error && (
-          <Alert color="danger">
-            {error instanceof ApiError
-              ? describeErrorCode(error.code, language, error.parameters)
-              : describeError(error, language)}
-          </Alert>
-        )}
-        <Button type="submit" variant="filled" ml="auto" color={submitTone} loading={isPending}>
-          {submitLabel}
-        </Button>
+        <Stack className="form-footer">
+          {error && (
+            <Alert color="danger">
+              {error instanceof ApiError
+                ? describeErrorCode(error.code, language, error.parameters)
+                : describeError(error, language)}
+            </Alert>
+          )}
+          <Button type="submit" variant="filled" ml="auto" color={submitTone} loading={isPending}>
+            {submitLabel}
+          </Button>
+        </Stack>
       </Stack>
     </form>
   );

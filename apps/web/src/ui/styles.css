@@ -64,6 +64,18 @@ body {
   letter-spacing: 0.07em;
   text-transform: uppercase;
 }
+/* Keeps the submit button of a long form in view. */
+.form-footer {
+  position: sticky;
+  bottom: 0;
+  z-index: 1;
+  margin-block: -12px;
+  padding-block: 12px;
+  background: var(--surface);
+}
+.mantine-InputWrapper-label {
+  font-weight: 500;
+}
 .user-text {
   overflow-wrap: anywhere;
   white-space: pre-wrap;
@@ -155,7 +167,7 @@ a.row:hover {
   background: var(--background);
 }
 .memo-item[data-selected='true'],
-.row[aria-current='true'] {
+:is(a, div).row[aria-current='true'] {
   background: var(--primaryMuted);
 }
 .memo-checkbox {

@@ -87,7 +87,7 @@ export function ReportsPage(): ReactNode {
     <div className="column">
       <PageHeader title={desktopText.reports.title} />
       <div className="columns">
-        <Box className="scroll-area" p="md" maw={900}>
+        <Box className="scroll-area" p="md" pb={0} maw={900}>
           <QueryView query={query}>{(templates) => <NewReportForm templates={templates} />}</QueryView>
         </Box>
         <Box className="scroll-area side-panel" flex="none" w={330} p="md">
