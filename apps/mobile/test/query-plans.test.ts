@@ -2,7 +2,7 @@ import { drizzle } from 'drizzle-orm/sqlite-proxy';
 import { describe, expect, it } from 'vitest';
 import { listActivities, listAssignedDefects, listUnreadMemos } from '../src/features/dashboard/dashboard-queries';
 import { listDefects } from '../src/features/defects/defect-queries';
-import { listFolderCards, listSubfolders } from '../src/features/folders/folder-queries';
+import { getTotalsByFolderId, listFolderCards } from '../src/features/folders/folder-queries';
 import { listProjects } from '../src/features/projects/project-queries';
 import { listDiaryDays } from '../src/features/site-diary/diary-queries';
 import { startPhone } from './test-phone';
@@ -28,7 +28,7 @@ describe('the queries of the screens', () => {
   it.each([
     ['folder cards', (reader) => listFolderCards(reader, 'id', {}, 60), ['memosByFolder']],
     ['unread folder cards', (reader) => listFolderCards(reader, 'id', { unread: true }, 60), ['memosByFolder']],
-    ['subfolders', (reader) => listSubfolders(reader, 'id', null), ['unreadMemosByFolder', 'memosByFolder']],
+    ['folder totals', (reader) => getTotalsByFolderId(reader, 'id'), ['memosByFolder', 'unreadMemosByFolder']],
     ['projects', listProjects, ['unreadMemosByFolder']],
     ['unread memos', (reader) => listUnreadMemos(reader, 50), ['memosByUnread']],
     [

@@ -22,6 +22,7 @@ export const phoneHomeTranslations = defineTranslations({
         'defect-assigned': '{{name}} assigned this defect to you.',
         'defect-status': '{{name}} changed the status of this defect.',
       },
+      inviteHint: 'Your crew joins by scanning a code.',
     },
     search: {
       field: 'Search memos',
@@ -81,6 +82,7 @@ export const phoneHomeTranslations = defineTranslations({
         'defect-assigned': '{{name}} hat Ihnen diesen Mangel zugewiesen.',
         'defect-status': '{{name}} hat den Status dieses Mangels geändert.',
       },
+      inviteHint: 'Ihr Team tritt per QR-Code bei.',
     },
     search: {
       field: 'Memos durchsuchen',

@@ -33,6 +33,7 @@ export const phoneProjectTranslations = defineTranslations({
       radius: 'Radius in metres',
       archivedNotice: 'This project is archived and read-only.',
       latestPhotos: 'Latest photos',
+      unshared: 'Your crew cannot see this project yet.',
     },
     folder: {
       folders: 'Folders',
@@ -119,6 +120,7 @@ export const phoneProjectTranslations = defineTranslations({
       radius: 'Radius in Metern',
       archivedNotice: 'Dieses Projekt ist archiviert und schreibgeschützt.',
       latestPhotos: 'Neueste Fotos',
+      unshared: 'Ihr Team sieht dieses Projekt noch nicht.',
     },
     folder: {
       folders: 'Ordner',

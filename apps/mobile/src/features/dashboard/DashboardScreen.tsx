@@ -6,7 +6,7 @@ import { markAllAsRead } from '../../outbox/user-state-actions';
 import { useAccount } from '../../runtime/runtime-context';
 import { useDatabaseQuery } from '../../runtime/use-database-query';
 import { EmptyState, Header, IconButton, PendingState, Row, ScrollScreen, useDialogs } from '../../ui';
-import { useOwnPrincipalIds } from '../people/use-people';
+import { useOwnPrincipalIds, usePeople } from '../people/use-people';
 import { NoProjectsState } from '../projects/NoProjectsState';
 import { useProjects } from '../projects/use-projects';
 import { CaptureBar } from './CaptureBar';
@@ -36,12 +36,28 @@ export function DashboardScreen(): ReactNode {
       {projects?.length === 0 && <NoProjectsState />}
       {projects && projects.length > 0 && (
         <>
+          <InvitePrompt />
           <NearbyProject projects={projects} />
-          <Favorites />
+          <Favorites projects={projects} />
           <Inbox />
         </>
       )}
     </ScrollScreen>
+  );
+}
+
+/** The next step for the founder of a new company. */
+function InvitePrompt(): ReactNode {
+  const { t } = useTranslation(['home', 'admin']);
+  const navigation = useNavigation();
+  if (usePeople().users.length !== 1) return null;
+  return (
+    <Row
+      icon="user-plus"
+      title={t('admin:invites.invite')}
+      subtitle={t('dashboard.inviteHint')}
+      onPress={() => navigation.navigate('Invite')}
+    />
   );
 }
 

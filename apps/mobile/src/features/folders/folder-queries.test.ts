@@ -6,7 +6,7 @@ import { buildFolderItems } from './build-folder-items';
 import { listFolderCards, listSubfolders } from './folder-queries';
 
 describe('the folder queries', () => {
-  it('mark a folder whose subfolder has an unread memo', async () => {
+  it('include the memos of deeper folders in the totals of a folder', async () => {
     const { admin, folder } = await createTestCompany();
     await createTestMemo(
       admin,
@@ -16,7 +16,7 @@ describe('the folder queries', () => {
 
     const subfolders = await listSubfolders(account.database, folder.projectId, null);
 
-    expect(subfolders).toMatchObject([{ name: 'Photos', hasUnreadMemos: true, folderCount: 1, memoCount: 0 }]);
+    expect(subfolders).toMatchObject([{ name: 'Photos', hasUnreadMemos: true, folderCount: 1, memoCount: 1 }]);
   });
 
   it('start a new grid row for each day', async () => {

@@ -51,40 +51,59 @@ export async function listAncestors(reader: Reader, folder: Folder): Promise<Fol
   return ancestors.sort((first, second) => first.pathIds.length - second.pathIds.length);
 }
 
+/** The memos of the folders below it are included. */
 export interface Subfolder extends Folder {
   memoCount: number;
-  folderCount: number;
-  /** Includes the folders below it. */
   hasUnreadMemos: boolean;
+  folderCount: number;
+}
+
+type MemoTotals = Pick<Subfolder, 'memoCount' | 'hasUnreadMemos'>;
+const NO_MEMOS: MemoTotals = { memoCount: 0, hasUnreadMemos: false };
+
+export async function getTotalsByFolderId(reader: Reader, projectId: string): Promise<Map<string, MemoTotals>> {
+  const isInFolder = eq(memos.folderId, folders.id);
+  const memoCount = reader.select({ value: count() }).from(memos).where(isInFolder);
+  const unreadMemos = reader
+    .select({ id: memos.folderId })
+    .from(memos)
+    .where(and(eq(memos.projectId, projectId), isInFolder, isUnread));
+  const rows = await reader
+    .select({
+      pathIds: folders.pathIds,
+      memoCount: sql<number>`${memoCount}`,
+      hasUnreadMemos: exists(unreadMemos).mapWith(Boolean),
+    })
+    .from(folders)
+    .where(eq(folders.projectId, projectId));
+
+  const totalsByFolderId = new Map<string, MemoTotals>();
+  for (const row of rows) {
+    for (const id of row.pathIds) {
+      const totals = totalsByFolderId.get(id) ?? NO_MEMOS;
+      totalsByFolderId.set(id, {
+        memoCount: totals.memoCount + row.memoCount,
+        hasUnreadMemos: totals.hasUnreadMemos || row.hasUnreadMemos,
+      });
+    }
+  }
+  return totalsByFolderId;
 }
 
 export async function listSubfolders(reader: Reader, projectId: string, parentId: string | null): Promise<Subfolder[]> {
-  const unreadMemos = reader
-    .select({ folderId: memos.folderId })
-    .from(memos)
-    .where(and(eq(memos.projectId, projectId), eq(memos.folderId, folders.id), isUnread));
-  const unreadFolders = await reader
-    .select({ pathIds: folders.pathIds })
-    .from(folders)
-    .where(and(eq(folders.projectId, projectId), exists(unreadMemos)));
-  const unreadFolderIds = new Set(unreadFolders.flatMap(({ pathIds }) => pathIds));
-
   const children = alias(folders, 'children');
-  const memoCount = reader.select({ value: count() }).from(memos).where(eq(memos.folderId, folders.id));
   const folderCount = reader
     .select({ value: count() })
     .from(children)
     .where(and(eq(children.projectId, projectId), eq(children.parentId, folders.id)));
   const rows = await reader
-    .select({
-      ...getTableColumns(folders),
-      memoCount: sql<number>`${memoCount}`,
-      folderCount: sql<number>`${folderCount}`,
-    })
+    .select({ ...getTableColumns(folders), folderCount: sql<number>`${folderCount}` })
     .from(folders)
     .where(and(eq(folders.projectId, projectId), parentId ? eq(folders.parentId, parentId) : isNull(folders.parentId)))
     .orderBy(folders.order);
-  return rows.map((row) => ({ ...row, hasUnreadMemos: unreadFolderIds.has(row.id) }));
+  if (rows.length === 0) return [];
+  const totalsByFolderId = await getTotalsByFolderId(reader, projectId);
+  return rows.map((row) => ({ ...row, ...(totalsByFolderId.get(row.id) ?? NO_MEMOS) }));
 }
 
 export interface MemoFilter {

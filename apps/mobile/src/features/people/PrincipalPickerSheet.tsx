@@ -1,8 +1,7 @@
-import { listMentionCandidates, type MentionCandidate } from '@project-documentation/domain';
+import { listMentionCandidates, matchesSearch, type MentionCandidate } from '@project-documentation/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, EmptyState, List, Panel, Row, SearchField, Sheet } from '../../ui';
-import { matchesSearch } from '../search/matches-search';
 import { usePeople } from './use-people';
 
 export function PrincipalIcon({ type, name }: Pick<MentionCandidate, 'type' | 'name'>): ReactNode {

@@ -1,7 +1,7 @@
+import { matchesProject } from '@project-documentation/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, List, Panel, SearchField } from '../../ui';
-import { matchesProject } from '../search/matches-search';
 import type { ProjectListItem } from './project-queries';
 import { ProjectRow } from './ProjectRow';
 

@@ -1,4 +1,4 @@
-import { isManagerOrAdmin, type Project } from '@project-documentation/domain';
+import { isManagerOrAdmin, matchesProject, type Project } from '@project-documentation/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefreshControl } from '../../api/use-refresh-control';
@@ -18,7 +18,6 @@ import {
   SearchField,
   Toolbar,
 } from '../../ui';
-import { matchesProject } from '../search/matches-search';
 import { NoProjectsState } from './NoProjectsState';
 import { ProjectRow } from './ProjectRow';
 import { useProjects } from './use-projects';

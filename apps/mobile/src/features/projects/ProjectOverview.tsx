@@ -2,17 +2,19 @@ import type { Project } from '@project-documentation/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenMemo } from '../../navigation/actions';
+import { toProjectTarget, useOpenMemo } from '../../navigation/actions';
+import { useOpenProject } from '../../runtime/hooks';
 import { useDatabaseQuery } from '../../runtime/use-database-query';
-import { FactGrid, Panel, Row, Section, Text } from '../../ui';
+import { Banner, Chip, ChipGroup, FactGrid, joinDetails, Panel, Section, Stack, Text } from '../../ui';
 import { countOpenDefects } from '../defects/defect-queries';
 import { OfflineProjectRow } from '../files/OfflineProjectRow';
+import { useProjectAudience } from '../folders/folder-hooks';
 import { MemoTile, TileRow, useGridColumnCount } from '../memos/MemoTile';
 import { useProjectPhotos } from './use-projects';
 
 /** The top of a project's Folder view. */
 export function ProjectOverview({ project }: { project: Project }): ReactNode {
-  const { t } = useTranslation(['projects', 'defects']);
+  const { t } = useTranslation(['projects', 'defects', 'access']);
   const navigation = useNavigation();
   const projectId = project.id;
   const { data: openDefectCount = 0 } = useDatabaseQuery({
@@ -20,12 +22,34 @@ export function ProjectOverview({ project }: { project: Project }): ReactNode {
     topics: [`projectMemos:${projectId}`],
     query: (reader) => countOpenDefects(reader, projectId),
   });
+  const audience = useProjectAudience(project);
+  const hasCrew = audience?.users.some(({ role, active }) => active && role === 'member');
+  const isUnshared =
+    useOpenProject(projectId).isLoaded && hasCrew && audience?.readerGrants.length === 0 && project.status === 'active';
   return (
     <>
       <Panel>
-        <Text role="heading" variant="heading">
-          {project.name}
-        </Text>
+        <Stack gap="xs">
+          <Text role="heading" variant="heading">
+            {project.name}
+          </Text>
+
+          <ChipGroup>
+            <Chip
+              icon="triangle-alert"
+              label={joinDetails([
+                t('defects:title'),
+                openDefectCount > 0 && t('defects:openCount', { count: openDefectCount }),
+              ])}
+              onPress={() => navigation.navigate('Defects', { projectId })}
+            />
+            <Chip
+              icon="calendar-days"
+              label={t('defects:diary.title')}
+              onPress={() => navigation.navigate('SiteDiary', { projectId })}
+            />
+          </ChipGroup>
+        </Stack>
       </Panel>
       <FactGrid
         facts={[
@@ -34,17 +58,16 @@ export function ProjectOverview({ project }: { project: Project }): ReactNode {
           { label: t('project.address'), value: project.address, isWide: true },
         ]}
       />
-      <Row
-        icon="triangle-alert"
-        title={t('defects:title')}
-        value={openDefectCount > 0 ? t('defects:openCount', { count: openDefectCount }) : undefined}
-        onPress={() => navigation.navigate('Defects', { projectId })}
-      />
-      <Row
-        icon="calendar-days"
-        title={t('defects:diary.title')}
-        onPress={() => navigation.navigate('SiteDiary', { projectId })}
-      />
+      {isUnshared && (
+        <Banner
+          icon="users"
+          message={t('project.unshared')}
+          action={{
+            label: t('access:grant'),
+            onPress: () => navigation.navigate('Access', { target: toProjectTarget(projectId), name: project.name }),
+          }}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { fetchAllPages } from '@project-documentation/api-client';
-import { routes } from '@project-documentation/domain';
+import { matchesSearch, routes } from '@project-documentation/domain';
 import { formatDateTime } from '@project-documentation/translations';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,6 @@ import {
   useDialogs,
 } from '../../../ui';
 import { usePeople } from '../../people/use-people';
-import { matchesSearch } from '../../search/matches-search';
 
 export function UsersScreen({ navigation }: ScreenProps<'Users'>): ReactNode {
   const { t } = useTranslation(['admin', 'common']);
