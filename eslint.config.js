@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
 import typescriptEslint from 'typescript-eslint';
 
-const testFiles = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+const testFiles = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'benchmarks/**'];
 const configFiles = ['**/*.{js,cjs,mjs}', '**/*.config.ts'];
 const phoneBundleFiles = [
   'apps/mobile/index.ts',

@@ -12,7 +12,7 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
   return Object.assign(new URL(databaseUrl), { pathname: name }).href;
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export async function createDatabaseIfMissing(databaseUrl: string, templateName = 'template0'): Promise<void> {
   const UNKNOWN_DATABASE = '3D000';
   try {
     await runStatement(databaseUrl, 'select 1');
@@ -21,7 +21,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
     await runStatement(
       replaceDatabaseName(databaseUrl, 'postgres'),
-      `create database ${name} encoding 'UTF8' template template0`,
+      `create database ${name} encoding 'UTF8' template ${pg.escapeIdentifier(templateName)}`,
     );
   }
 }

@@ -12,13 +12,13 @@ import { createServer } from '../src/create-server';
 import { createLogger } from '../src/logger';
 import type { ServerDependencies, ServerSettings } from '../src/services';
 
-/** An empty database and storage directory. Several servers can share them. */
-export async function createTestResources() {
+/** A new database, empty or a copy of templateName, and a storage directory. Several servers can share them. */
+export async function createTestResources(templateName?: string) {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const databaseUrl = replaceDatabaseName(DEV_SETTINGS.databaseUrl, name);
   const storageDirectory = path.join(process.env.TEST_RUN_DIRECTORY ?? tmpdir(), name);
   await mkdir(storageDirectory);
-  await createDatabaseIfMissing(databaseUrl);
+  await createDatabaseIfMissing(databaseUrl, templateName);
   return {
     databaseUrl,
     storageDirectory,

@@ -219,7 +219,9 @@ export const MATRIX: { [Name in keyof typeof routes]: MatrixRow<RouteInput<(type
   },
   deleteGrant: {
     allowed: FOLDER_MANAGERS,
-    buildInput: targetNew(({ admin, folder, group }) => grantAccess(admin, folder, group, 'view')),
+    buildInput: targetNew(async ({ admin, folder }) =>
+      grantAccess(admin, folder, await createGroup(admin, randomUUID()), 'view'),
+    ),
   },
   listShareLinks: { allowed: FOLDER_MANAGERS, buildInput: (resources) => ({ query: getFolderTarget(resources) }) },
   createShareLink: {
