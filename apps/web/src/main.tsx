@@ -30,7 +30,8 @@ createRoot(document.getElementById('root') as HTMLElement).render(
     >
       <QueryClientProvider client={queryClient}>
         <Notifications position="bottom-center" />
-        <RouterProvider router={router} />
+        {/* During a transition, links would still hold the previous URL's filters. */}
+        <RouterProvider router={router} useTransitions={false} />
       </QueryClientProvider>
     </MantineProvider>
   </StrictMode>,

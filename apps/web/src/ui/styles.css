@@ -6,6 +6,10 @@ body {
   --input-bd: var(--borderStrong);
 }
 
+:is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
+  border-color: var(--borderStrong);
+}
+
 /* Layout */
 .column {
   display: flex;
@@ -258,17 +262,18 @@ a.row:hover {
 .label {
   display: flex;
   align-items: center;
-  gap: 5mm;
+  gap: 3mm;
   overflow: hidden;
-  padding: 8mm;
+  padding: 6mm;
+  hyphens: auto;
   border: 1px dashed #ccc;
   break-inside: avoid;
   overflow-wrap: anywhere;
 }
 .label svg {
   flex: none;
-  width: 40mm;
-  height: 40mm;
+  width: 36mm;
+  height: 36mm;
 }
 @page {
   size: A4;

@@ -60,6 +60,7 @@ function buildSchemeVariables(palette: Palette): Record<string, string> {
     '--mantine-color-placeholder': palette.textMuted,
     '--mantine-color-anchor': palette.primary,
     '--mantine-color-error': palette.danger,
+    '--mantine-color-disabled': palette.surfaceMuted,
     '--mantine-color-default-border': palette.border,
     '--mantine-color-blue-filled': palette.primary,
     '--mantine-color-dark-4': palettes.dark.border,

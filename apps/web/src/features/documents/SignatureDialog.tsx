@@ -1,11 +1,12 @@
-import { Button, Input, TextInput } from '@mantine/core';
+import { Box, Button, Input, TextInput } from '@mantine/core';
 import { palettes } from '@project-documentation/design-tokens';
 import { createBase64Schema, LIMITS, nameSchema, type OperationOfType } from '@project-documentation/domain';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import SignaturePad from 'signature_pad';
 import { z } from 'zod';
 import { extractBase64 } from '../../api/read-base64';
-import { commonText, editorText } from '../../i18n/texts';
+import { useCompany } from '../../api/use-company';
+import { commonText, editorText, planText } from '../../i18n/texts';
 import { closeDialog, openDialog } from '../../ui/dialogs';
 import { SchemaForm } from '../../ui/SchemaForm';
 
@@ -59,6 +60,24 @@ function SignatureInput({ error, onChange }: { error?: ReactNode; onChange: (png
   );
 }
 
+/** The name starts empty, because the signer is often a customer. */
+function SignerNameInput({ onChange, ...inputProps }: { onChange: (name: string) => void }): ReactNode {
+  const { displayName } = useCompany().currentUser;
+  return (
+    <Box pos="relative">
+      <TextInput
+        data-autofocus
+        label={editorText.signerName}
+        {...inputProps}
+        onChange={(event) => onChange(event.target.value)}
+      />
+      <Button size="compact-xs" variant="subtle" pos="absolute" top={0} right={0} onClick={() => onChange(displayName)}>
+        {planText.useOwnName}
+      </Button>
+    </Box>
+  );
+}
+
 export function requestSignature(title: string, onSigned: (signature: Signature) => void): void {
   function submitSignature(fields: Omit<Signature, 'signedAt'>): Promise<void> {
     onSigned({ ...fields, signedAt: new Date().toISOString() });
@@ -74,7 +93,7 @@ export function requestSignature(title: string, onSigned: (signature: Signature)
     >
       {(form) => (
         <>
-          <TextInput data-autofocus label={editorText.signerName} {...form.getInputProps('signerName')} />
+          <SignerNameInput {...form.getInputProps('signerName')} />
           <SignatureInput {...form.getInputProps('pngBase64')} />
         </>
       )}

@@ -12,6 +12,8 @@ import { language } from '../../i18n/language';
 import { formText } from '../../i18n/texts';
 import { listLabelOptions } from '../../ui/inputs';
 
+const SHORT_INPUT_STYLES = { wrapper: { maxWidth: 180 } };
+
 type ScalarAnswer = FormAnswerRow[string];
 
 interface ScalarInputProps {
@@ -43,6 +45,7 @@ function DecimalInput({
     <TextInput
       {...labelProps}
       inputMode="decimal"
+      styles={SHORT_INPUT_STYLES}
       value={text}
       error={typedText === null && error && formText.numberErrors[error]}
       rightSection={unit && <Text c="dimmed">{unit}</Text>}
@@ -93,7 +96,7 @@ export function ScalarInput({ field, value, isCell, onChange }: ScalarInputProps
         <TextInput
           {...labelProps}
           type={field.type}
-          styles={{ wrapper: { maxWidth: 180 } }}
+          styles={SHORT_INPUT_STYLES}
           value={text}
           onChange={(event) => onChange(event.target.value)}
         />

@@ -49,7 +49,9 @@ export function InviteImport(): ReactNode {
     return (
       <Table.Tr key={rowNumber}>
         <Table.Td>{rowNumber}</Table.Td>
-        <Table.Td className="user-text">{email}</Table.Td>
+        <Table.Td className="user-text" w="36%">
+          {email}
+        </Table.Td>
         {problem ? (
           <Table.Td colSpan={3} c="var(--danger)">
             {formatMessage(text.problems[problem.code], problem)}
