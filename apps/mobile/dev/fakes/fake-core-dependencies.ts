@@ -68,8 +68,9 @@ function createFakeAppLifecycle(): FakeCoreDependencies['appLifecycle'] {
   };
 }
 
-function createFakeBackgroundTask(): FakeCoreDependencies['backgroundTask'] {
+function createFakeBackgroundTask(platform: PhonePlatform): FakeCoreDependencies['backgroundTask'] {
   const task: FakeCoreDependencies['backgroundTask'] = {
+    isVisible: platform === 'android',
     status: null,
     expire: () => undefined,
     start: (status, expire) => assignAsync(task, { status, expire }),
@@ -124,7 +125,7 @@ export function createFakeCoreDependencies(options: FakeDeviceOptions): FakeCore
   const refuseCompression = (): Promise<string> => Promise.reject(new Error('the fake compressor has no codec'));
   return {
     appLifecycle: createFakeAppLifecycle(),
-    backgroundTask: createFakeBackgroundTask(),
+    backgroundTask: createFakeBackgroundTask(options.platform),
     clock: createFakeClock(),
     compressor: { compressVideo: refuseCompression, compressPhoto: refuseCompression },
     createId,

@@ -5,8 +5,10 @@ export interface BackgroundTaskStatus {
   progress: number;
 }
 
-/** Keeps JavaScript running after the app leaves the foreground. Android shows the status as a notification. */
+/** Keeps JavaScript running after the app leaves the foreground. */
 export interface BackgroundTask {
+  /** Whether the user sees the status, as a notification. */
+  isVisible: boolean;
   /** onExpire is called when the system is about to suspend the app although the task has not ended. */
   start: (status: BackgroundTaskStatus, onExpire: () => void) => Promise<void>;
   update: (status: BackgroundTaskStatus) => Promise<void>;

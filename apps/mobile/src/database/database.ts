@@ -14,6 +14,7 @@ export type Topic =
   | 'cachedFiles'
   | 'offlineProjects'
   | 'memos'
+  | `outbox:${string}`
   | `memo:${string}`
   | `folderMemos:${string}`
   | `projectMemos:${string}`

@@ -29,7 +29,8 @@ function buildMemoCard(memo: DisplayedMemo, { readMark, hasPendingChanges }: Mem
   );
   return Object.assign(fields, {
     commentCount: comments.length,
-    unread: !pendingIds.includes(memo.id) && isMemoUnread(memo, readMark?.lastReadAt),
+    // Only its author has a memo that is pending or awaits its upload.
+    unread: !pendingIds.includes(memo.id) && !memo.awaitingUpload && isMemoUnread(memo, readMark?.lastReadAt),
     currentVersion: currentVersion ? summarizeVersion(currentVersion) : null,
     hasPendingChanges,
     sourceVersionId: sourceVersion?.id ?? null,

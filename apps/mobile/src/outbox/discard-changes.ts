@@ -45,10 +45,11 @@ async function discardEntriesAndFiles(context: AccountContext, memoId: string, c
   }
 }
 
-/** Cancelling a memo's first upload also discards the memo. An upload that has meanwhile been accepted stays. */
-export async function cancelUpload(context: AccountContext, jobId: string): Promise<void> {
+/** Cancelling a memo's first upload also discards the memo. Returns false if the upload is no longer pending. */
+export async function cancelUpload(context: AccountContext, jobId: string): Promise<boolean> {
   const [entry] = await listEntries(context.database, and(eq(outbox.id, jobId), eq(outbox.state, 'pending')));
   if (entry) await discardEntriesAndFiles(context, entry.targetId, eq(outbox.id, jobId));
+  return entry !== undefined;
 }
 
 export function discardRejectedChanges(context: AccountContext, memoId: string): Promise<void> {

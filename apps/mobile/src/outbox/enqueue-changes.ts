@@ -6,6 +6,7 @@ import { folders, memos, outbox, projects } from '../database/schema';
 import { rebuildMemos } from '../memos/rebuild-memos';
 import { getCurrentTimestamp, type AccountContext } from '../runtime/account-context';
 import type { Change, ChangeSubject, MemoChange } from './changes';
+import { markEntriesChanged } from './pending-entries';
 
 /** Refuses what the server would refuse, while the user still has the text in front of them. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: z.input<Schema>): z.output<Schema> {
@@ -34,7 +35,7 @@ export async function insertEntry(
 ): Promise<void> {
   const id = entry.id ?? context.dependencies.createId();
   await transaction.insert(outbox).values({ ...entry, id, state: 'pending', createdAt: getCurrentTimestamp(context) });
-  transaction.markChanged('outbox');
+  markEntriesChanged(transaction, [entry]);
 }
 
 /** Accepts a change also when its memo or folder has left the device. The server decides, and nothing is dropped. */

@@ -1,21 +1,16 @@
-import type { EditOperation } from '@project-documentation/domain';
 import type { Change } from './changes';
 import { groupByTarget, type EntryWithJob } from './outbox-queries';
 
-/** The text values of list answers. Those of a photo field are memo ids. */
-function listAnswerValues(operations: EditOperation[]): string[] {
-  return operations
-    .flatMap((operation): unknown[] => (operation.type === 'formAnswer' ? [operation.value].flat() : []))
-    .filter((value) => typeof value === 'string');
+/** The memos that must exist on the server before it accepts the change. */
+function listReferencedMemoIds(change: Change): unknown[] {
+  if (change.type !== 'createMemo' && change.type !== 'updateMemo') return [];
+  return [change.fields.pin?.planMemoId, change.fields.repairOfMemoId];
 }
 
-/** Whether the server would refuse `change` until it has `earlierEntry`, which belongs to another memo. */
-function refersToEntry(change: Change, earlierEntry: EntryWithJob): boolean {
-  const { targetId, change: earlierChange } = earlierEntry;
-  if (change.type === 'createEdit') return listAnswerValues(change.operations).includes(targetId);
-  if (change.type !== 'createMemo' && change.type !== 'updateMemo') return false;
-  const { pin, repairOfMemoId } = change.fields;
-  return earlierChange.type === 'createMemo' && (pin?.planMemoId === targetId || repairOfMemoId === targetId);
+/** The values of a form's answers. Those of a photo field are memos whose files the rendered form needs. */
+function listAnswerValues(change: Change): unknown[] {
+  if (change.type !== 'createEdit') return [];
+  return change.operations.flatMap((operation): unknown => (operation.type === 'formAnswer' ? operation.value : []));
 }
 
 /**
@@ -24,23 +19,23 @@ function refersToEntry(change: Change, earlierEntry: EntryWithJob): boolean {
  */
 export function listSendableEntries(pendingEntries: EntryWithJob[]): Map<string, EntryWithJob[]> {
   const sendableEntries: EntryWithJob[] = [];
-  const creatingEntries: EntryWithJob[] = [];
-  const uploadingTargetIds = new Set<string>();
-  const blockedTargetIds = new Set<string>();
+  // Each set holds the targets of earlier entries only, so two entries never wait for each other.
+  const uncreatedIds = new Set<unknown>();
+  const uploadingIds = new Set<unknown>();
+  const blockedIds = new Set<string>();
 
   for (const entry of pendingEntries) {
     const { targetId, change, job } = entry;
-    const waitsForUpload =
-      uploadingTargetIds.has(targetId) && (change.type === 'createEdit' || change.type === 'deleteMemo');
-    const waitsForOtherMemo = creatingEntries.some(
-      (other) => other.targetId !== targetId && refersToEntry(change, other),
-    );
+    const mustWait =
+      (uploadingIds.has(targetId) && (change.type === 'createEdit' || change.type === 'deleteMemo')) ||
+      listReferencedMemoIds(change).some((id) => uncreatedIds.has(id)) ||
+      listAnswerValues(change).some((value) => uploadingIds.has(value));
 
-    if (job && job.state !== 'done') uploadingTargetIds.add(targetId);
-    else if (waitsForUpload || waitsForOtherMemo) blockedTargetIds.add(targetId);
-    else if (!blockedTargetIds.has(targetId)) sendableEntries.push(entry);
+    if (job && job.state !== 'done') uploadingIds.add(targetId);
+    else if (mustWait) blockedIds.add(targetId);
+    else if (!blockedIds.has(targetId)) sendableEntries.push(entry);
 
-    if (change.type === 'createMemo' || change.type === 'uploadFile') creatingEntries.push(entry);
+    if (change.type === 'createMemo') uncreatedIds.add(targetId);
   }
   return groupByTarget(sendableEntries);
 }
@@ -48,10 +43,10 @@ export function listSendableEntries(pendingEntries: EntryWithJob[]): Map<string,
 /** An upload starts once the server has its memo and every version before it. */
 export function listStartableUploadIds(pendingEntries: EntryWithJob[]): Set<string> {
   const startableIds = new Set<string>();
-  const blockedTargetIds = new Set<string>();
+  const blockedIds = new Set<string>();
   for (const { id, targetId, change } of pendingEntries) {
-    if (change.type === 'uploadFile' && !blockedTargetIds.has(targetId)) startableIds.add(id);
-    if (['createMemo', 'createEdit', 'uploadFile'].includes(change.type)) blockedTargetIds.add(targetId);
+    if (change.type === 'uploadFile' && !blockedIds.has(targetId)) startableIds.add(id);
+    if (['createMemo', 'createEdit', 'uploadFile'].includes(change.type)) blockedIds.add(targetId);
   }
   return startableIds;
 }

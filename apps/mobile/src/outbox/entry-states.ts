@@ -7,6 +7,7 @@ import { rebuildMemos } from '../memos/rebuild-memos';
 import type { AccountContext } from '../runtime/account-context';
 import type { Change } from './changes';
 import { listEntries, type EntryWithJob, type OutboxEntry } from './outbox-queries';
+import { markEntriesChanged } from './pending-entries';
 
 /** A restore from a backup that is at most this old loses nothing that a phone sent. */
 const ACCEPTED_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
@@ -35,7 +36,7 @@ async function updateEntries(
     userId,
     rows.map(({ targetId }) => targetId),
   );
-  transaction.markChanged('outbox');
+  markEntriesChanged(transaction, rows);
   return rows.map(({ id }) => id);
 }
 
@@ -75,7 +76,8 @@ export async function deleteEntries(transaction: Transaction, condition: SQL | u
   const entryIds = entries.map(({ id }) => id);
   await transaction.delete(outbox).where(isOneOf(outbox.id, entryIds));
   await transaction.delete(uploadJobs).where(isOneOf(uploadJobs.id, entryIds));
-  transaction.markChanged('outbox', 'cachedFiles');
+  markEntriesChanged(transaction, entries);
+  transaction.markChanged('cachedFiles');
   return entries;
 }
 

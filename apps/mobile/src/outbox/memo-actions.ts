@@ -12,8 +12,10 @@ import {
 import type { z } from 'zod';
 import { setAccountValue } from '../database/account-values';
 import type { Transaction } from '../database/database';
+import { getMemo } from '../memos/get-memo';
 import { getCurrentTimestamp, type AccountContext } from '../runtime/account-context';
 import type { EditBase } from './changes';
+import { cancelUpload } from './discard-changes';
 import { enqueueMemoChange, insertMemoChange, parseInput } from './enqueue-changes';
 
 // Each action returns once the change is in SQLite. The sync loop sends it when there is a connection.
@@ -57,8 +59,12 @@ export async function updateMemo(context: AccountContext, memoId: string, input:
   await enqueueMemoChange(context, memoId, { type: 'updateMemo', fields });
 }
 
-export function deleteMemo(context: AccountContext, memoId: string): Promise<void> {
-  return enqueueMemoChange(context, memoId, { type: 'deleteMemo' });
+/** A memo that awaits its first upload is discarded instead of being uploaded first. */
+export async function deleteMemo(context: AccountContext, memoId: string): Promise<void> {
+  const memo = await getMemo(context.database, memoId);
+  const pendingUploadId = memo?.awaitingUpload && memo.versions[0]?.id;
+  if (pendingUploadId && (await cancelUpload(context, pendingUploadId))) return;
+  await enqueueMemoChange(context, memoId, { type: 'deleteMemo' });
 }
 
 export async function updateChecklist(context: AccountContext, memoId: string, input: ChecklistChanges): Promise<void> {

@@ -20,10 +20,6 @@ export function listEntries(reader: Reader, condition?: SQL): Promise<EntryWithJ
     .orderBy(outbox.sequence);
 }
 
-export function listPendingEntries(reader: Reader): Promise<EntryWithJob[]> {
-  return listEntries(reader, eq(outbox.state, 'pending'));
-}
-
 /** The ids of the memos that have pending or rejected changes. */
 export async function listUnsentMemoIds(reader: Reader): Promise<string[]> {
   const rows = await reader

@@ -17,7 +17,7 @@ export function RuntimeProvider({ runtime, children }: { runtime: AppRuntime; ch
 
   useLayoutEffect(() => {
     if (!account) return;
-    const stopInvalidating = invalidateQueriesOnCommit(queryClient, account.database);
+    const stopInvalidating = invalidateQueriesOnCommit(queryClient, account);
     const stopRefetching = refetchFailedQueriesOnReconnect(queryClient, account.sync);
     return () => {
       stopInvalidating();

@@ -1,6 +1,7 @@
 import type { ApiClient } from '@project-documentation/api-client';
 import type { CoreDependencies } from '../adapters/app-dependencies';
 import type { Database } from '../database/database';
+import type { EntryWithJob } from '../outbox/outbox-queries';
 import type { SettingsStore } from './settings';
 
 /** What every operation of a signed-in user works with. Each user has a database and directories of their own. */
@@ -10,6 +11,7 @@ export interface AccountContext {
   database: Database;
   dependencies: CoreDependencies;
   settings: SettingsStore;
+  listPendingEntries: () => Promise<EntryWithJob[]>;
 }
 
 export function getCurrentTimestamp({ dependencies }: AccountContext): string {

@@ -9,6 +9,7 @@ import { startWidgetUpdates } from '../features/widgets/widget-updates';
 import { createFileCache, type FileCache } from '../files/file-cache';
 import { createOfflineDownloads, type OfflineDownloads } from '../files/offline-downloads';
 import { deleteEntries, deleteEntryFiles } from '../outbox/entry-states';
+import { createPendingEntryList } from '../outbox/pending-entries';
 import { createSyncLoop, type SyncLoop } from '../sync/sync-loop';
 import { startSyncTriggers } from '../sync/sync-triggers';
 import { startBackgroundExecution } from '../uploads/background-execution';
@@ -66,7 +67,8 @@ export async function openAccount({
   const database = await openAccountDatabase(dependencies, user.id);
   const tokenStore = createTokenStore(dependencies.secureStorage, onSessionEnd);
   const client = createApiClient({ baseUrl: serverUrl, fetch: dependencies.fetch, tokenStore });
-  const context: AccountContext = { userId: user.id, client, database, dependencies, settings };
+  const listPendingEntries = createPendingEntryList(database);
+  const context: AccountContext = { userId: user.id, client, database, dependencies, settings, listPendingEntries };
 
   const sync = createSyncLoop(context);
   const uploads = createUploadQueue(context, sync);

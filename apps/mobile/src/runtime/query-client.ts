@@ -1,6 +1,8 @@
 import { QueryClient, type Query } from '@tanstack/react-query';
-import type { Database, Topic } from '../database/database';
+import { createWorker } from '../concurrency/worker';
+import type { Topic } from '../database/database';
 import type { SyncLoop } from '../sync/sync-loop';
+import type { AccountContext } from './account-context';
 
 export function createQueryClient(): QueryClient {
   // The sync loop knows whether the server answers, so react-query must not hold requests back by its own guess.
@@ -13,13 +15,29 @@ export function createQueryClient(): QueryClient {
 }
 
 /** Runs a query again after each commit that marked one of the topics in its `meta`. */
-export function invalidateQueriesOnCommit(queryClient: QueryClient, database: Database): () => void {
-  return database.subscribe((changedTopics) => {
+export function invalidateQueriesOnCommit(
+  queryClient: QueryClient,
+  { database, dependencies }: AccountContext,
+): () => void {
+  let pendingTopics = new Set<Topic>();
+
+  // Commits that arrive while queries run are handled together afterwards.
+  async function refetchQueries(): Promise<boolean> {
+    const changedTopics = pendingTopics;
+    pendingTopics = new Set();
     const filters = {
       predicate: ({ meta }: Query) => ((meta?.topics ?? []) as Topic[]).some((topic) => changedTopics.has(topic)),
     };
     // Invalidation alone would keep the result of a first fetch that started before the commit.
-    void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+    await queryClient.cancelQueries(filters);
+    await queryClient.invalidateQueries(filters);
+    return false;
+  }
+
+  const worker = createWorker({ runStep: refetchQueries, onError: dependencies.reportError });
+  return database.subscribe((topics) => {
+    topics.forEach((topic) => pendingTopics.add(topic));
+    worker.wake();
   });
 }
 

@@ -24,9 +24,9 @@ export async function pushEntries(context: AccountContext, targetId: string, ent
     return pullUserState(context);
   }
 
-  // The server advances the author's read mark with a change. Without the mark, the memo would show as unread.
-  await pullUserState(context);
   const memo = await fetchMemo(context, targetId);
+  // The server advances the author's read mark with a change. Without the mark, the memo would show as unread.
+  if (typeof memo === 'object' && !memo.awaitingUpload) await pullUserState(context);
   await context.database.runTransaction(async (transaction) => {
     await storeFetchedMemo(transaction, targetId, memo);
     await acceptEntries(transaction, context, sentIds);

@@ -64,10 +64,7 @@ async function deleteUnlistedProjects(transaction: Transaction, userId: string, 
     .delete(projects)
     .where(not(isOneOf(projects.id, listedIds)))
     .returning({ id: projects.id });
-  // A feed can deliver a memo that has moved to a project which no manifest has listed.
-  const memoProjects = await transaction.selectDistinct({ id: serverMemos.projectId }).from(serverMemos);
-  const listedIdSet = new Set(listedIds);
-  const unlistedIds = [...deletedProjects, ...memoProjects].map(({ id }) => id).filter((id) => !listedIdSet.has(id));
+  const unlistedIds = deletedProjects.map(({ id }) => id);
   if (unlistedIds.length === 0) return;
 
   for (const table of [folders, readerGrants, projectFeeds]) {

@@ -2,7 +2,7 @@ import { routes, type Memo, type ProjectFeedPage } from '@project-documentation/
 import { and, eq, isNotNull, notInArray, or, type SQL } from 'drizzle-orm';
 import { isOneOf, upsertRows } from '../database/batch-statements';
 import type { Transaction } from '../database/database';
-import { folders, projectFeeds, readerGrants, serverMemos } from '../database/schema';
+import { folders, projectFeeds, projects, readerGrants, serverMemos } from '../database/schema';
 import { rebuildMemos } from '../memos/rebuild-memos';
 import { listUnsentMemoIds } from '../outbox/outbox-queries';
 import type { AccountContext } from '../runtime/account-context';
@@ -28,19 +28,37 @@ export async function storeProjectPage(
   const isInProject = eq(serverMemos.projectId, projectId);
   if (page.reset) await transaction.update(serverMemos).set({ isStale: true }).where(isInProject);
   await storeFolders(transaction, projectId, page);
-  await storeServerMemos(transaction, page.memos);
+  const { memos, removedMemoIds } = await separateUnlistedMemos(transaction, page);
+  await storeServerMemos(transaction, memos);
 
   const changedIds = [
-    ...page.memos.map(({ id }) => id),
+    ...memos.map(({ id }) => id),
     // A copy under another project is newer than this removal, or that project's feed removes it.
-    ...(await deleteServerMemos(transaction, and(isOneOf(serverMemos.id, page.removedMemoIds), isInProject))),
+    ...(await deleteServerMemos(transaction, and(isOneOf(serverMemos.id, removedMemoIds), isInProject))),
     ...(page.hasMore ? [] : await deleteUnlistedRows(transaction, projectId)),
     // A pending memo is displayed only while its folder is on the device.
     ...(page.folders ? await listUnsentMemoIds(transaction) : []),
   ];
-  await rebuildMemos(transaction, userId, changedIds, page.memos);
+  await rebuildMemos(transaction, userId, changedIds, memos);
   await upsertRows(transaction, projectFeeds, [{ projectId, cursor: page.cursor, hasMore: page.hasMore }]);
   transaction.markChanged(`projectFeed:${projectId}`);
+}
+
+/** A memo that moved to a project which the manifest does not list counts as removed. That project's feed brings it. */
+async function separateUnlistedMemos(
+  transaction: Transaction,
+  { memos, removedMemoIds }: ProjectFeedPage,
+): Promise<Pick<ProjectFeedPage, 'memos' | 'removedMemoIds'>> {
+  const projectIds = [...new Set(memos.map(({ projectId }) => projectId))];
+  const listedProjects = await transaction
+    .select({ id: projects.id })
+    .from(projects)
+    .where(isOneOf(projects.id, projectIds));
+  const isListed = (memo: Memo): boolean => listedProjects.some(({ id }) => id === memo.projectId);
+  return {
+    memos: memos.filter(isListed),
+    removedMemoIds: [...removedMemoIds, ...memos.filter((memo) => !isListed(memo)).map(({ id }) => id)],
+  };
 }
 
 export function storeServerMemos(transaction: Transaction, memos: Memo[]): Promise<void> {

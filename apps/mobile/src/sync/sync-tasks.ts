@@ -3,7 +3,6 @@ import { isOneOf } from '../database/batch-statements';
 import type { Reader } from '../database/database';
 import { favorites, folders, projectFeeds, projects } from '../database/schema';
 import { listSendableEntries } from '../outbox/entry-order';
-import { listPendingEntries } from '../outbox/outbox-queries';
 import type { AccountContext } from '../runtime/account-context';
 import { pushEntries } from './push-entries';
 import { pullManifest } from './store-manifest';
@@ -44,7 +43,7 @@ export async function listSyncTasks(context: AccountContext, demand: SyncDemand)
     return outdatedFeeds.has(feed) ? [{ key: feed, run: runPull }] : [];
   }
 
-  const sendableEntries = listSendableEntries(await listPendingEntries(context.database));
+  const sendableEntries = listSendableEntries(await context.listPendingEntries());
   const projectIds = await listProjectIdsToPull(context.database, demand);
   return [
     ...listPullTasks(MANIFEST_FEED, () => pullManifest(context)),

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createPhoneScenario, getUploadJob, goOffline, recordFile } from '../../test/phone-scenario';
 import { createTestFile } from '../../test/test-files';
 import { fetchMemo } from '../../test/test-server';
@@ -49,6 +49,18 @@ describe('on iOS', () => {
     await expect.poll(() => backgroundTask.status).toBeNull();
   });
 
+  it('keeps JavaScript running while a text change is being sent', async () => {
+    const { phone, backgroundTask, clock, transport, memoId } = await createHeldUploads('ios');
+    transport.addFault(/PATCH .*memos/, () => new Promise(() => undefined));
+
+    await updateMemo(phone.account, memoId, { title: 'Ridge' });
+    await expect.poll(() => transport.requests).toContain(`PATCH /api/v1/memos/${memoId}`);
+    for (let count = 0; count < 3; count++) clock.advance(1_000);
+    await new Promise(setImmediate);
+
+    expect(backgroundTask.status).not.toBeNull();
+  });
+
   it('sends a title while the system still has the file', async () => {
     const { member, phone, memoId } = await createHeldUploads('ios');
 
@@ -75,9 +87,9 @@ describe('on iOS', () => {
   it('asks the user to open the app when the task expires before a job is submitted', async () => {
     const { folder, phone } = await createPhoneScenario({ platform: 'ios' });
     const { backgroundTask, compressor, notifications } = phone.device;
-    compressor.compressVideo = () => new Promise(() => undefined);
+    compressor.compressVideo = vi.fn(() => new Promise(() => undefined));
     await recordFile(phone, folder, createTestFile('roof.mov', 1_000, 'video/quicktime'));
-    await expect.poll(() => backgroundTask.status).not.toBeNull();
+    await expect.poll(() => compressor.compressVideo).toHaveBeenCalled();
 
     backgroundTask.expire();
 

@@ -21,7 +21,7 @@ export function startBackgroundExecution(context: AccountContext, sync: SyncLoop
   let cancelTimer: (() => void) | undefined;
   let wasNeededRecently = false;
 
-  function isTaskNeeded(): boolean {
+  function hasUploadWork(): boolean {
     const queue = uploads.store.getState();
     const { isSyncing } = sync.status.getState();
     const queuedJobs = queue.jobs.filter(({ state }) => state === 'queued');
@@ -30,6 +30,10 @@ export function startBackgroundExecution(context: AccountContext, sync: SyncLoop
       queuedJobs.some(({ attempts }) => (attempts === 0 ? isSyncing : attempts <= MAX_AWAITED_ATTEMPTS))
     );
   }
+
+  /** A comment alone is not worth a notification, and Android does not suspend an app that quickly. */
+  const isTaskNeeded = (): boolean =>
+    hasUploadWork() || (!backgroundTask.isVisible && sync.status.getState().isSyncing);
 
   function getStatus(): BackgroundTaskStatus {
     const { jobs, progressByJobId } = uploads.store.getState();
@@ -51,7 +55,7 @@ export function startBackgroundExecution(context: AccountContext, sync: SyncLoop
   }
 
   function handleExpiry(): void {
-    if (isTaskNeeded()) callTask(() => showUploadNotification(context, 'interrupted'));
+    if (hasUploadWork()) callTask(() => showUploadNotification(context, 'interrupted'));
     stopTask();
   }
 
@@ -63,15 +67,18 @@ export function startBackgroundExecution(context: AccountContext, sync: SyncLoop
     callTask(() => backgroundTask.update(getStatus()));
   }
 
-  const unsubscribe = uploads.store.subscribe(() => {
+  function startTaskIfNeeded(): void {
     if (!isTaskNeeded()) return;
     wasNeededRecently = true;
     if (cancelTimer) return;
     cancelTimer = clock.startTimer(handleInterval, UPDATE_INTERVAL_MS);
     callTask(() => backgroundTask.start(getStatus(), handleExpiry));
-  });
-  return () => {
-    unsubscribe();
-    stopTask();
-  };
+  }
+
+  const stopFunctions = [
+    uploads.store.subscribe(startTaskIfNeeded),
+    sync.status.subscribe(startTaskIfNeeded),
+    stopTask,
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
 }

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { uploadJobs } from '../database/schema';
 import type { ChangeOfType } from '../outbox/changes';
 import type { EntryWithJob, UploadJob } from '../outbox/outbox-queries';
+import { markEntriesChanged } from '../outbox/pending-entries';
 import type { AccountContext } from '../runtime/account-context';
 
 export const RETRY_DELAYS_MS = [10_000, 30_000, 2 * 60_000, 10 * 60_000, 30 * 60_000];
@@ -23,7 +24,7 @@ export function updateJob(
 ): Promise<UploadJob | undefined> {
   return database.runTransaction(async (transaction) => {
     const [job] = await transaction.update(uploadJobs).set(fields).where(eq(uploadJobs.id, jobId)).returning();
-    transaction.markChanged('outbox');
+    if (job) markEntriesChanged(transaction, [{ targetId: job.memoId }]);
     return job;
   });
 }

@@ -13,6 +13,7 @@ import { createTestFile } from '../../test/test-files';
 import { fetchFolderMemos, fetchMemo } from '../../test/test-server';
 import { getMemo } from '../memos/get-memo';
 import { cancelUpload } from '../outbox/discard-changes';
+import { deleteMemo } from '../outbox/memo-actions';
 import { replaceFile } from './upload-actions';
 import { RETRY_DELAYS_MS } from './upload-jobs';
 
@@ -210,6 +211,17 @@ describe('retries', () => {
 });
 
 describe('cancellation', () => {
+  it('does not upload the file of a memo that was deleted offline', async () => {
+    const { member, folder, phone } = await createPhoneScenario();
+    await goOffline(phone);
+
+    await deleteMemo(phone.account, await recordFile(phone, folder));
+    await goOnline(phone);
+
+    expect(phone.device.mediaStore.requests).toEqual([]);
+    expect(await fetchFolderMemos(member, folder)).toEqual([]);
+  });
+
   it('discards the memo on the device and the server when its first upload is cancelled in progress', async () => {
     const { member, folder, phone } = await createPhoneScenario();
     phone.device.mediaStore.holdTransfers();

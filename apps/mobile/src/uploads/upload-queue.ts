@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ConnectionType } from '../adapters/device';
 import { createWorker } from '../concurrency/worker';
 import { listStartableUploadIds } from '../outbox/entry-order';
-import { listPendingEntries, type UploadJob } from '../outbox/outbox-queries';
+import type { UploadJob } from '../outbox/outbox-queries';
 import type { AccountContext } from '../runtime/account-context';
 import type { SyncLoop } from '../sync/sync-loop';
 import { runJob } from './run-job';
@@ -17,6 +17,7 @@ const UNRECORDED_FAILURE_DELAY_MS = 10_000;
 interface JobProgress {
   bytesSent: number;
   isDetached: boolean;
+  sizeClass: keyof typeof SLOT_COUNTS;
 }
 
 export interface UploadQueueState {
@@ -58,7 +59,7 @@ export function createUploadQueue(context: AccountContext, sync: SyncLoop): Uplo
   function startJob(entry: UploadEntry): void {
     const controller = new AbortController();
     abortControllers.set(entry.id, controller);
-    setProgress(entry.id, { bytesSent: entry.job.bytesSent, isDetached: false });
+    setProgress(entry.id, { bytesSent: entry.job.bytesSent, isDetached: false, sizeClass: getSizeClass(entry.job) });
 
     function updateProgress(changes: Partial<JobProgress>): void {
       const progress = store.getState().progressByJobId[entry.id];
@@ -83,10 +84,11 @@ export function createUploadQueue(context: AccountContext, sync: SyncLoop): Uplo
   }
 
   function hasFreeSlot(job: UploadJob): boolean {
-    const { jobs, progressByJobId } = store.getState();
-    const attachedJobs = jobs.filter(({ id }) => progressByJobId[id]?.isDetached === false);
     const sizeClass = getSizeClass(job);
-    return attachedJobs.filter((other) => getSizeClass(other) === sizeClass).length < SLOT_COUNTS[sizeClass];
+    const runningJobs = Object.values(store.getState().progressByJobId);
+    return (
+      runningJobs.filter((other) => !other.isDetached && other.sizeClass === sizeClass).length < SLOT_COUNTS[sizeClass]
+    );
   }
 
   function isWaitingForWifi(job: UploadJob, connectionType: ConnectionType): boolean {
@@ -104,7 +106,7 @@ export function createUploadQueue(context: AccountContext, sync: SyncLoop): Uplo
     const connectionType = await network.getConnectionType();
     // The row of a job that ends during this step is outdated, so such a job waits for the next step.
     const runningJobs = new Map(abortControllers);
-    const pendingEntries = await listPendingEntries(database);
+    const pendingEntries = await context.listPendingEntries();
     if (isStopped) return false;
     const entries = pendingEntries
       .filter(isUploadEntry)

@@ -83,7 +83,11 @@ export const USER_ACTIONS = {
   moveMemo: withMemo(
     withFolder(({ account }, folder, memo) => actions.updateMemo(account, memo.id, { folderId: folder.id })),
   ),
-  deleteMemo: withMemo(({ account, random }, { id }) => random.isTrue(0.4) && actions.deleteMemo(account, id)),
+  deleteMemo: withMemo(
+    ({ account, random }, { id }) => random.isTrue(0.4) && actions.deleteMemo(account, id),
+    // Deleting such a memo discards its file on purpose.
+    ({ awaitingUpload }) => !awaitingUpload,
+  ),
   replaceFile: withMemo(
     (step, memo) => replaceFile(step.account, memo, createSourceFile(step.phone, createPhoto(step))),
     isEditable,

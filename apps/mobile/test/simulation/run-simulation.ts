@@ -1,7 +1,7 @@
 import { ApiError } from '@project-documentation/domain';
 import { setTimeout as wait } from 'node:timers/promises';
 import { expect, vi } from 'vitest';
-import { listPendingEntries } from '../../src/outbox/outbox-queries';
+import { listEntries } from '../../src/outbox/outbox-queries';
 import { retryUpload } from '../../src/uploads/upload-actions';
 import { expectDeviceToEqualServer, expectEveryRecordingOnce, expectRejectedFilesToExist } from './expectations';
 import { OFFICE_ACTIONS } from './office-actions';
@@ -30,7 +30,7 @@ async function sendPendingEntries(phone) {
   phone.device.network.setConnectionType('wifi');
   await vi.waitFor(async () => {
     await phone.sync();
-    const entries = await listPendingEntries(phone.account.database);
+    const entries = (await listEntries(phone.account.database)).filter(({ state }) => state === 'pending');
     for (const { job } of entries) {
       if (job?.state === 'failed' || job?.nextAttemptAt) await retryUpload(phone.account, job.id);
     }

@@ -34,6 +34,7 @@ export function createBackgroundTask(): BackgroundTask {
   }
 
   return {
+    isVisible: Platform.OS === 'android',
     start(status, onExpire) {
       handleExpiry = onExpire;
       return startIfAllowed(status);

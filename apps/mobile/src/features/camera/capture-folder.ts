@@ -1,8 +1,7 @@
 import { hasLevel } from '@project-documentation/domain';
-import { eq } from 'drizzle-orm';
 import { getAccountValue } from '../../database/account-values';
 import type { Reader } from '../../database/database';
-import { folders, projects } from '../../database/schema';
+import { getFolderContext } from '../folders/folder-queries';
 
 export interface CaptureFolder {
   id: string;
@@ -13,13 +12,9 @@ export interface CaptureFolder {
 
 /** Null unless the user can add memos to the folder. */
 export async function findCaptureFolder(reader: Reader, folderId: string): Promise<CaptureFolder | null> {
-  const [row] = await reader
-    .select({ folder: folders, project: projects })
-    .from(folders)
-    .innerJoin(projects, eq(projects.id, folders.projectId))
-    .where(eq(folders.id, folderId));
-  if (row?.project.status !== 'active' || !hasLevel(row.folder.level, 'edit')) return null;
-  return { id: folderId, projectId: row.project.id, name: row.folder.name, projectName: row.project.name };
+  const context = await getFolderContext(reader, { targetType: 'folder', targetId: folderId });
+  if (!context || !hasLevel(context.writeLevel, 'edit')) return null;
+  return { id: folderId, projectId: context.project.id, name: context.name, projectName: context.project.name };
 }
 
 /** The folder of the last memo that was created on this device. */

@@ -1,10 +1,9 @@
 import type { Folder } from '@project-documentation/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SharedContent } from '../../adapters/files';
 import { toFolderTarget, useOpenTarget } from '../../navigation/actions';
-import type { ScreenProps } from '../../navigation/params';
 import { createMemo } from '../../outbox/memo-actions';
 import { useAccount, useDependencies } from '../../runtime/hooks';
 import {
@@ -29,15 +28,15 @@ import { useImport } from './use-import';
 const getFirstLine = (text: string): string => buildTitle(text.trim().split('\n')[0] ?? '');
 
 /** Files become file memos and texts become notes. The last used folder is preselected. */
-export function IncomingShareScreen({ route }: ScreenProps<'IncomingShare'>): ReactNode {
+export function IncomingShareScreen(): ReactNode {
   const { t } = useTranslation(['capture', 'common']);
   const account = useAccount();
-  const { incomingShare } = useDependencies();
+  const { incomingShare, linking } = useDependencies();
   const { runAction } = useDialogs();
   const { importSharedFiles } = useImport();
   const openTarget = useOpenTarget();
   const contentQuery = useQuery({
-    queryKey: ['sharedContent', route.key],
+    queryKey: ['sharedContent'],
     queryFn: incomingShare.getContent,
     gcTime: 0,
   });
@@ -46,6 +45,10 @@ export function IncomingShareScreen({ route }: ScreenProps<'IncomingShare'>): Re
   const [activity, setActivity] = useState<'picking' | 'saving' | null>(null);
   const content = contentQuery.data;
   const folder = chosenFolder ?? lastFolder;
+
+  // Another share replaces the content while this screen is open.
+  const { refetch } = contentQuery;
+  useEffect(() => linking.subscribe(() => void refetch()), [linking, refetch]);
 
   async function chooseFolder({ id }: Folder): Promise<void> {
     setActivity(null);

@@ -1,13 +1,12 @@
 import type { Language } from '@project-documentation/domain';
 import { captureTranslations } from '@project-documentation/translations/phone-capture';
-import { eq, sql } from 'drizzle-orm';
 import type { WidgetLink, WidgetSnapshot } from '../../adapters/widgets';
 import { createWorker } from '../../concurrency/worker';
 import type { Reader, Topic } from '../../database/database';
-import { favorites, folders, projects } from '../../database/schema';
 import type { AccountContext } from '../../runtime/account-context';
 import { buildAppLink } from '../../runtime/app-links';
 import { findLastFolder } from '../camera/capture-folder';
+import { listFavorites } from '../dashboard/dashboard-queries';
 
 const MAX_FAVORITE_COUNT = 8;
 const WIDGET_TOPICS: Topic[] = ['favorites', 'lastFolder', 'folders', 'projects'];
@@ -22,19 +21,13 @@ export function buildSignedOutSnapshot(language: Language): WidgetSnapshot {
 }
 
 async function listFavoriteLinks(reader: Reader): Promise<WidgetLink[]> {
-  const rows = await reader
-    .select({ id: favorites.targetId, folderName: folders.name, projectName: projects.name, address: projects.address })
-    .from(favorites)
-    .leftJoin(folders, eq(folders.id, favorites.targetId))
-    .innerJoin(projects, eq(projects.id, sql`coalesce(${folders.projectId}, ${favorites.targetId})`))
-    .where(eq(projects.status, 'active'))
-    .orderBy(projects.name, folders.path)
-    .limit(MAX_FAVORITE_COUNT);
-  return rows.map(({ id, folderName, projectName, address }) =>
-    folderName === null
-      ? { title: projectName, subtitle: address ?? '', url: buildAppLink(`projects/${id}`) }
-      : { title: folderName, subtitle: projectName, url: buildAppLink(`folders/${id}`) },
-  );
+  return (await listFavorites(reader))
+    .slice(0, MAX_FAVORITE_COUNT)
+    .map(({ targetType, targetId, name, projectName }) => ({
+      title: name,
+      subtitle: targetType === 'folder' ? projectName : '',
+      url: buildAppLink(`${targetType}s/${targetId}`),
+    }));
 }
 
 async function buildSnapshot(reader: Reader, language: Language): Promise<WidgetSnapshot> {
