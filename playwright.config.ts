@@ -14,7 +14,13 @@ export default defineConfig({
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Chromium would otherwise start renderers for its own address bar with every test's window.
+      args: [
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup,InitialWebUI,PreloadTopChromeWebUI',
+      ],
+    },
   },
   projects: [
     { name: 'web', testDir: 'e2e', testIgnore: 'phone-preview.spec.ts' },

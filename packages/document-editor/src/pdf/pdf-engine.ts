@@ -3,8 +3,8 @@ import type { WorkerApi } from './worker';
 
 export type PdfEngine = Remote<WorkerApi>;
 
-/** Starts PDFium in a worker that runs worker.ts. `wasm` is the URL or the content of pdfium.wasm. */
-export function createPdfEngine(worker: Worker, wasm: string | ArrayBuffer): PdfEngine {
+/** Starts PDFium in a worker that runs worker.ts. `wasm` is the content of pdfium.wasm. */
+export function createPdfEngine(worker: Worker, wasm: ArrayBuffer): PdfEngine {
   const engine = wrap<WorkerApi>(worker);
   void engine.startLibrary(wasm);
   return engine;

@@ -14,14 +14,14 @@ const documentsById = new Map<number, PdfDocument>();
 let nextDocumentId = 1;
 let pendingLibrary: Promise<WrappedPdfiumModule>;
 
-async function loadLibrary(wasm: string | ArrayBuffer): Promise<WrappedPdfiumModule> {
-  const library = await init(typeof wasm === 'string' ? { locateFile: () => wasm } : { wasmBinary: wasm });
+async function loadLibrary(wasm: ArrayBuffer): Promise<WrappedPdfiumModule> {
+  const library = await init({ wasmBinary: wasm, locateFile: (fileName) => fileName });
   library.PDFiumExt_Init();
   return library;
 }
 
 const workerApi = {
-  startLibrary(wasm: string | ArrayBuffer): void {
+  startLibrary(wasm: ArrayBuffer): void {
     pendingLibrary = loadLibrary(wasm);
   },
 

@@ -17,7 +17,7 @@ import {
   type EditorHandle,
   type PdfEngine,
 } from '@project-documentation/document-editor/view';
-import PdfWorker from '@project-documentation/document-editor/worker?worker';
+import PdfWorker from '@project-documentation/document-editor/worker?worker&inline';
 import { listVersionOperations, routes, type MemoVersion } from '@project-documentation/domain';
 import { formatMessage } from '@project-documentation/translations';
 import { useQuery } from '@tanstack/react-query';
@@ -36,19 +36,32 @@ const ZOOM_STEP = 1.5;
 /** Other photo formats are shown through the server's JPEG preview. */
 const BROWSER_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png'];
 
+let wasm: ArrayBuffer | undefined;
 let engine: PdfEngine | undefined;
-const getEngine = (): PdfEngine => (engine ??= createPdfEngine(new PdfWorker(), wasmUrl));
 
-async function fetchSourceFile({ id, mimeType }: MemoVersion): Promise<Blob> {
-  // The engine loads while the file downloads.
-  if (mimeType === 'application/pdf') getEngine();
-  const url = buildFileUrl(
-    BROWSER_MIME_TYPES.includes(mimeType) ? routes.getVersionFile : routes.getVersionPreview,
-    id,
-  );
+/** The worker is inlined because only a worker from a blob inherits the page's content security policy. */
+function getEngine(): PdfEngine {
+  if (!wasm) throw new Error('getEngine requires a PDF from fetchSourceFile');
+  return (engine ??= createPdfEngine(new PdfWorker(), wasm));
+}
+
+async function fetchBlob(url: string): Promise<Blob> {
   const response = await fetch(url).catch(() => null);
   if (!response?.ok) throw new NetworkError(`GET ${url} failed with status ${response?.status}`);
   return response.blob();
+}
+
+async function loadWasm(): Promise<void> {
+  wasm ??= await (await fetchBlob(wasmUrl)).arrayBuffer();
+}
+
+async function fetchSourceFile({ id, mimeType }: MemoVersion): Promise<Blob> {
+  const route = BROWSER_MIME_TYPES.includes(mimeType) ? routes.getVersionFile : routes.getVersionPreview;
+  const [file] = await Promise.all([
+    fetchBlob(buildFileUrl(route, id)),
+    mimeType === 'application/pdf' ? loadWasm() : Promise.resolve(),
+  ]);
+  return file;
 }
 
 function PasswordPrompt({

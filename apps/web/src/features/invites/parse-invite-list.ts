@@ -48,19 +48,22 @@ function findColumn(cell: string): Column | undefined {
   return HEADING_PATTERNS.find(([, pattern]) => pattern.test(normalizeSearchText(cell)))?.[0];
 }
 
-/** Title rows mislead the parser's own guess, so the delimiter is taken from the first line with an address. */
+/** Title rows mislead the parser's own guess. This takes the delimiter that leaves the most addresses in a cell of their own. */
 function findDelimiter(text: string): string {
-  const line =
-    text
-      .replace(/"[^"]*"/g, (cell) => (cell.includes('@') ? '@' : ''))
-      .split('\n')
-      .find((candidate) => candidate.includes('@')) ?? '';
-  const delimiters = ['\t', ';', '|', ','];
-  return (
-    delimiters.find((delimiter) => line.includes(delimiter)) ??
-    delimiters.find((delimiter) => text.includes(delimiter)) ??
-    ','
+  const countAddresses = (delimiter: string): number =>
+    Papa.parse<string[]>(text, { delimiter })
+      .data.flat()
+      .filter((cell) => cell.includes('@') && parseEmail(cell)).length;
+  return ['\t', ';', '|', ','].reduce((best, delimiter) =>
+    text.includes(delimiter) && (!text.includes(best) || countAddresses(delimiter) > countAddresses(best))
+      ? delimiter
+      : best,
   );
+}
+
+/** Also reads "Name <address>" and mailto links, as mail programs copy them. */
+function parseEmail(cell: string): string | undefined {
+  return emailSchema.safeParse(cell.replace(/^[^<]*<([^>]*)>$/, '$1').replace(/^mailto:/i, '')).data;
 }
 
 function parseRow(
@@ -77,7 +80,7 @@ function parseRow(
   const groupNames = listCells('groups').flatMap((cell) =>
     findGroupId(cell) ? cell : cell.split(/\s*[,;\n]\s*/).filter(Boolean),
   );
-  const email = emailSchema.safeParse(emailCell.replace(/^[^<]*<([^>]*)>$/, '$1').replace(/^mailto:/i, '')).data;
+  const email = parseEmail(emailCell);
   const role = ROLES_BY_NAME.get(normalizeSearchText(roleName));
   const row = {
     email: email ?? emailCell,
