@@ -15,7 +15,7 @@ export function getFakeDeviceOptions({
 }
 
 /** Starts the app's process on a fake device. With a user, it signs in and completes the first sync. */
-export async function startRuntime(dependencies, user) {
+async function startRuntime(dependencies, user) {
   const runtime = createRuntime(dependencies, getServerUrl());
   runtimes.add(runtime);
   await runtime.start();
@@ -28,7 +28,7 @@ export async function startRuntime(dependencies, user) {
 }
 
 /** Terminates the app's process. The device keeps its database, its files and its detached transfers. */
-export async function killRuntime(runtime) {
+async function killRuntime(runtime) {
   runtimes.delete(runtime);
   runtime.dependencies.mediaStore.disconnectApp();
   await runtime.session.getState().account?.close();

@@ -5,7 +5,7 @@ export interface SourceFile {
   mimeType: string;
 }
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
   path: string;

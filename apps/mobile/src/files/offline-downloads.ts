@@ -14,7 +14,7 @@ const CONCURRENT_DOWNLOAD_COUNT = 4;
 /** Downloads leave this much space for captures. */
 const CAPTURE_RESERVE_BYTES = 500_000_000;
 
-export interface OfflineProgress {
+interface OfflineProgress {
   state: 'downloading' | 'complete' | 'incomplete' | 'deviceFull';
   fileCount: number;
   storedCount: number;

@@ -14,7 +14,7 @@ import type {
 
 // These types are stored as JSON in the outbox, so changing one requires a migration.
 
-export type FileDescription = Pick<MemoVersion, 'fileName' | 'mimeType' | 'sizeBytes'>;
+type FileDescription = Pick<MemoVersion, 'fileName' | 'mimeType' | 'sizeBytes'>;
 
 /** The state of a document that the author of an edit saw. */
 export interface EditBase extends Pick<CreateEditInput, 'baseVersionId' | 'precedingEditIds'> {
@@ -35,7 +35,7 @@ export type MemoChange =
   | { type: 'uploadFile'; file: FileDescription; capturedAt?: string; baseVersionId?: string }
   | { type: 'createEdit'; base: EditBase; operations: EditOperation[] };
 
-export type UserStateChange =
+type UserStateChange =
   | { type: 'saveReadMarks'; readMarks: { memoId: string; lastReadAt: string }[] }
   | { type: 'setFavorite'; target: Target; isFavorite: boolean };
 

@@ -11,8 +11,6 @@ import type { SessionState } from './session';
 import type { Settings } from './settings';
 import { useDatabaseQuery } from './use-database-query';
 
-export { useAccount, useRuntime };
-
 export function useDependencies(): AppDependencies {
   return useRuntime().dependencies;
 }

@@ -8,7 +8,7 @@ export function useLastFolder(): CaptureFolder | null | undefined {
     .data;
 }
 
-/** Read once, so that losing access in the middle of a recording or a text does not close the screen. */
+/** Keeps the folder once it is found, so that losing access in the middle of a recording or a text does not close the screen. */
 export function useCaptureFolder(folderId: string): CaptureFolder | null | undefined {
   const { data: folder } = useDatabaseQuery({
     key: ['captureFolder', folderId],

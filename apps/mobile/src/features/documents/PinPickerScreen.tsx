@@ -7,7 +7,7 @@ import type { DisplayedMemo } from '../../memos/displayed-memo';
 import { getEditBase } from '../../memos/edit-base';
 import type { ScreenProps } from '../../navigation/params';
 import { updateMemo } from '../../outbox/memo-actions';
-import { useAccount } from '../../runtime/hooks';
+import { useAccount } from '../../runtime/runtime-context';
 import { Banner, Button, EmptyState, Header, PendingState, Screen, useDialogs } from '../../ui';
 import { findDisplayedFile, useDocumentMemo } from './document-queries';
 import { DocumentCanvas } from './DocumentCanvas';

@@ -4,7 +4,7 @@ import type { DisplayedMemo } from '../../memos/displayed-memo';
 import { getEditBase } from '../../memos/edit-base';
 import type { EditBase } from '../../outbox/changes';
 import { createEdit } from '../../outbox/memo-actions';
-import { useAccount } from '../../runtime/hooks';
+import { useAccount } from '../../runtime/runtime-context';
 import { useDraft } from '../../runtime/use-draft';
 
 export interface DocumentDraft {

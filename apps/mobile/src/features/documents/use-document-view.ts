@@ -15,7 +15,7 @@ import type { DocumentViewHandle, DocumentViewProps } from '../../adapters/views
 import { fetchDocumentSource, type DocumentSource, type DocumentVersion } from '../../files/document-source';
 import { useDates } from '../../i18n/use-dates';
 import { useLanguage } from '../../i18n/use-language';
-import { useAccount } from '../../runtime/hooks';
+import { useAccount } from '../../runtime/runtime-context';
 import { useDialogs, useThemeName } from '../../ui';
 
 const DEFAULT_STATE = {

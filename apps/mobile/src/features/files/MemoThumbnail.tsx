@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { FileCache } from '../../files/file-cache';
 import type { MemoCard } from '../../memos/displayed-memo';
-import { useAccount } from '../../runtime/hooks';
+import { useAccount } from '../../runtime/runtime-context';
 import { createStyles, Icon, Text, ThemeOverride } from '../../ui';
 import { KIND_ICONS } from '../memos/kind-icons';
 import { formatDuration } from './format-duration';

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { offlineProjects } from '../../database/schema';
 import { setAvailableOffline } from '../../files/offline-downloads';
 import { useLanguage } from '../../i18n/use-language';
-import { useAccount } from '../../runtime/hooks';
+import { useAccount } from '../../runtime/runtime-context';
 import { useDatabaseQuery } from '../../runtime/use-database-query';
 import { ProgressBar, SwitchRow, useDialogs } from '../../ui';
 

@@ -7,7 +7,8 @@ import type { VideoPlayerProps } from '../../adapters/views';
 import { fetchAuthorizationHeaders } from '../../api/fetch-authorization-headers';
 import type { VersionReference } from '../../files/file-cache';
 import type { Account } from '../../runtime/account';
-import { useAccount, useDependencies } from '../../runtime/hooks';
+import { useDependencies } from '../../runtime/hooks';
+import { useAccount } from '../../runtime/runtime-context';
 import { PendingState } from '../../ui';
 
 /** A video that is not on the device is streamed. */

@@ -1,7 +1,8 @@
 import type { MemoVersion } from '@project-documentation/domain';
 import { useTranslation } from 'react-i18next';
 import type { DisplayedMemo } from '../../memos/displayed-memo';
-import { useAccount, useDependencies } from '../../runtime/hooks';
+import { useDependencies } from '../../runtime/hooks';
+import { useAccount } from '../../runtime/runtime-context';
 import { useDialogs } from '../../ui';
 import { replaceFile } from '../../uploads/upload-actions';
 

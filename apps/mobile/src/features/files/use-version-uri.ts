@@ -1,6 +1,6 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { FileVariant, VersionReference } from '../../files/file-cache';
-import { useAccount } from '../../runtime/hooks';
+import { useAccount } from '../../runtime/runtime-context';
 
 /** The URI of a version's file on this device. It is downloaded first if necessary. */
 export function useVersionUri(

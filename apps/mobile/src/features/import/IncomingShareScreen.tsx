@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { SharedContent } from '../../adapters/files';
 import { toFolderTarget, useOpenTarget } from '../../navigation/actions';
 import { createMemo } from '../../outbox/memo-actions';
-import { useAccount, useDependencies } from '../../runtime/hooks';
+import { useDependencies } from '../../runtime/hooks';
+import { useAccount } from '../../runtime/runtime-context';
 import {
   Button,
   EmptyState,

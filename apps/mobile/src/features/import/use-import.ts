@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { SourceFile } from '../../adapters/files';
-import { useAccount, useDependencies } from '../../runtime/hooks';
+import { useDependencies } from '../../runtime/hooks';
+import { useAccount } from '../../runtime/runtime-context';
 import { useDialogs } from '../../ui';
 import { useDescribeCaptureError } from '../camera/use-describe-capture-error';
 import { importFiles } from './import-files';

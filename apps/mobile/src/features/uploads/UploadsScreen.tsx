@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRefreshControl } from '../../api/use-refresh-control';
 import { useOpenMemo } from '../../navigation/actions';
 import { retryRejectedChanges } from '../../outbox/rejected-changes';
-import { useAccount } from '../../runtime/hooks';
+import { useAccount } from '../../runtime/runtime-context';
 import { useDatabaseQuery } from '../../runtime/use-database-query';
 import { EmptyState, Header, List, PendingState, Screen, SectionHeader, useDialogs } from '../../ui';
 import { retryUpload } from '../../uploads/upload-actions';
