@@ -8,10 +8,10 @@ import { formTranslations } from '@project-documentation/translations/forms';
 import { historyTranslations } from '@project-documentation/translations/history';
 import { captureTranslations } from '@project-documentation/translations/phone-capture';
 import { fileTranslations } from '@project-documentation/translations/phone-files';
-import { phoneHomeTranslations } from '@project-documentation/translations/phone-home';
-import { phoneMemoTranslations } from '@project-documentation/translations/phone-memos';
-import { planTranslations } from '@project-documentation/translations/phone-plans';
-import { phoneProjectTranslations } from '@project-documentation/translations/phone-projects';
+import { homeTranslations } from '@project-documentation/translations/home';
+import { memoTranslations } from '@project-documentation/translations/memos';
+import { planTranslations } from '@project-documentation/translations/plans';
+import { projectTranslations } from '@project-documentation/translations/projects';
 import { uploadTranslations } from '@project-documentation/translations/phone-uploads';
 
 export const namespaces = {
@@ -22,9 +22,9 @@ export const namespaces = {
   defects: defectTranslations,
   forms: formTranslations,
   history: historyTranslations,
-  home: phoneHomeTranslations,
-  memos: phoneMemoTranslations,
-  projects: phoneProjectTranslations,
+  home: homeTranslations,
+  memos: memoTranslations,
+  projects: projectTranslations,
   capture: captureTranslations,
   files: fileTranslations,
   uploads: uploadTranslations,

@@ -7,10 +7,10 @@ import { desktopTranslations } from '@project-documentation/translations/desktop
 import { documentEditorTranslations } from '@project-documentation/translations/document-editor';
 import { formTranslations } from '@project-documentation/translations/forms';
 import { historyTranslations } from '@project-documentation/translations/history';
-import { phoneHomeTranslations } from '@project-documentation/translations/phone-home';
-import { phoneMemoTranslations } from '@project-documentation/translations/phone-memos';
-import { planTranslations } from '@project-documentation/translations/phone-plans';
-import { phoneProjectTranslations } from '@project-documentation/translations/phone-projects';
+import { homeTranslations } from '@project-documentation/translations/home';
+import { memoTranslations } from '@project-documentation/translations/memos';
+import { planTranslations } from '@project-documentation/translations/plans';
+import { projectTranslations } from '@project-documentation/translations/projects';
 import { language } from './language';
 
 export const accessText = accessTranslations[language];
@@ -22,7 +22,7 @@ export const desktopText = desktopTranslations[language];
 export const editorText = documentEditorTranslations[language];
 export const formText = formTranslations[language];
 export const historyText = historyTranslations[language];
-export const homeText = phoneHomeTranslations[language];
-export const memoText = phoneMemoTranslations[language];
+export const homeText = homeTranslations[language];
+export const memoText = memoTranslations[language];
 export const planText = planTranslations[language];
-export const projectText = phoneProjectTranslations[language];
+export const projectText = projectTranslations[language];

@@ -1,6 +1,6 @@
 import { defineTranslations } from './define-translations';
 
-export const phoneProjectTranslations = defineTranslations({
+export const projectTranslations = defineTranslations({
   en: {
     list: {
       search: 'Search projects',

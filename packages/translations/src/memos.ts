@@ -1,6 +1,6 @@
 import { defineTranslations } from './define-translations';
 
-export const phoneMemoTranslations = defineTranslations({
+export const memoTranslations = defineTranslations({
   en: {
     unread: 'Unread',
     uploading: 'Uploading',

@@ -1,6 +1,6 @@
 import { defineTranslations } from './define-translations';
 
-export const phoneHomeTranslations = defineTranslations({
+export const homeTranslations = defineTranslations({
   en: {
     offlineHint: 'Changes are sent later',
     dashboard: {
