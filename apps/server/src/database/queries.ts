@@ -46,7 +46,10 @@ export function omitCompanyId<Columns extends { companyId: unknown }>({
 
 /** Unlike inArray, this sends the ids as one parameter, so it works in a prepared query and for any count. */
 export function isAnyOf(column: SQLWrapper, ids: string[] | Placeholder): SQL {
-  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
+  // The subquery hides the list's length from the planner, which would otherwise plan a prepared query on every run.
+  return Array.isArray(ids)
+    ? sql`${column} = any(${sql.param(ids)}::uuid[])`
+    : sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
 }
 
 /** Returns the row of a statement that always yields one. */

@@ -4,6 +4,16 @@ import { createDatabase, type Database, type DatabasePool } from './database';
 // Drizzle's own transaction() creates a new Database each time, which would discard its prepared queries.
 const databasesByConnection = new WeakMap<pg.PoolClient, Database>();
 
+/**
+ * Use this instead of Promise.all for the steps of a transaction. It waits for every step before it throws, so that
+ * none can send a statement after the rollback.
+ */
+export async function awaitSteps<Steps extends readonly unknown[] | []>(
+  steps: Steps,
+): Promise<{ -readonly [Index in keyof Steps]: Awaited<Steps[Index]> }> {
+  return Promise.all(steps).finally(() => Promise.allSettled(steps));
+}
+
 async function runBlock<Result>(
   pool: DatabasePool,
   beginStatement: string,
@@ -14,8 +24,8 @@ async function runBlock<Result>(
   databasesByConnection.set(connection, database);
   let isBroken = false;
   try {
-    await connection.query(beginStatement);
-    const result = await operation(database);
+    // The connection is pipelined, so BEGIN shares a round trip with the operation's first statements.
+    const [, result] = await awaitSteps([connection.query(beginStatement), operation(database)]);
     await connection.query('commit');
     return result;
   } catch (error) {

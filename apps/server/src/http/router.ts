@@ -5,6 +5,7 @@ import {
   type RouteResponse,
 } from '@project-documentation/domain';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { serializeResponse, type WithJsonLists } from '../database/json-text';
 import type { Caller, CallerContext } from '../request-context';
 import type { Services } from '../services';
 import { authenticateRequest, requireCaller } from './authentication';
@@ -27,7 +28,7 @@ export interface Router {
   app: FastifyInstance;
   services: Services;
   limitRequest: RequestLimiter;
-  addRoute<R extends Route>(route: R, operation: Operation<R, RouteResponse<R>>): void;
+  addRoute<R extends Route>(route: R, operation: Operation<R, WithJsonLists<RouteResponse<R>>>): void;
   addFileRoute<R extends Route & { returnsFile: true }>(route: R, operation: Operation<R, FileResponse>): void;
   addPublicRoute<R extends Route & { authentication: 'none' }>(
     route: R,
@@ -49,6 +50,7 @@ function parseIdempotency(request: Pick<FastifyRequest, 'headers' | 'method' | '
 
 export function createRouter(app: FastifyInstance, services: Services, limitRequest: RequestLimiter): Router {
   app.decorateRequest('caller', null);
+  app.setReplySerializer(serializeResponse);
 
   function registerRoute<R extends Route>(
     route: R,

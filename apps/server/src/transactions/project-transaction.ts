@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { prepareQuery } from '../database/queries';
 import { projects } from '../database/schema';
+import { awaitSteps } from '../database/transaction';
 import { getProjectAccess, type ProjectAccess } from '../features/access/project-access';
 import type { RequestContext } from '../request-context';
 import { runOnce, runWriteTransaction, type Transaction } from './write-transaction';
@@ -20,8 +21,11 @@ const updateChangedAt = prepareQuery('lock_project', (database) =>
 /** To avoid deadlocks, lock the company before any project, projects in id order, and the user's row last. */
 export async function lockProject(transaction: Transaction, projectId: string): Promise<ProjectTransaction> {
   const { database, user, timestamp } = transaction;
-  await updateChangedAt(database, { projectId, companyId: user.companyId, timestamp });
-  const access = await getProjectAccess(database, user, projectId);
+  // Pipelined statements run in order, so the access is read after the lock is granted.
+  const [, access] = await awaitSteps([
+    updateChangedAt(database, { projectId, companyId: user.companyId, timestamp }),
+    getProjectAccess(database, user, projectId),
+  ]);
   return { ...transaction, ...access, timestamp: access.project.changedAt };
 }
 

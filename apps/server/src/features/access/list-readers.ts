@@ -1,22 +1,21 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database';
-import { prepareQuery } from '../../database/queries';
+import { isAnyOf, prepareQuery } from '../../database/queries';
 import { projects, users } from '../../database/schema';
 
 const selectReaders = prepareQuery('select_readers', (database) => {
-  const projectId = sql.placeholder('projectId');
   const pathIds = sql`${sql.placeholder('pathIds')}::uuid[]`;
+  const hasGrant = sql`exists (
+    select from grants g
+    where g.project_id = projects.id
+      and g.principal_id = any(array(select group_id from group_members where user_id = users.id) || users.id)
+      and (${pathIds} is null or g.folder_id is null or g.folder_id = any(${pathIds})))`;
+  const hasRoleLevel = sql`users.role = 'admin' or (users.role = 'manager' and users.id = projects.created_by)`;
   return database
     .select({ id: users.id })
     .from(users)
-    .innerJoin(projects, sql`${projects.id} = ${projectId} and ${projects.companyId} = ${users.companyId}`)
-    .where(sql`${users.id} = any(${sql.placeholder('userIds')}::uuid[]) and ${users.active} and (
-      ${users.role} = 'admin'
-      or (${users.role} = 'manager' and ${users.id} = ${projects.createdBy})
-      or ${users.id} in (
-        select coalesce(m.user_id, g.principal_id) from grants g left join group_members m on m.group_id = g.group_id
-        where g.project_id = ${projectId} and (${pathIds} is null or g.folder_id is null or g.folder_id = any(${pathIds}))
-      ))`);
+    .innerJoin(projects, and(eq(projects.id, sql.placeholder('projectId')), eq(projects.companyId, users.companyId)))
+    .where(and(isAnyOf(users.id, sql.placeholder('userIds')), users.active, or(hasRoleLevel, hasGrant)));
 });
 
 /** Returns those of userIds who can read the folder with pathIds or, without pathIds, any part of the project. */

@@ -17,9 +17,8 @@ import { runMemoTransaction } from '../../transactions/memo-transaction';
 import type { Transaction } from '../../transactions/write-transaction';
 import { requireActiveProject, requireMemoLevel } from '../access/require-access';
 import { appendAuditEvent } from '../audit/append-audit-event';
-import { listChecklistItems } from '../memos/assemble-memos';
+import { getWholeMemo, listChecklistItems } from '../memos/select-memos';
 import { resolveDeviceTime } from '../memos/device-time';
-import { assembleMemo } from '../memos/get-memo';
 import { saveMemoUpdate } from '../memos/save-memo-update';
 
 /** `previous` is missing for an added item, and `current` for a removed one. */
@@ -81,7 +80,7 @@ export function updateChecklist(context: RequestContext, memoId: string, input: 
     requireMemoLevel(transaction, row, 'edit');
     requireActiveProject(transaction);
     const differences = await saveChecklistChanges(transaction, row, input);
-    if (differences.length === 0) return assembleMemo(transaction, row);
+    if (differences.length === 0) return getWholeMemo(transaction, row.id);
     await appendAuditEvent(transaction, {
       type: 'checklist-updated',
       subjectId: memoId,

@@ -12,6 +12,7 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database';
 import { createRowPlaceholders, omitCompanyId, prepareQuery } from '../../database/queries';
 import { comments, memos } from '../../database/schema';
+import { awaitSteps } from '../../database/transaction';
 import { requireRow, requireWithinLimit } from '../../errors';
 import type { RequestContext } from '../../request-context';
 import { runMemoTransaction } from '../../transactions/memo-transaction';
@@ -59,7 +60,7 @@ async function recordComment(
 ): Promise<void> {
   const type = previousBody === undefined ? 'comment-created' : 'comment-updated';
   const changes = [{ field: 'body', previous: previousBody, value: comment.body }];
-  await Promise.all([
+  await awaitSteps([
     indexComment(transaction.database, memo, comment),
     recordMemoChange(transaction, memo, type, comment.id),
     appendAuditEvent(transaction, { type, subjectId: comment.id, memo, name: memo.title, changes }),
@@ -95,7 +96,7 @@ export function createComment(
     }
     requireWithinLimit('comment count', memo.commentCount + 1, LIMITS.maxCommentsPerMemo);
 
-    await Promise.all([incrementCommentCount(database, { memoId }), recordComment(transaction, memo, comment)]);
+    await awaitSteps([incrementCommentCount(database, { memoId }), recordComment(transaction, memo, comment)]);
     await notifyThreadParticipants(transaction, memo, comment);
     return comment;
   });

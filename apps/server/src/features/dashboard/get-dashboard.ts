@@ -1,10 +1,11 @@
 import type { Dashboard } from '@project-documentation/domain';
 import { and, desc, eq, getTableColumns, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
+import { parseJsonText } from '../../database/json-text';
 import { isAnyOf, omitCompanyId } from '../../database/queries';
 import { comments, memos, readMarks } from '../../database/schema';
 import type { AuthenticatedUser, UserScope } from '../../request-context';
 import { isReadableMemo } from '../access/readable-conditions';
-import { getSummariesById, selectMemoSummaries } from '../memos/memo-summaries';
+import { buildSummaryQuery, getSummariesById } from '../memos/memo-summaries';
 import { isCommentUnreadSql, isMemoUnreadSql } from '../read-marks/unread-conditions';
 
 const SECTION_SIZE = 24;
@@ -26,7 +27,7 @@ async function getUnreadSection(scope: UserScope): Promise<Pick<Dashboard, 'unre
     .select({ id: memos.id })
     .from(memos)
     .leftJoin(readMarks, and(eq(readMarks.userId, user.id), eq(readMarks.memoId, memos.id)))
-    .where(and(isInActiveProject(user), isMemoUnreadSql))
+    .where(and(isInActiveProject(user), isMemoUnreadSql(readMarks.lastReadAt)))
     .orderBy(desc(memos.updatedAt))
     .limit(MAX_UNREAD_COUNT);
   const memoIds = rows.slice(0, SECTION_SIZE).map(({ id }) => id);
@@ -61,9 +62,9 @@ async function listNewComments(scope: UserScope): Promise<Dashboard['newComments
   });
 }
 
-function listAssignedDefects({ database, user }: UserScope): Promise<Dashboard['assignedDefects']> {
+async function listAssignedDefects({ database, user }: UserScope): Promise<Dashboard['assignedDefects']> {
   const isAssigned = isAnyOf(sql`(${memos.defect} -> 'assignee' ->> 'id')::uuid`, user.principalIds);
-  return selectMemoSummaries(database, {
+  const rows = await buildSummaryQuery(database, {
     userId: user.id,
     condition: and(
       isInActiveProject(user),
@@ -74,6 +75,7 @@ function listAssignedDefects({ database, user }: UserScope): Promise<Dashboard['
     order: [sql`${memos.defect} ->> 'dueDate' nulls last`, desc(memos.createdAt)],
     limit: MAX_DEFECT_COUNT,
   });
+  return rows.map(({ json }) => parseJsonText(json));
 }
 
 export async function getDashboard(scope: UserScope): Promise<Dashboard> {

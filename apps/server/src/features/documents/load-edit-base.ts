@@ -8,7 +8,7 @@ import {
 import { createUnknownReferenceError } from '../../errors';
 import type { UserScope } from '../../request-context';
 import type { ProjectAccess } from '../access/project-access';
-import { listVersions } from '../memos/assemble-memos';
+import { listVersions } from '../memos/select-memos';
 import { getAuthorizedMemo } from '../memos/get-memo';
 import type { LocatedMemo } from '../memos/memo-rows';
 import { findVersion } from '../versions/version-rows';

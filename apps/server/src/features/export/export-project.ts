@@ -15,7 +15,7 @@ import { EVIDENCE_PATHS, listEvidenceEntries } from '../evidence/evidence-entrie
 import { getFolderRow } from '../folders/folder-rows';
 import { listVisibleFolders } from '../folders/list-folders';
 import { getPrincipalNames } from '../groups/list-groups';
-import { selectMemos } from '../memos/assemble-memos';
+import { selectMemos } from '../memos/select-memos';
 import { listChecklistLines, listCommentLines, type TextSettings } from '../printing/memo-texts';
 import { planExport, type ExportedMemo } from './plan-export';
 import { createZipStream, type ZipEntry } from './zip-stream';

@@ -3,6 +3,7 @@ import { and, eq, not } from 'drizzle-orm';
 import type { Database } from '../../database/database';
 import { groupRows } from '../../database/queries';
 import { folders, grants, type FolderRow } from '../../database/schema';
+import { awaitSteps } from '../../database/transaction';
 import type { UserScope } from '../../request-context';
 import { getEffectiveLevel, getFolderAccess, type ProjectAccess } from '../access/project-access';
 import { requireFolderLevel } from '../access/require-access';
@@ -43,7 +44,7 @@ export async function listFoldersWithReaders(
   database: Database,
   access: ProjectAccess,
 ): Promise<{ folders: Folder[]; readerGrants: ReaderGrant[] }> {
-  const [visibleFolders, projectGrants] = await Promise.all([
+  const [visibleFolders, projectGrants] = await awaitSteps([
     listVisibleFolders(database, access),
     database
       .select({ folderId: grants.folderId, principalId: grants.principalId })

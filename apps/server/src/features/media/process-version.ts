@@ -5,7 +5,7 @@ import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Services } from '../../services';
 import { runMemoTransaction } from '../../transactions/memo-transaction';
 import { getUserForJob } from '../accounts/find-caller';
-import { assembleMemo } from '../memos/get-memo';
+import { getWholeMemo } from '../memos/select-memos';
 import { indexFileText, indexMemo } from '../search/search-index';
 import { recordMemoChange } from '../sync/record-changes';
 import { findVersion } from '../versions/version-rows';
@@ -83,7 +83,7 @@ export async function processVersion(services: Services, { versionId }: { versio
     const captureFields = version.number === 1 ? getCaptureFields(memo, capturedAt, info) : {};
     if (Object.keys(captureFields).length > 0) {
       await database.update(memos).set(captureFields).where(eq(memos.id, memo.id));
-      await indexMemo(database, memo, await assembleMemo(transaction, { ...memo, ...captureFields }));
+      await indexMemo(database, memo, await getWholeMemo(transaction, memo.id));
     }
     if (memo.currentVersionId === versionId && (info.text || version.number > 1)) {
       await indexFileText(database, memo, normalizeText(info.text?.slice(0, MAX_FILE_TEXT_LENGTH) ?? ''));

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, getLocalDate, requiresUpload, type CreateMemoInput, type Memo } from '@project-documentation/domain';
 import { createRowPlaceholders, prepareQuery } from '../../database/queries';
 import { memos, type FolderRow, type MemoRow } from '../../database/schema';
+import { awaitSteps } from '../../database/transaction';
 import type { RequestContext } from '../../request-context';
 import type { ProjectTransaction } from '../../transactions/project-transaction';
 import { appendAuditEvent } from '../audit/append-audit-event';
@@ -14,7 +15,8 @@ import { indexMemo } from '../search/search-index';
 import { recordMemoChange } from '../sync/record-changes';
 import { getFormTemplateVersion } from '../templates/form-templates';
 import { resolveDeviceTime } from './device-time';
-import { assembleMemo, getAuthorizedMemo } from './get-memo';
+import { getAuthorizedMemo } from './get-memo';
+import { getWholeMemo } from './select-memos';
 import { requireMemoReferences } from './memo-references';
 import { findMemoRow, type LocatedMemo } from './memo-rows';
 
@@ -75,10 +77,10 @@ export async function insertMemo(
   if (input.checklistItems?.length)
     await saveChecklistChanges(transaction, row, { addedItems: input.checklistItems, changedAt: row.createdAt });
 
-  const memo = await assembleMemo(transaction, row);
+  const memo = await getWholeMemo(transaction, row.id);
   const { id, kind, title, imported, ...content } = input;
   const changes = Object.entries(content).map(([field, value]) => ({ field, value }));
-  await Promise.all([
+  await awaitSteps([
     indexMemo(transaction.database, row, memo),
     recordMemoChange(transaction, row, 'memo-created'),
     appendAuditEvent(transaction, { type: 'memo-created', subjectId: row.id, memo: row, name: title, changes }),
@@ -95,8 +97,8 @@ export function createMemo(context: RequestContext, input: CreateMemoInput): Pro
     if (existingMemo) {
       if (existingMemo.createdBy !== context.user.id)
         throw new ApiError('id_conflict', `id ${existingMemo.id} belongs to another memo`);
-      const { memo, access } = await getAuthorizedMemo(transaction, existingMemo.id, 'view');
-      return assembleMemo({ ...transaction, ...access }, memo);
+      await getAuthorizedMemo(transaction, existingMemo.id, 'view');
+      return getWholeMemo(transaction, existingMemo.id);
     }
     if (input.formTemplateVersionId) await getFormTemplateVersion(transaction, input.formTemplateVersionId);
     await requireMemoReferences(transaction, input);

@@ -4,8 +4,7 @@ import { runMemoTransaction } from '../../transactions/memo-transaction';
 import { getMemoLevel, requireActiveProject, requireMemoLevel, requirePermission } from '../access/require-access';
 import { appendAuditEvent } from '../audit/append-audit-event';
 import { restoreFolders } from '../folders/delete-folder';
-import { listVersions } from './assemble-memos';
-import { assembleMemo } from './get-memo';
+import { getWholeMemo, listVersions } from './select-memos';
 import { saveMemoUpdate } from './save-memo-update';
 
 export function deleteMemo(context: RequestContext, memoId: string): Promise<void> {
@@ -26,7 +25,7 @@ export function restoreMemo(context: RequestContext, memoId: string): Promise<Me
     requireMemoLevel(transaction, previous, 'edit', { allowDeleted: true });
     requirePermission(canMoveMemo(getMemoLevel(transaction, previous), previous.createdBy === context.user.id));
     requireActiveProject(transaction);
-    if (!previous.deleted) return assembleMemo(transaction, previous);
+    if (!previous.deleted) return getWholeMemo(transaction, previous.id);
     await restoreFolders(transaction, previous.pathIds);
     const { row, memo } = await saveMemoUpdate(transaction, previous, { deleted: false });
     await appendAuditEvent(transaction, { type: 'memo-restored', subjectId: memoId, memo: row, name: row.title });

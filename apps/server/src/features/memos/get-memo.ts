@@ -1,12 +1,10 @@
 import type { AccessLevel, Memo } from '@project-documentation/domain';
-import { getOnlyRow } from '../../database/queries';
-import type { ProjectRow } from '../../database/schema';
 import { readSnapshot } from '../../database/transaction';
 import type { RequestContext, UserScope } from '../../request-context';
 import { getProjectAccess, type ProjectAccess } from '../access/project-access';
 import { requireMemoLevel } from '../access/require-access';
-import { assembleMemos } from './assemble-memos';
 import { getMemoRow, type LocatedMemo } from './memo-rows';
+import { getWholeMemo } from './select-memos';
 
 export async function getAuthorizedMemo(
   { database, user }: UserScope,
@@ -20,16 +18,10 @@ export async function getAuthorizedMemo(
   return { memo, access };
 }
 
-export function assembleMemo(
-  scope: UserScope & { project: ProjectRow },
-  { pathIds, ...memo }: LocatedMemo,
-): Promise<Memo> {
-  return assembleMemos(scope, [{ memo, projectName: scope.project.name }]).then(getOnlyRow);
-}
-
 export function getMemo(context: RequestContext, memoId: string): Promise<Memo> {
   return readSnapshot(context.database, async (database) => {
-    const { memo, access } = await getAuthorizedMemo({ database, user: context.user }, memoId, 'view');
-    return assembleMemo({ database, ...access }, memo);
+    const scope = { database, user: context.user };
+    await getAuthorizedMemo(scope, memoId, 'view');
+    return getWholeMemo(scope, memoId);
   });
 }

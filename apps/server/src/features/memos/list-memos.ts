@@ -1,6 +1,7 @@
-import { hasLevel, type MemoListQuery, type MemoSummary, type Page } from '@project-documentation/domain';
+import { hasLevel, type MemoListQuery, type MemoSummary } from '@project-documentation/domain';
 import { and, desc, eq, gte, isNotNull, isNull, lte, not, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/database';
+import { JsonList } from '../../database/json-text';
 import { buildPage, decodeTimePosition, getTimePosition } from '../../database/pagination';
 import { createPlaceholders, isAnyOf, prepareQuery } from '../../database/queries';
 import { folders, memos } from '../../database/schema';
@@ -9,9 +10,19 @@ import { getEffectiveLevel, type ProjectAccess } from '../access/project-access'
 import { isMemoVisibleTo, isReadableMemo } from '../access/readable-conditions';
 import { getFolder } from '../folders/list-folders';
 import { getVisibleProjectAccess } from '../projects/list-projects';
-import { buildSummaryQuery, selectMemoSummaries, toMemoSummary } from './memo-summaries';
+import { buildSummaryQuery, type SummaryRow } from './memo-summaries';
 
 const NEWEST_FIRST = [desc(memos.createdAt), desc(memos.id)];
+
+interface SummaryPage {
+  items: JsonList<MemoSummary>;
+  nextCursor: string | null;
+}
+
+function buildSummaryPage(rows: SummaryRow[], limit: number): SummaryPage {
+  const { items, nextCursor } = buildPage(rows, limit, getTimePosition);
+  return { items: new JsonList(items.map(({ json }) => json)), nextCursor };
+}
 
 function isBeforePosition({ createdAt, id }: Record<'createdAt' | 'id', string | Placeholder>): SQL {
   return sql`(${memos.createdAt}, ${memos.id}) < (${createdAt}, ${id})`;
@@ -54,7 +65,7 @@ export async function listProjectMemos(
   scope: UserScope,
   projectId: string,
   query: MemoListQuery & { folderId?: string },
-): Promise<Page<MemoSummary>> {
+): Promise<SummaryPage> {
   const { database, user } = scope;
   const access = await getVisibleProjectAccess(scope, projectId);
   const condition = and(
@@ -63,13 +74,13 @@ export async function listProjectMemos(
     buildFilterCondition(query),
     isBeforePosition(decodeTimePosition(query.cursor)),
   );
-  const summaries = await selectMemoSummaries(database, {
+  const rows = await buildSummaryQuery(database, {
     userId: user.id,
     condition,
     order: NEWEST_FIRST,
     limit: query.limit + 1,
   });
-  return buildPage(summaries, query.limit, getTimePosition);
+  return buildSummaryPage(rows, query.limit);
 }
 
 const selectFolderPage = prepareQuery('select_folder_page', (database) => {
@@ -83,11 +94,7 @@ const selectFolderPage = prepareQuery('select_folder_page', (database) => {
   return buildSummaryQuery(database, { userId, condition, order: NEWEST_FIRST, limit });
 });
 
-export async function listFolderMemos(
-  scope: UserScope,
-  folderId: string,
-  query: MemoListQuery,
-): Promise<Page<MemoSummary>> {
+export async function listFolderMemos(scope: UserScope, folderId: string, query: MemoListQuery): Promise<SummaryPage> {
   const { projectId } = await getFolder(scope, folderId);
   const { cursor, limit, ...filters } = query;
   if (Object.keys(filters).length > 0) return listProjectMemos(scope, projectId, { ...query, folderId });
@@ -97,7 +104,7 @@ export async function listFolderMemos(
     limit: limit + 1,
     ...decodeTimePosition(cursor),
   });
-  return buildPage(rows.map(toMemoSummary), limit, getTimePosition);
+  return buildSummaryPage(rows, limit);
 }
 
 export async function listProjectTags(scope: UserScope, projectId: string): Promise<string[]> {

@@ -1,13 +1,18 @@
 import type { MemoSummary } from '@project-documentation/domain';
-import { and, eq, type Placeholder, type SQL } from 'drizzle-orm';
+import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/database';
+import { buildJsonObject, parseJsonText, type JsonText } from '../../database/json-text';
 import { createPlaceholders, isAnyOf, prepareQuery, type PreparableQuery } from '../../database/queries';
-import { memos, memoVersions, projects, readMarks } from '../../database/schema';
+import { memos, memoVersions, projects } from '../../database/schema';
 import type { UserScope } from '../../request-context';
 import { isMemoUnreadSql } from '../read-marks/unread-conditions';
-import { toMemoFields, type MemoWithProjectName } from './assemble-memos';
+import { MEMO_FIELDS } from './select-memos';
 
-type SummaryRow = MemoWithProjectName & Pick<MemoSummary, 'unread' | 'currentVersion'>;
+export interface SummaryRow {
+  id: string;
+  createdAt: string;
+  json: JsonText<MemoSummary>;
+}
 
 interface SummarySelection {
   userId: string | Placeholder;
@@ -17,39 +22,38 @@ interface SummarySelection {
   limit: number | Placeholder;
 }
 
-const { id, number, fileName, mimeType, sizeBytes, signed, durationSeconds, previewState, thumbhash } = memoVersions;
+function buildSummaryJson(userId: string | Placeholder): SQL<JsonText<MemoSummary>> {
+  const { id, number, fileName, mimeType, sizeBytes, signed, durationSeconds, previewState, thumbhash } = memoVersions;
+  const version = buildJsonObject<NonNullable<MemoSummary['currentVersion']>>({
+    id,
+    number,
+    fileName,
+    mimeType,
+    sizeBytes,
+    signed,
+    durationSeconds,
+    previewState,
+    thumbhash,
+  });
+  return buildJsonObject<MemoSummary>({
+    ...MEMO_FIELDS,
+    commentCount: memos.commentCount,
+    unread: sql`${isMemoUnreadSql(sql`(select last_read_at from read_marks where user_id = ${userId} and memo_id = memos.id)`)}::text`,
+    currentVersion: sql`(select ${version} from memo_versions where id = memos.current_version_id)`,
+  });
+}
 
 export function buildSummaryQuery(
   database: Database,
   { userId, condition, order, limit }: SummarySelection,
 ): PreparableQuery<SummaryRow[]> {
   return database
-    .select({
-      memo: memos,
-      projectName: projects.name,
-      unread: isMemoUnreadSql,
-      currentVersion: { id, number, fileName, mimeType, sizeBytes, signed, durationSeconds, previewState, thumbhash },
-    })
+    .select({ id: memos.id, createdAt: memos.createdAt, json: buildSummaryJson(userId) })
     .from(memos)
     .innerJoin(projects, eq(projects.id, memos.projectId))
-    .leftJoin(memoVersions, eq(memoVersions.id, memos.currentVersionId))
-    .leftJoin(readMarks, and(eq(readMarks.userId, userId), eq(readMarks.memoId, memos.id)))
     .where(condition)
     .orderBy(...order)
     .limit(limit);
-}
-
-export function toMemoSummary(row: SummaryRow): MemoSummary {
-  return {
-    ...toMemoFields(row),
-    commentCount: row.memo.commentCount,
-    unread: row.unread,
-    currentVersion: row.currentVersion,
-  };
-}
-
-export async function selectMemoSummaries(database: Database, selection: SummarySelection): Promise<MemoSummary[]> {
-  return (await buildSummaryQuery(database, selection)).map(toMemoSummary);
 }
 
 const selectSummariesById = prepareQuery('select_summaries_by_id', (database) => {
@@ -63,5 +67,5 @@ export async function getSummariesById(
   memoIds: string[],
 ): Promise<Map<string, MemoSummary>> {
   const rows = await selectSummariesById(database, { userId: user.id, memoIds, limit: memoIds.length });
-  return new Map(rows.map((row) => [row.memo.id, toMemoSummary(row)]));
+  return new Map(rows.map(({ id, json }) => [id, parseJsonText(json)]));
 }

@@ -1,11 +1,12 @@
 import { isMemoUnread, type Memo, type MemoEventType } from '@project-documentation/domain';
 import { eq } from 'drizzle-orm';
 import { memos, type MemoRow } from '../../database/schema';
+import { awaitSteps } from '../../database/transaction';
 import type { ProjectTransaction } from '../../transactions/project-transaction';
 import { findLastReadAt, markOwnChangeAsRead } from '../read-marks/save-read-marks';
 import { indexMemo, updateSearchScope } from '../search/search-index';
 import { recordMemoChange } from '../sync/record-changes';
-import { assembleMemo } from './get-memo';
+import { getWholeMemo } from './select-memos';
 import type { LocatedMemo } from './memo-rows';
 
 /** Writes a user's change of a memo, with all that follows from it: updatedAt, search, feed, event and read mark. */
@@ -22,8 +23,8 @@ export async function saveMemoUpdate(
     .set({ ...values, updatedAt: timestamp })
     .where(eq(memos.id, row.id));
 
-  const [memo, lastReadAt] = await Promise.all([assembleMemo(transaction, row), findLastReadAt(transaction, row.id)]);
-  await Promise.all([
+  const [memo, lastReadAt] = await awaitSteps([getWholeMemo(transaction, row.id), findLastReadAt(transaction, row.id)]);
+  await awaitSteps([
     indexMemo(database, row, memo),
     updateSearchScope(database, row),
     recordMemoChange(transaction, row, eventType),

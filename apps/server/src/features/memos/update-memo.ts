@@ -13,7 +13,7 @@ import { appendAuditEvent, listFieldChanges } from '../audit/append-audit-event'
 import { allocateDefectNumber, auditDefectChange, buildDefect, notifyDefectChange } from '../defects/defect-changes';
 import { getFolderRow } from '../folders/folder-rows';
 import { recordMemoChange } from '../sync/record-changes';
-import { assembleMemo } from './get-memo';
+import { getWholeMemo } from './select-memos';
 import { requireMemoReferences } from './memo-references';
 import { getMemoProjectId, type LocatedMemo } from './memo-rows';
 import { saveMemoUpdate } from './save-memo-update';
@@ -57,7 +57,7 @@ async function applyFieldChanges(
   const { defect: defectChanges, ...fields } = input;
   await requireMemoReferences(transaction, fields);
   const defect = defectChanges ? await buildDefect(transaction, previous, defectChanges) : previous.defect;
-  if (listFieldChanges(previous, { ...fields, defect }).length === 0) return assembleMemo(transaction, previous);
+  if (listFieldChanges(previous, { ...fields, defect }).length === 0) return getWholeMemo(transaction, previous.id);
 
   const { row, memo } = await saveMemoUpdate(transaction, previous, { ...fields, defect });
   const changes = listFieldChanges(previous, fields);

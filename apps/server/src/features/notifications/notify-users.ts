@@ -2,6 +2,7 @@ import { listMentionedUserIds, type Comment, type Mention, type Notification } f
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { createPlaceholders, isAnyOf, prepareQuery } from '../../database/queries';
 import { comments, deviceSessions, notifications } from '../../database/schema';
+import { awaitSteps } from '../../database/transaction';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Transaction } from '../../transactions/write-transaction';
 import { filterReaderIds } from '../access/list-readers';
@@ -58,7 +59,7 @@ export async function notifyUsers(
     createdAt: timestamp,
   });
   const pushTargets = await selectPushTargets(database, { notificationIds: rows.map(({ id }) => id) });
-  await Promise.all(pushTargets.map((target) => enqueueJob(database, 'sendPush', target)));
+  await awaitSteps(pushTargets.map((target) => enqueueJob(database, 'sendPush', target)));
 }
 
 /** Returns the users behind the mentions, without the transaction's own user. */

@@ -1,7 +1,9 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-/** The SQL form of the domain's isMemoUnread, for a query that left-joins the user's read_marks to memos. */
-export const isMemoUnreadSql = sql<boolean>`(memos.updated_at > greatest(read_marks.last_read_at, memos.imported_at, '-infinity'))`;
+/** The SQL form of the domain's isMemoUnread. */
+export function isMemoUnreadSql(lastReadAt: SQLWrapper): SQL<boolean> {
+  return sql`(memos.updated_at > greatest(${lastReadAt}, memos.imported_at, '-infinity'))`;
+}
 
 /** For a query that left-joins the user's read_marks to comments. */
 export const isCommentUnreadSql = sql<boolean>`(comments.created_at > coalesce(read_marks.comments_read_at, '-infinity'))`;

@@ -16,7 +16,7 @@ import { findActiveUser } from '../accounts/find-caller';
 import { getCompany } from '../company/get-company';
 import { listVisibleFolders } from '../folders/list-folders';
 import { getPrincipalNames } from '../groups/list-groups';
-import { selectMemos } from '../memos/assemble-memos';
+import { selectMemos } from '../memos/select-memos';
 import { getVisibleProjectAccess } from '../projects/list-projects';
 import { renderReport } from './render-report';
 import type { ReportSource } from './report-document';

@@ -5,7 +5,7 @@ import {
   type SearchQuery,
   type SearchResult,
 } from '@project-documentation/domain';
-import { and, desc, eq, like, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, like, not, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { buildCompletePage, buildPage, decodeOffset } from '../../database/pagination';
 import { searchEntries } from '../../database/schema';
 import type { UserScope } from '../../request-context';
@@ -14,15 +14,15 @@ import { getSummariesById } from '../memos/memo-summaries';
 
 const { memoId, titleText, searchText, memoCreatedAt } = searchEntries;
 
-// Terms hold only letters, digits and spaces, so they need no escaping in a LIKE pattern.
-const toSubstringPattern = (term: string): string => `%${term}%`;
-const toWordStartPattern = (term: string): string => `% ${term.trimStart()}%`;
+/** Faster than LIKE, which only the trigram index needs. */
+const containsText = (column: Column, text: string): SQL => sql`strpos(${column}, ${text}) > 0`;
 
 function buildRank(term: string): SQL {
+  const wordStart = ` ${term.trimStart()}`;
   return sql`max(case
-    when ${like(titleText, toWordStartPattern(term))} then 4
-    when ${like(titleText, toSubstringPattern(term))} then 3
-    when ${like(searchText, toWordStartPattern(term))} then 1
+    when ${containsText(titleText, wordStart)} then 4
+    when ${containsText(titleText, term)} then 3
+    when ${containsText(searchText, wordStart)} then 1
     else 0 end)`;
 }
 
@@ -32,7 +32,8 @@ export async function searchMemos(scope: UserScope, query: SearchQuery): Promise
   const terms = parseSearchTerms(query.query);
   if (terms.length === 0) return buildCompletePage([]);
   const offset = decodeOffset(query.cursor);
-  const termConditions = terms.map((term) => like(searchText, toSubstringPattern(term)));
+  // Terms hold only letters, digits and spaces, so they need no escaping in a LIKE pattern.
+  const termConditions = terms.map((term) => like(searchText, `%${term}%`));
 
   const matches = await database
     .select({
@@ -50,7 +51,7 @@ export async function searchMemos(scope: UserScope, query: SearchQuery): Promise
       ),
     )
     .groupBy(memoId, memoCreatedAt)
-    .having(and(...termConditions.map((condition) => sql`bool_or(${condition})`)))
+    .having(and(...terms.map((term) => sql`bool_or(${containsText(searchText, term)})`)))
     .orderBy(desc(sql.join(terms.map(buildRank), sql` + `)), desc(memoCreatedAt), memoId)
     .limit(query.limit + 1)
     .offset(offset);

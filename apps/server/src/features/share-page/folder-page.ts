@@ -2,7 +2,7 @@ import type { Language, MemoKind, MemoSummary } from '@project-documentation/dom
 import { formatDate } from '@project-documentation/translations';
 import { commonTranslations } from '@project-documentation/translations/common';
 import { documentTranslations } from '@project-documentation/translations/generated-documents';
-import { buildCompletePage } from '../../database/pagination';
+import { parseJsonText } from '../../database/json-text';
 import type { FolderRow } from '../../database/schema';
 import { html, type Html } from '../../html/html';
 import { listChildFolders } from '../folders/folder-rows';
@@ -52,10 +52,8 @@ export async function renderFolderPage(
 ): Promise<string> {
   const texts = documentTranslations[language].share;
   const children = await listChildFolders(share.context.database, share.projectId, folder?.id ?? null);
-  const page = folder
-    ? await listFolderMemos(share.context, folder.id, { cursor, limit: PAGE_SIZE })
-    : buildCompletePage<MemoSummary>([]);
-  const memos = page.items.filter((memo) => !memo.awaitingUpload);
+  const page = folder && (await listFolderMemos(share.context, folder.id, { cursor, limit: PAGE_SIZE }));
+  const memos = page?.items.texts.map(parseJsonText).filter((memo) => !memo.awaitingUpload) ?? [];
 
   const title = folder?.name ?? share.title;
   const folderRows = children.map(
@@ -74,7 +72,7 @@ export async function renderFolderPage(
       memos.filter((memo) => !isInGallery(memo)).map((memo) => renderRow(share, language, memo)),
     )}
     ${children.length + memos.length === 0 && html`<p class="muted">${texts.empty}</p>`}
-    ${page.nextCursor && html`<p class="actions"><a class="button" href="?cursor=${page.nextCursor}">${texts.showMore}</a></p>`}`;
+    ${page?.nextCursor && html`<p class="actions"><a class="button" href="?cursor=${page.nextCursor}">${texts.showMore}</a></p>`}`;
   return renderSharePage(share, language, {
     title,
     content,

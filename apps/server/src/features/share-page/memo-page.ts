@@ -5,7 +5,7 @@ import { and, asc, desc, eq, gt, lt, not, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database';
 import { memos, type MemoRow } from '../../database/schema';
 import { html, type Html, type HtmlValue } from '../../html/html';
-import { listChecklistItems } from '../memos/assemble-memos';
+import { listChecklistItems } from '../memos/select-memos';
 import { findVersion } from '../versions/version-rows';
 import { getSharedMemo, type Share } from './load-share';
 import { renderIcon, renderSharePage } from './share-layout';

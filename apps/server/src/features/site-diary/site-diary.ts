@@ -4,7 +4,7 @@ import { memos } from '../../database/schema';
 import type { UserScope } from '../../request-context';
 import { isReadableMemo } from '../access/readable-conditions';
 import { getCompany } from '../company/get-company';
-import { selectMemos } from '../memos/assemble-memos';
+import { selectMemos } from '../memos/select-memos';
 import { getVisibleProjectAccess } from '../projects/list-projects';
 
 export async function listDiaryDays(

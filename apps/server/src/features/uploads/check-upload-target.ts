@@ -2,7 +2,7 @@ import { ApiError } from '@project-documentation/domain';
 import type { UploadRow } from '../../database/schema';
 import type { ProjectTransaction } from '../../transactions/project-transaction';
 import { requireActiveProject, requireMemoLevel } from '../access/require-access';
-import { listVersions } from '../memos/assemble-memos';
+import { listVersions } from '../memos/select-memos';
 import type { LocatedMemo } from '../memos/memo-rows';
 
 /**

@@ -3,6 +3,7 @@ import { ApiError, type CreateUploadInput, type Upload } from '@project-document
 import { sql } from 'drizzle-orm';
 import { createRowPlaceholders, prepareQuery } from '../../database/queries';
 import { uploads, type UploadRow } from '../../database/schema';
+import { awaitSteps } from '../../database/transaction';
 import { omitIdempotency, type CallerContext, type RequestContext } from '../../request-context';
 import { runMemoTransaction } from '../../transactions/memo-transaction';
 import { requireStorageQuota } from '../company/storage-usage';
@@ -33,7 +34,7 @@ function saveUpload(context: RequestContext, memoId: string, input: CreateUpload
   const { id = randomUUID(), fileName, sizeBytes, sha256, capturedAt = null } = input;
   return runMemoTransaction(context, memoId, async (transaction, memo) => {
     const { database, user, timestamp } = transaction;
-    const [existingUpload, existingVersion] = await Promise.all([findUpload(database, id), findVersion(database, id)]);
+    const [existingUpload, existingVersion] = await awaitSteps([findUpload(database, id), findVersion(database, id)]);
     const isSameFile =
       existingUpload?.createdBy === user.id &&
       existingUpload.sha256 === sha256 &&

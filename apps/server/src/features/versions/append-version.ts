@@ -8,6 +8,7 @@ import {
 import { eq, sql } from 'drizzle-orm';
 import { createPlaceholders, getOnlyRow, prepareQuery } from '../../database/queries';
 import { memoVersions, projects } from '../../database/schema';
+import { awaitSteps } from '../../database/transaction';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { ProjectTransaction } from '../../transactions/project-transaction';
 import { appendAuditEvent } from '../audit/append-audit-event';
@@ -61,7 +62,7 @@ export async function appendVersion(
 ): Promise<{ row: LocatedMemo; memo: Memo; version: MemoVersion }> {
   const { database, user, timestamp } = transaction;
   const { companyId, projectId, awaitingUpload } = previous;
-  await Promise.all([
+  await awaitSteps([
     insertVersion(database, {
       ...VERSION_DEFAULTS,
       ...input,
