@@ -74,6 +74,8 @@ export const formTranslations = defineTranslations({
       itemCount_other: '{{count}} items',
     },
     changeSign: 'Switch between plus and minus',
+    viewPdf: 'View PDF',
+    openDraft: 'Open my unsaved entries',
   },
   de: {
     chooseTemplate: 'Formular auswählen',
@@ -149,5 +151,7 @@ export const formTranslations = defineTranslations({
       itemCount_other: '{{count}} Punkte',
     },
     changeSign: 'Vorzeichen wechseln',
+    viewPdf: 'PDF ansehen',
+    openDraft: 'Meine nicht gespeicherten Eingaben öffnen',
   },
 });

@@ -1,7 +1,7 @@
 import { radii, spacing } from '@project-documentation/design-tokens';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -62,7 +62,12 @@ export function Sheet({ title, onClose, children, footer, isFullHeight }: SheetP
   return (
     <Overlay onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.backdrop}>
-        <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+        {/* A tap that is meant to hide the keyboard must not discard the sheet's input. */}
+        <Pressable
+          accessible={false}
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View
           role="dialog"
           aria-modal

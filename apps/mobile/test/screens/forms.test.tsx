@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { killApp, pressButton, renderApp, typeText } from '../render-app';
 import { drawSignature, pressButtons, renderAppAt, waitForServerState } from '../screen-actions';
 import { createFolderMember, createTestCompany } from '../test-company';
+import { TEST_PNG_BASE64 } from '../test-files';
 import { createTestFolder, createTestMemo, fetchFolderMemos, fetchMemo } from '../test-server';
 
 const FIELDS = [
@@ -88,6 +89,27 @@ describe('a digital form', () => {
     await pressButtons('Add', 'Form', 'Survey');
 
     expect(await screen.findByLabelText('Client *')).toHaveDisplayValue('Weber');
+  });
+
+  it('still offers unsaved entries after a colleague has signed', async () => {
+    const { admin, folder, phone } = await startForm();
+    await typeText('Client *', 'Weber');
+    await pressButtons('Save', 'Fill form');
+    await typeText('Area', '7');
+    await phone.sync();
+    await killApp(phone);
+
+    const [{ id, currentVersionId }] = await fetchFolderMemos(admin, folder);
+    const operations = [{ type: 'formSignature', fieldId: 'signature', signerName: 'Ben', pngBase64: TEST_PNG_BASE64 }];
+    await admin.client.request(routes.createEdit, {
+      params: { id },
+      body: { baseVersionId: currentVersionId, operations },
+    });
+    await renderAppAt(null, `memos/${id}`, phone.device);
+    await screen.findByText(/Signed with a simple electronic signature/);
+    await pressButton('Open my unsaved entries');
+
+    expect(await screen.findByLabelText('Area')).toHaveDisplayValue('7');
   });
 
   it('opens as before after its template was changed and deleted', async () => {

@@ -97,6 +97,15 @@ describe('the Memo detail', () => {
     await waitForServerState(() => fetchMemo(admin, memo.id), { checklistItems: [{ done: true, doneBy: admin.id }] });
   });
 
+  it('adds an item to a checklist', async () => {
+    const { admin, memo } = await renderMemo({ kind: 'checklist' });
+
+    await pressButton('Add an item');
+    await submitPrompt('Add an item', 'Safety net');
+
+    await waitForServerState(() => fetchMemo(admin, memo.id), { checklistItems: [{ text: 'Safety net' }] });
+  });
+
   it('shows the previous title in the change history', async () => {
     const { admin, memo } = await renderMemo();
     await admin.client.request(routes.updateMemo, { params: { id: memo.id }, body: { title: 'Downpipe' } });

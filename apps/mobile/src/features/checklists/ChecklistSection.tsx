@@ -1,7 +1,7 @@
 import { hasLevel } from '@project-documentation/domain';
 import { describeError } from '@project-documentation/translations';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../i18n/use-dates';
 import { useLanguage } from '../../i18n/use-language';
@@ -9,7 +9,19 @@ import { updateChecklist } from '../../outbox/memo-actions';
 import { useDependencies } from '../../runtime/hooks';
 import { useAccount } from '../../runtime/runtime-context';
 import { useDraft } from '../../runtime/use-draft';
-import { Icon, IconButton, joinDetails, Panel, Row, Section, Text, TextField, useDialogs } from '../../ui';
+import {
+  getChoiceIcon,
+  Icon,
+  IconButton,
+  joinDetails,
+  Panel,
+  Row,
+  Section,
+  Sheet,
+  Text,
+  TextField,
+  useDialogs,
+} from '../../ui';
 import type { MemoContext } from '../memos/memo-context';
 import { usePeople } from '../people/use-people';
 
@@ -20,6 +32,7 @@ export function ChecklistSection({ context: { memo, writeLevel } }: { context: M
   const { getName } = usePeople();
   const { formatTime } = useDates();
   const { runAction } = useDialogs();
+  const [isAdding, setIsAdding] = useState(false);
   const items = memo.checklistItems;
   const canEdit = hasLevel(writeLevel, 'edit');
 
@@ -35,7 +48,7 @@ export function ChecklistSection({ context: { memo, writeLevel } }: { context: M
           key={id}
           role="checkbox"
           aria-checked={done}
-          leading={<Icon name={done ? 'square-check' : 'square'} size={26} color={done ? 'success' : 'borderStrong'} />}
+          leading={<Icon name={getChoiceIcon('checkbox', done)} size={26} color={done ? 'success' : 'borderStrong'} />}
           title={text}
           color={done ? 'textMuted' : 'text'}
           onPress={canEdit ? () => setItemDone(id, !done) : undefined}
@@ -43,11 +56,27 @@ export function ChecklistSection({ context: { memo, writeLevel } }: { context: M
           {doneAt && <Text variant="caption">{joinDetails([getName(doneBy), formatTime(doneAt)])}</Text>}
         </Row>
       ))}
-      {canEdit && <NewItemField memoId={memo.id} />}
+      {canEdit && (
+        <Row
+          leading={<Icon name="plus" size={26} color="primary" />}
+          color="primary"
+          title={t('checklist.addItem')}
+          onPress={() => setIsAdding(true)}
+        />
+      )}
+      {isAdding && (
+        <Sheet title={memo.title} onClose={() => setIsAdding(false)}>
+          {items.slice(-1).map(({ id, text, done }) => (
+            <Row key={id} icon={getChoiceIcon('checkbox', done)} title={text} />
+          ))}
+          <NewItemField memoId={memo.id} />
+        </Sheet>
+      )}
     </Section>
   );
 }
 
+/** Keeps the keyboard open, so that several items can be typed in a row. */
 function NewItemField({ memoId }: { memoId: string }): ReactNode {
   const { t } = useTranslation(['memos', 'common']);
   const account = useAccount();
@@ -74,7 +103,8 @@ function NewItemField({ memoId }: { memoId: string }): ReactNode {
         error={addition.error ? describeError(addition.error, language) : undefined}
         onSubmitEditing={addItem}
         submitBehavior="submit"
-        returnKeyType="done"
+        autoFocus
+        returnKeyType="next"
         trailing={<IconButton icon="plus" label={t('common:add')} isDisabled={!canAdd} onPress={addItem} />}
       />
     </Panel>

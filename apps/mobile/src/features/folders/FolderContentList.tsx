@@ -75,7 +75,6 @@ export function FolderContentList(props: FolderContentListProps): ReactNode {
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderItem={renderItem}
-      estimatedItemSize={100}
       refreshControl={refreshControl}
       onEndReached={onEndReached}
       ListEmptyComponent={emptyState}

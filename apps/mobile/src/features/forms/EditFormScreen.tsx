@@ -6,6 +6,7 @@ import { createEdit } from '../../outbox/memo-actions';
 import { useAccount } from '../../runtime/runtime-context';
 import type { MemoContext } from '../memos/memo-context';
 import { MemoLoader } from '../memos/MemoLoader';
+import { getFormDraftKey } from './form-state';
 import { FormEditor, type FormDraft } from './FormEditor';
 
 export function EditFormScreen({ route, navigation }: ScreenProps<'EditForm'>): ReactNode {
@@ -26,7 +27,7 @@ export function EditFormScreen({ route, navigation }: ScreenProps<'EditForm'>): 
     };
     return (
       <FormEditor
-        draftKey={`form:${memoId}`}
+        draftKey={getFormDraftKey(memoId)}
         initialDraft={initialDraft}
         folder={folder}
         onSave={saveAnswers}

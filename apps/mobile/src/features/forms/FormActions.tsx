@@ -8,7 +8,7 @@ import type { EditBase } from '../../outbox/changes';
 import { createEdit } from '../../outbox/memo-actions';
 import { useAccount } from '../../runtime/runtime-context';
 import { Button, Stack, useDialogs } from '../../ui';
-import { useDigitalForm } from './form-state';
+import { useDigitalForm, useHasFormDraft } from './form-state';
 import { FormSignaturePad } from './FormSignaturePad';
 
 /** Fills a digital form, or adds a signature to a complete one. */
@@ -20,19 +20,22 @@ export function FormActions({ memo }: { memo: DisplayedMemo }): ReactNode {
   const form = useDigitalForm(memo);
   // The base is fixed when the pad opens: a signature belongs to the answers that its signer saw.
   const [signing, setSigning] = useState<{ field: FormField; base: EditBase } | null>(null);
+  const hasDraft = useHasFormDraft(memo.id);
   if (!form) return null;
 
   const { fields, answers, signatures } = form;
   const openFields = listVisibleFields(fields, answers).filter(
     ({ id, type }) => type === 'signature' && !signatures.some(({ fieldId }) => fieldId === id),
   );
-  const signableFields = listMissingFields(fields, answers).length === 0 ? openFields : [];
-  if (signatures.length > 0 && signableFields.length === 0) return null;
+  const signableFields = !hasDraft && listMissingFields(fields, answers).length === 0 ? openFields : [];
+  // Entries made before a colleague signed can still be saved. The server stores them as a conflict copy.
+  const canFill = signatures.length === 0 || hasDraft;
+  if (!canFill && signableFields.length === 0) return null;
   return (
     <Stack gap="sm">
-      {signatures.length === 0 && (
+      {canFill && (
         <Button
-          label={t('fill')}
+          label={t(hasDraft ? 'openDraft' : 'fill')}
           icon="clipboard-list"
           variant="secondary"
           onPress={() => navigation.navigate('EditForm', { memoId: memo.id })}

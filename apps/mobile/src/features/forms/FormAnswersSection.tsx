@@ -2,6 +2,7 @@ import { radii } from '@project-documentation/design-tokens';
 import { getAnswerValues, isEmptyAnswer, listVisibleFields, type FormField } from '@project-documentation/domain';
 import { formatDateTime } from '@project-documentation/translations';
 import { describeAnswer } from '@project-documentation/translations/describe-answer';
+import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +18,7 @@ import { PhotoGrid } from './PhotoGrid';
 export function FormAnswersSection({ memo }: { memo: DisplayedMemo }): ReactNode {
   const { t } = useTranslation(['forms', 'common']);
   const language = useLanguage();
+  const navigation = useNavigation();
   const openMemo = useOpenMemo();
   const form = useDigitalForm(memo);
   if (!form) return null;
@@ -47,8 +49,10 @@ export function FormAnswersSection({ memo }: { memo: DisplayedMemo }): ReactNode
     );
   }
 
+  const isRendered = memo.currentVersionId !== null && !memo.pendingIds.includes(memo.currentVersionId);
+  const openPdf = (): void => navigation.navigate('DocumentEditor', { memoId: memo.id, mode: 'view' });
   return (
-    <Section title={t('common:kinds.form')}>
+    <Section title={t('common:kinds.form')} action={isRendered ? { label: t('viewPdf'), onPress: openPdf } : undefined}>
       <Panel>
         {answeredFields.length === 0 && <Text variant="secondary">{t('noAnswers')}</Text>}
         {answeredFields.map((field) => (
