@@ -17,9 +17,15 @@ export function saveSession(session: Session): void {
   else useSessionStore.setState({ session });
 }
 
+/** Tabs refresh one after the other, so that the shared cookie ends up with the newest rotated token. */
+async function fetchWithRefreshLock(url: string, init: RequestInit): Promise<Response> {
+  const needsLock = window.isSecureContext && url.endsWith(routes.refreshSession.url);
+  return needsLock ? navigator.locks.request(url, () => fetch(url, init)) : fetch(url, init);
+}
+
 export const api = createApiClient({
   baseUrl: window.location.origin,
-  fetch: (url, init) => fetch(url, init),
+  fetch: fetchWithRefreshLock,
   tokenStore: {
     getTokens: () =>
       Promise.resolve({ accessToken: useSessionStore.getState().session?.accessToken ?? null, refreshToken: null }),

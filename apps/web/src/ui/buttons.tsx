@@ -21,6 +21,7 @@ export function IconButton({ icon: Icon, label, isPressed, ...props }: IconButto
       title={label}
       aria-label={label}
       aria-pressed={isPressed}
+      bg={props.disabled ? 'none' : undefined}
       {...props}
     >
       <Icon size={18} />
@@ -62,14 +63,14 @@ export function OrderButtons({ index, count, onMove, onRemove }: OrderButtonsPro
       <IconButton
         icon={ArrowUpIcon}
         label={commonText.moveUp}
-        bg="none"
+
         disabled={index === 0}
         onClick={() => onMove(-1)}
       />
       <IconButton
         icon={ArrowDownIcon}
         label={commonText.moveDown}
-        bg="none"
+
         disabled={index === count - 1}
         onClick={() => onMove(1)}
       />

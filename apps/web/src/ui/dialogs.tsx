@@ -11,7 +11,14 @@ import type { Tone } from './theme';
 
 /** A form inside the dialog closes it with closeDialog once it is saved. */
 export function openDialog(title: string, children: ReactNode, size: 'md' | 'lg' | 'xl' = 'md'): void {
-  modals.open({ title, children, size, closeOnClickOutside: false });
+  // Once something is typed, a stray Escape must not discard it.
+  const disableEscape = (): void => modals.updateModal({ modalId, closeOnEscape: false });
+  const modalId = modals.open({
+    title,
+    size,
+    closeOnClickOutside: false,
+    children: <div onChange={disableEscape}>{children}</div>,
+  });
 }
 
 export const closeDialog = (): void => modals.closeAll();

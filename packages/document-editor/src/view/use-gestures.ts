@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import type { Point } from '../mark-geometry';
+import { createMomentum } from './momentum';
 
 export type Gesture =
-  | { type: 'pan'; offset: Point }
+  | { type: 'pan' | 'momentum'; offset: Point }
   | { type: 'zoom'; factor: number; origin: Point }
   /** One finger or the primary button. `start` is where it went down. */
   | { type: 'drag'; start: Point; position: Point; offset: Point }
@@ -25,6 +26,7 @@ function listenForGestures(element: HTMLElement, emitGesture: (gesture: Gesture)
   let longPressTimer: ReturnType<typeof setTimeout> | undefined;
   let lastTapTime = -Infinity;
   let wasTyping = false;
+  const momentum = createMomentum((offset) => emitGesture({ type: 'momentum', offset }));
 
   function getPosition(event: MouseEvent): Point {
     const { left, top } = element.getBoundingClientRect();
@@ -38,6 +40,7 @@ function listenForGestures(element: HTMLElement, emitGesture: (gesture: Gesture)
   }
 
   function handlePointerDown(event: PointerEvent): void {
+    momentum.stop();
     if (event.isPrimary) positionsByPointerId.clear();
     if (event.isPrimary && (event.target as Element).closest('[data-handles-pointer]')) return;
     positionsByPointerId.set(event.pointerId, getPosition(event));
@@ -71,13 +74,16 @@ function listenForGestures(element: HTMLElement, emitGesture: (gesture: Gesture)
       emitGesture({ type: 'pan', offset });
     } else {
       phase = 'dragging';
+      if (event.pointerType === 'touch') momentum.recordMovement(offset);
       emitGesture({ type: 'drag', start, position, offset });
     }
   }
 
   function handlePointerEnd(event: PointerEvent): void {
     clearTimeout(longPressTimer);
-    if (positionsByPointerId.delete(event.pointerId) && phase === 'dragging') emitGesture({ type: 'drag-end' });
+    if (!positionsByPointerId.delete(event.pointerId) || phase !== 'dragging') return;
+    emitGesture({ type: 'drag-end' });
+    momentum.start();
   }
 
   function handleClick(event: MouseEvent): void {
@@ -110,7 +116,10 @@ function listenForGestures(element: HTMLElement, emitGesture: (gesture: Gesture)
   element.addEventListener('click', handleClick, { signal });
   element.addEventListener('wheel', handleWheel, { signal, passive: false });
   element.addEventListener('contextmenu', handleContextMenu, { signal });
-  signal.addEventListener('abort', () => clearTimeout(longPressTimer));
+  signal.addEventListener('abort', () => {
+    clearTimeout(longPressTimer);
+    momentum.stop();
+  });
 }
 
 export function useGestures(elementRef: RefObject<HTMLElement | null>, onGesture: (gesture: Gesture) => void): void {

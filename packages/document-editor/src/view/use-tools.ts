@@ -58,6 +58,9 @@ export function useTools(
     switch (gesture.type) {
       case 'pan':
         return viewport.panBy(gesture.offset);
+      case 'momentum':
+        if (!isStrokeTool(tool)) viewport.panBy(gesture.offset);
+        return;
       case 'zoom':
         return viewport.zoomBy(gesture.factor, gesture.origin);
       case 'drag':

@@ -175,7 +175,7 @@ export function DocumentCanvas({
                 <IconButton
                   icon={ChevronUpIcon}
                   label={editorText.previousPage}
-                  bg="none"
+
                   disabled={pageIndex === 0}
                   onClick={() => runCommand({ type: 'go-to-page', pageIndex: pageIndex - 1 })}
                 />
@@ -194,7 +194,7 @@ export function DocumentCanvas({
                 <IconButton
                   icon={ChevronDownIcon}
                   label={editorText.nextPage}
-                  bg="none"
+
                   disabled={pageIndex === pageCount - 1}
                   onClick={() => runCommand({ type: 'go-to-page', pageIndex: pageIndex + 1 })}
                 />

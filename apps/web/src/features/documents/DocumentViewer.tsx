@@ -1,34 +1,31 @@
-import { Alert, Button, Text } from '@mantine/core';
+import { Alert, Button, Group, Text } from '@mantine/core';
 import {
   addDraftOperation,
   buildEditorPins,
-  listMovableOperationIds,
   listOperationsToSave,
   MARK_COLORS,
-  redoDraftOperation,
-  undoDraftOperation,
   type DocumentPoint,
   type EditorEvent,
   type EditorTool,
 } from '@project-documentation/document-editor';
 import type { EditorHandle } from '@project-documentation/document-editor/view';
-import { hasLevel, type Memo, type MemoVersion } from '@project-documentation/domain';
+import { hasLevel, isSignatureOperation, type Memo, type MemoVersion } from '@project-documentation/domain';
 import { formatMessage } from '@project-documentation/translations';
 import { useMutation } from '@tanstack/react-query';
 import {
+  ChevronLeftIcon,
+  ChevronRightIcon,
   MapPinPlusIcon,
-  Redo2Icon,
   SignatureIcon,
   TextCursorInputIcon,
-  Undo2Icon,
   type LucideIcon,
 } from 'lucide-react';
 import { useRef, useState, type ReactNode } from 'react';
-import { commonText, desktopText, editorText, planText } from '../../i18n/texts';
+import { commonText, desktopText, editorText, homeText, planText } from '../../i18n/texts';
 import { useUrlParameters } from '../../navigation/use-url-parameters';
 import { IconButton } from '../../ui/buttons';
 import { confirmDiscarding, openDialog } from '../../ui/dialogs';
-import { showError, showSuccess } from '../../ui/feedback';
+import { showError, showSuccess, showWarning } from '../../ui/feedback';
 import { FullScreenView } from '../../ui/FullScreenView';
 import type { MemoContext } from '../memos/memo-context';
 import { NewMemoForm } from '../memos/memo-forms';
@@ -39,6 +36,7 @@ import { usePlanPins } from '../pins/use-plan-pins';
 import { DocumentCanvas } from './DocumentCanvas';
 import { EditorToolbar } from './EditorToolbar';
 import { requestSignature, type Signature } from './SignatureDialog';
+import { UndoButtons } from './UndoButtons';
 import { useDocumentDraft } from './use-document-draft';
 
 function findNotice(memo: Memo, { id, number, signed, editRestriction }: MemoVersion, canEdit: boolean): string | null {
@@ -60,7 +58,9 @@ export function DocumentViewer({ version, ...context }: MemoContext & { version:
 
   const canEdit = hasLevel(writeLevel, 'edit') && version.id === memo.currentVersionId && !memo.formTemplateVersionId;
   const canSign = canEdit && version.editRestriction !== 'password' && version.editRestriction !== 'damaged';
-  const canAnnotate = canSign && !version.signed;
+  // Nothing is added to the content after someone has signed it, even before saving.
+  const hasDraftSignature = draft.operations.some(isSignatureOperation);
+  const canAnnotate = canSign && !version.signed && !hasDraftSignature;
   const canPin =
     writeLevel !== null &&
     !memo.formTemplateVersionId &&
@@ -72,7 +72,11 @@ export function DocumentViewer({ version, ...context }: MemoContext & { version:
     mutationFn: saveDraft,
     onMutate: () => setTool('pan'),
     onError: showError,
-    onSuccess: ({ memoId }) => (memoId === memo.id ? showSuccess(planText.savedAsVersion) : openMemo(memoId)),
+    onSuccess({ memoId }) {
+      if (memoId === memo.id) return showSuccess(planText.savedAsVersion);
+      showWarning(homeText.dashboard.kinds['conflict-copy']);
+      openMemo(memoId);
+    },
   });
 
   function reportDefect(point: DocumentPoint): void {
@@ -91,6 +95,10 @@ export function DocumentViewer({ version, ...context }: MemoContext & { version:
     if (event.type === 'operation' && !saving.isPending) changeDraft(addDraftOperation(draft, event.operation));
     if (event.type === 'pin-pressed') planPins.selectPin(event.pinId);
     if ((event.type === 'point-picked' || event.type === 'long-pressed') && canPin) reportDefect(event.point);
+  }
+
+  function focusField(direction: 'next' | 'previous'): void {
+    editorRef.current?.runCommand({ type: 'focus-field', direction });
   }
 
   function placeSignature(signature: Signature): void {
@@ -132,6 +140,16 @@ export function DocumentViewer({ version, ...context }: MemoContext & { version:
         <div className="toolbar">
           {canAnnotate && <EditorToolbar tool={tool} color={color} onToolChange={setTool} onColorChange={setColor} />}
           {canAnnotate && Boolean(fieldCount) && renderToolButton('fill', TextCursorInputIcon, editorText.fillForm)}
+          {tool === 'fill' && (
+            <Group gap={0}>
+              <IconButton
+                icon={ChevronLeftIcon}
+                label={editorText.previousField}
+                onClick={() => focusField('previous')}
+              />
+              <IconButton icon={ChevronRightIcon} label={editorText.nextField} onClick={() => focusField('next')} />
+            </Group>
+          )}
           {canSign && (
             <Button
               size="xs"
@@ -145,24 +163,9 @@ export function DocumentViewer({ version, ...context }: MemoContext & { version:
           )}
           {canPin && renderToolButton('point', MapPinPlusIcon, desktopText.newDefect)}
           <Text c="dimmed" flex={1} truncate>
-            {tool === 'point'
-              ? desktopText.pickPoint
-              : listMovableOperationIds(draft).length > 0 && editorText.placeSignature}
+            {tool === 'point' ? desktopText.pickPoint : hasDraftSignature && editorText.placeSignature}
           </Text>
-          <IconButton
-            icon={Undo2Icon}
-            label={editorText.undo}
-            bg="none"
-            disabled={draft.operations.length === 0}
-            onClick={() => changeDraft(undoDraftOperation(draft))}
-          />
-          <IconButton
-            icon={Redo2Icon}
-            label={editorText.redo}
-            bg="none"
-            disabled={draft.undoneOperations.length === 0}
-            onClick={() => changeDraft(redoDraftOperation(draft))}
-          />
+          <UndoButtons draft={draft} onChange={changeDraft} />
         </div>
       )}
       {notice && (

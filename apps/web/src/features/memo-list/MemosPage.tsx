@@ -11,6 +11,7 @@ import { IconButton } from '../../ui/buttons';
 import { PageHeader } from '../../ui/layout';
 import { EmptyState, QueryView } from '../../ui/states';
 import { FolderMenu } from '../folders/FolderMenu';
+import { SubfolderLinks } from '../folders/SubfolderLinks';
 import { useFolderDrop } from '../folders/use-folder-drop';
 import { useProvideMemoOrder } from '../memos/memo-order';
 import { FavoriteButton } from '../projects/FavoriteButton';
@@ -77,6 +78,7 @@ function MemoList({ folder, canAdd }: { folder: Folder | undefined; canAdd: bool
       ) : (
         <MemoFilterBar isTable={layout === 'table'} />
       )}
+      {folder && <SubfolderLinks folder={folder} />}
       <QueryView query={list} empty={empty}>
         {(memos) => (
           <MemoCollection

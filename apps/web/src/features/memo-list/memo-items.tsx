@@ -55,7 +55,15 @@ export function MemoCardContent({ memo, imageHeight }: { memo: MemoSummary; imag
   return (
     <>
       <Box pos="relative" mb={6}>
-        <Thumbnail memo={memo} width="100%" height={imageHeight} />
+        {memo.kind === 'note' && memo.description ? (
+          <Box h={imageHeight} p="sm" bg="var(--surfaceMuted)">
+            <Text size="xs" lh={1.5} lineClamp={6} className="user-text">
+              {memo.description}
+            </Text>
+          </Box>
+        ) : (
+          <Thumbnail memo={memo} width="100%" height={imageHeight} />
+        )}
         <Group pos="absolute" left={6} bottom={6} gap={4}>
           <MemoBadges memo={memo} />
         </Group>

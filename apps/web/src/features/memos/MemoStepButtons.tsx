@@ -23,14 +23,14 @@ export function MemoStepButtons({ handlesArrowKeys }: { handlesArrowKeys: boolea
       <IconButton
         icon={ChevronLeftIcon}
         label={desktopText.previousMemo}
-        bg="none"
+
         disabled={!showPrevious}
         onClick={showPrevious}
       />
       <IconButton
         icon={ChevronRightIcon}
         label={desktopText.nextMemo}
-        bg="none"
+
         disabled={!showNext}
         onClick={showNext}
       />

@@ -19,7 +19,7 @@ export function PlanExcerpt({ memo, pin }: { memo: Memo; pin: Pin }): ReactNode 
   return (
     <div className="section">
       <Anchor component={Link} to={buildMemoLink(plan.id, { view: 'file', focus: memo.id })}>
-        <Image src={url} alt="" h={170} mb={6} bd="1px solid var(--border)" />
+        <Image src={url} alt="" mih={170} bg="var(--surfaceMuted)" mb={6} bd="1px solid var(--border)" />
         {formatMessage(planText.showOnPlan, { name: plan.title })}
       </Anchor>
     </div>
