@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   routes,
   type CreateReportInput,
@@ -8,7 +9,6 @@ import {
   type ReportSettings,
 } from '@project-documentation/domain';
 import sharp from 'sharp';
-import { vi } from 'vitest';
 import { inspectPdf } from '../src/features/media/inspect-pdf';
 import { buildIdParams, createMemo } from './requests';
 import type { TestClient } from './test-client';
@@ -102,10 +102,10 @@ export function buildMemoReportInput(project: { id: string }, settings: Partial<
 }
 
 export async function generateReport(client: TestClient, body: CreateReportInput) {
-  const report = await client.request(routes.createReport, { body });
-  await vi.waitUntil(
-    async () => ['done', 'failed'].includes((await client.request(routes.getReport, buildIdParams(report))).state),
-    60_000,
-  );
+  let report = await client.request(routes.createReport, { body });
+  while (report.state === 'queued' || report.state === 'running') {
+    await sleep(25);
+    report = await client.request(routes.getReport, buildIdParams(report));
+  }
   return { report, file: await client.downloadFile(routes.getReportFile, buildIdParams(report)) };
 }

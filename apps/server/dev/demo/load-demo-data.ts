@@ -14,9 +14,11 @@ import type { Services } from '../../src/services';
 import { createDemoMemo } from './create-demo-memo';
 import { createDemoUsers, DEMO_ACCOUNTS, type DemoUsers } from './demo-accounts';
 import { DEMO_PROJECTS, type DemoMemo, type DemoProject } from './demo-projects';
+import { loadDemoDiary } from './load-demo-diary';
 
 const MEMOS_PER_DAY = 4;
 const UNREAD_MEMO_COUNT = 6;
+const DIARY_FOLDER_PATH = 'Bautagebuch';
 const FAVORITE_FOLDER_PATH = 'Baustellenfotos/Dach';
 
 interface DemoCompany {
@@ -100,6 +102,13 @@ async function loadProject(
 
   const favoriteFolder = folders.find(({ path }) => path === FAVORITE_FOLDER_PATH);
   if (!favoriteFolder) return;
+  await loadDemoDiary(
+    manager,
+    requireRow(
+      folders.find(({ path }) => path === DIARY_FOLDER_PATH),
+      `folder ${DIARY_FOLDER_PATH}`,
+    ),
+  );
   for (const user of Object.values(company.users)) {
     await user.request(routes.addFavorite, { params: { targetType: 'project', targetId: id } });
     await user.request(routes.addFavorite, { params: { targetType: 'folder', targetId: favoriteFolder.id } });

@@ -27,7 +27,8 @@ blockquote { margin: 8px 0; padding-left: 12px; border-left: 3px solid var(--bor
 .muted, footer { color: var(--textMuted); font-size: 15px; }
 .text { max-width: 70ch; margin-top: 12px; white-space: pre-wrap; }
 .path { display: flex; flex-wrap: wrap; align-items: center; gap: 0 4px; color: var(--textMuted); font-size: 15px; }
-.path a { padding: 12px 0; }
+.path a { padding: 12px 0; margin-bottom: -12px; }
+.path + * { margin-top: 16px; }
 .rows { margin-top: 8px; background: var(--surface); border: 1px solid var(--border); border-radius: 8px; }
 .rows > * { display: flex; align-items: center; gap: 12px; min-height: 52px; padding: 8px 14px; color: inherit; text-decoration: none; }
 .rows > * + * { border-top: 1px solid var(--border); }

@@ -25,7 +25,7 @@ export function buildSearchText(texts: string[]): string {
 
 /** Terms match as substrings, so removing a plural ending from the query also finds the singular. */
 function removePluralEnding(word: string): string {
-  return word.replace(/^([a-z]{4,}?)(ern|en|er|e|n|s)$/, '$1').replace(/^([a-z]{3})en$/, '$1');
+  return (/^([a-z]{3,})en$/.exec(word) ?? /^([a-z]{4,}?)(ern|er|e|n|s)$/.exec(word))?.[1] ?? word;
 }
 
 /**

@@ -10,7 +10,7 @@ import {
 import { formatDateTime } from '@project-documentation/translations';
 import { describeAnswer } from '@project-documentation/translations/describe-answer';
 import { documentTranslations } from '@project-documentation/translations/generated-documents';
-import type { Content } from 'pdfmake/interfaces';
+import type { Content, ContentText } from 'pdfmake/interfaces';
 import sharp from 'sharp';
 import { splitIntoBatches } from '../../database/queries';
 import {
@@ -73,7 +73,7 @@ async function buildSignatures({ signatures, language, timeZone }: FormDocument,
 
 function buildField({ answers, imagesByMemoId, language }: FormDocument, field: FormField): Content {
   const answer = answers[field.id];
-  const label: Content = { text: field.label, style: 'muted', margin: [0, 8, 0, 4], headlineLevel: 1 };
+  const label: ContentText = { text: field.label, style: 'muted', margin: [0, 8, 0, 4], headlineLevel: 1 };
   if (field.type === 'section') return buildHeading(field.label);
   if (isEmptyAnswer(answer)) return buildLabelTable([[field.label, EMPTY_ANSWER]]);
 
@@ -95,15 +95,13 @@ function buildField({ answers, imagesByMemoId, language }: FormDocument, field: 
     const figures = getAnswerValues(answer)
       .flatMap((memoId) => imagesByMemoId.get(memoId) ?? [])
       .map((image) => buildFigure(image, getColumnWidth(3), 150));
-    return [
-      label,
-      ...splitIntoBatches(figures, 3).map((columns): Content => ({
-        columns,
-        columnGap: COLUMN_GAP,
-        unbreakable: true,
-        marginBottom: 8,
-      })),
-    ];
+    return splitIntoBatches(figures, 3).map((columns, rowIndex) => ({
+      stack: [
+        rowIndex === 0 ? { ...label, headlineLevel: undefined } : [],
+        { columns, columnGap: COLUMN_GAP, marginBottom: 8 },
+      ],
+      unbreakable: true,
+    }));
   }
   return buildLabelTable([[field.label, describeAnswer(field, answer, language)]]);
 }

@@ -8,7 +8,7 @@ import { memos, memoVersions } from '../../database/schema';
 import type { RequestContext } from '../../request-context';
 import { useTemporaryDirectory } from '../../temporary-directory';
 import type { EditTarget } from '../documents/load-edit-base';
-import { getLetterhead, listProjectRows } from '../printing/letterhead';
+import { getLetterhead, listProjectRows, type LabelRow } from '../printing/letterhead';
 import { IMAGE_CONCURRENCY, writePreviewImage, type PrintImage } from '../printing/print-images';
 import { getFormTemplateVersion } from '../templates/form-templates';
 import { getUser } from '../users/list-users';
@@ -52,6 +52,7 @@ export async function renderForm(
   const { labels } = documentTranslations[language];
   const answers = getFormAnswers(operations);
   const fields = listVisibleFields(template.fields, answers);
+  const dateRow: LabelRow = [labels.date, formatDate(memo.diaryDate ?? memo.captureDate, language)];
   const photoMemoIds = fields.flatMap((field) => (field.type === 'photo' ? getAnswerValues(answers[field.id]) : []));
 
   return useTemporaryDirectory(async (directory) =>
@@ -62,7 +63,7 @@ export async function renderForm(
       letterhead: await getLetterhead(context, directory),
       summaryRows: [
         ...listProjectRows(access.project, language),
-        [labels.date, formatDate(memo.diaryDate ?? memo.captureDate, language, 'full')],
+        ...(fields.some(({ type }) => type === 'date') ? [] : [dateRow]),
         [labels.createdBy, author.displayName],
       ],
       fields,

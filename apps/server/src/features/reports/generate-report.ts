@@ -69,7 +69,7 @@ async function loadSource(services: Services, report: ReportRow, temporaryDirect
     memos: await listInCaptureOrder(context, report.memoIds, timeZone),
     relatedMemos: await listInCaptureOrder(context, report.relatedMemoIds, timeZone),
     namesById: await getPrincipalNames(context),
-    pathsByFolderId: new Map(folders.map((folder) => [folder.id, folder.path])),
+    pathsByFolderId: new Map(folders.map((folder) => [folder.id, folder.path.replaceAll('/', ' / ')])),
     temporaryDirectory,
     advanceProgress,
   };

@@ -68,8 +68,12 @@ function buildBody(hasLargePhotos: boolean): string {
     buildParagraph(''),
     buildParagraph('{introduction}'),
     '<w:p><w:r><w:br w:type="page"/></w:r></w:p>',
-    buildParagraph('{#sections}{sectionTitle}', 'Heading1'),
-    hasLargePhotos ? photo + text : buildTable([4_400, photo], [5_500, text]),
+    // A loop joins its last paragraph with its next first one, which would drop the style of a heading there.
+    buildParagraph('{#sections}'),
+    buildParagraph('{sectionTitle}', 'Heading1'),
+    hasLargePhotos
+      ? buildParagraph('{#memos}') + buildParagraph('{photo}') + text
+      : buildTable([4_400, photo], [5_500, text]),
     buildParagraph('{/sections}'),
     buildTable(
       [2_800, buildParagraph('{#signatureLines}').concat(buildParagraph('').repeat(2), buildParagraph('{caption}'))],
