@@ -25,6 +25,7 @@ export default defineConfig({
   plugins: [react(), precompression],
   html: { cspNonce: '__CSP_NONCE__' },
   clearScreen: false,
+  build: { chunkSizeWarningLimit: 700, reportCompressedSize: false },
   // Only the PDF worker imports it, and Vite would reload the page on discovering it there.
   optimizeDeps: { include: ['@embedpdf/pdfium'] },
   server: {

@@ -3,9 +3,10 @@ import { useEffect, useState } from 'react';
 import { invalidateQueries, type ChangeScope } from './invalidation';
 import { api } from './session';
 
-const MIN_REFRESH_INTERVAL_MS = 400;
+const MIN_REFRESH_INTERVAL_MS = 200;
+const MAX_REFRESH_INTERVAL_MS = 3_000;
 
-/** Runs one refresh at a time, so that a burst of events, such as an import, causes few requests. */
+/** Runs one refresh at a time with growing pauses, so that a burst of events, such as an import, causes few requests. */
 function createRefreshScheduler(): (scope: ChangeScope) => Promise<void> {
   let pendingScope: ChangeScope | null = null;
   let isRunning = false;
@@ -13,11 +14,11 @@ function createRefreshScheduler(): (scope: ChangeScope) => Promise<void> {
     if (pendingScope !== 'structure') pendingScope = scope;
     if (isRunning) return;
     isRunning = true;
-    while (pendingScope) {
+    for (let intervalMs = MIN_REFRESH_INTERVAL_MS; pendingScope; intervalMs *= 2) {
       const currentScope = pendingScope;
       pendingScope = null;
       await invalidateQueries(currentScope);
-      await new Promise((resolve) => setTimeout(resolve, MIN_REFRESH_INTERVAL_MS));
+      await new Promise((resolve) => setTimeout(resolve, Math.min(intervalMs, MAX_REFRESH_INTERVAL_MS)));
     }
     isRunning = false;
   };

@@ -25,7 +25,7 @@ function SignatureInput({ error, onChange }: { error?: ReactNode; onChange: (png
   useEffect(() => {
     if (!canvasRef.current) return;
     canvasRef.current.getContext('2d')?.setTransform(PIXEL_RATIO, 0, 0, PIXEL_RATIO, 0, 0);
-    const pad = new SignaturePad(canvasRef.current, { penColor: palettes.light.primary, minWidth: 1.2, maxWidth: 3 });
+    const pad = new SignaturePad(canvasRef.current, { penColor: palettes.light.primary, minWidth: 2, maxWidth: 4 });
     pad.addEventListener('endStroke', () => handleChange(extractBase64(pad.toDataURL())));
     padRef.current = pad;
     return () => pad.off();
