@@ -1,5 +1,6 @@
 import { routes } from '@project-documentation/domain';
 import { screen, waitFor } from '@testing-library/react-native';
+import { buildAppLink } from '../../src/runtime/app-links';
 import { goOffline, goOnline, recordFile } from '../phone-scenario';
 import { killApp, pressButton, renderApp, typeText } from '../render-app';
 import { createTestCompany, drawSignature, pressButtons, renderAppAt, waitForServerState } from '../screen-actions';
@@ -23,6 +24,11 @@ async function openPlan() {
     waitForVersions: (versions) => waitForServerState(() => fetchMemo(admin, planId), { versions }),
     waitForPageState: (state) => waitFor(() => expect(page.state).toMatchObject(state)),
   };
+}
+
+async function annotateOnServer(admin, planId) {
+  const body = { baseVersionId: (await fetchMemo(admin, planId)).currentVersionId, operations: [INK] };
+  await admin.client.request(routes.createEdit, { params: { id: planId }, body });
 }
 
 async function drawInk(page) {
@@ -89,8 +95,7 @@ describe('signing', () => {
   it('does not put a signature on a mark that arrived while the pad was open', async () => {
     const { admin, folder, planId, phone } = await openPlan();
     await openSignaturePad();
-    const body = { baseVersionId: (await fetchMemo(admin, planId)).currentVersionId, operations: [INK] };
-    await admin.client.request(routes.createEdit, { params: { id: planId }, body });
+    await annotateOnServer(admin, planId);
     await phone.sync();
 
     await signAs('Customer');
@@ -123,6 +128,15 @@ describe('editing', () => {
 
     await waitForPageState({ operations: [INK], tool: 'ink' });
     await waitFor(() => expect(page.chunks).toHaveLength(1));
+  });
+
+  it('says so when a newer version arrives under a draft', async () => {
+    const { admin, planId, page } = await openPlan();
+    await drawInk(page);
+
+    await annotateOnServer(admin, planId);
+
+    await screen.findByText(/There is a newer version/);
   });
 
   it('keeps two field values that arrive before the next render', async () => {
@@ -163,6 +177,19 @@ describe('pins', () => {
 
     await goOnline(phone);
     await waitForPageState({ pins: [{ ...POINT, label: '1' }] });
+  });
+
+  it("shows a pinned memo's plan excerpt offline, and opens the plan at its pin", async () => {
+    const { admin, folder, planId, phone, waitForPageState } = await openPlan();
+    const { id } = await createTestMemo(admin, folder, { pin: { ...POINT, planMemoId: planId } });
+    await waitFor(() => expect(phone.device.fileSystem.listPaths().join()).toContain('preview'));
+    await phone.sync();
+    await goOffline(phone);
+
+    phone.device.linking.openUrl(buildAppLink(`memos/${id}`));
+    await pressButton('Show on Recording');
+
+    await waitForPageState({ selectedPinId: id });
   });
 
   it('filters the pins by status', async () => {

@@ -76,6 +76,7 @@ export function ColorPicker({ value, onChange, children }: ColorPickerProps): Re
 
 const useStyles = createStyles((colors) => ({
   row: {
+    flexGrow: 1,
     minHeight: touchTargets.minimum + 4,
     flexDirection: 'row',
     alignItems: 'center',

@@ -72,8 +72,7 @@ interface DocumentEditorProps {
 
 /** A restored draft continues in the mode of its last operation. */
 function getInitialMode({ documentDraft, access, params }: DocumentEditorProps): DocumentMode {
-  const { operations, undoneOperations } = documentDraft.draft;
-  const lastOperation = operations.at(-1) ?? undoneOperations.at(-1);
+  const lastOperation = documentDraft.draft.operations.at(-1);
   if (!lastOperation) return access.modes.includes(params.mode) ? params.mode : 'view';
   if (lastOperation.type === 'signature') return 'sign';
   return lastOperation.type === 'field' ? 'fill' : 'annotate';
@@ -158,6 +157,7 @@ function DocumentEditor(props: DocumentEditorProps): ReactNode {
         {access.notice && access.notice !== 'outdated' && (
           <Banner tone="neutral" message={t(`restrictions.${access.notice}`)} />
         )}
+        {documentDraft.isBaseOutdated && <Banner tone="warning" message={t('plans:draftOutdated')} />}
         {mode === 'view' && filterBar}
         <DocumentCanvas control={control} />
         {mode === 'view' && selectedCard && (

@@ -9,8 +9,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { DocumentMode } from '../../navigation/params';
-import { Button, IconButton, Inline, Text, useDialogs } from '../../ui';
+import { Button, IconButton, Inline, MAX_CONTENT_WIDTH, Stack, Text, useDialogs } from '../../ui';
 import { ColorPicker, ToolPicker, type MarkColorName } from './AnnotationToolbar';
 import type { DocumentDraft } from './use-document-draft';
 
@@ -62,11 +63,12 @@ export function EditingFooter(props: EditingFooterProps): ReactNode {
   const { mode, documentDraft, sendCommand } = props;
   const { operations, undoneOperations } = documentDraft.draft;
   const { t } = useTranslation(['documents', 'plans']);
+  const isWide = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
   const saveButton = <SaveButton documentDraft={documentDraft} onFinish={props.onFinish} />;
 
   if (mode === 'annotate') {
     return (
-      <>
+      <Stack gap="sm" style={isWide && styles.singleRow}>
         <ToolPicker value={props.markTool} onChange={props.onToolChange} />
         <ColorPicker value={props.colorName} onChange={props.onColorChange}>
           <IconButton
@@ -83,7 +85,7 @@ export function EditingFooter(props: EditingFooterProps): ReactNode {
           />
           {saveButton}
         </ColorPicker>
-      </>
+      </Stack>
     );
   }
   if (mode === 'fill') {
@@ -166,3 +168,5 @@ export function DiscardButton({ documentDraft, onFinish }: DraftProps): ReactNod
   };
   return <IconButton icon="trash-2" label={t('discard')} onPress={() => showConfirmation(confirmation)} />;
 }
+
+const styles = StyleSheet.create({ singleRow: { flexDirection: 'row' } });

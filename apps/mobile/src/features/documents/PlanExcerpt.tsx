@@ -1,4 +1,4 @@
-import { pinColors, radii } from '@project-documentation/design-tokens';
+import { pinColors, radii, spacing } from '@project-documentation/design-tokens';
 import type { Pin } from '@project-documentation/domain';
 import { eq } from 'drizzle-orm';
 import { Image } from 'expo-image';
@@ -12,7 +12,7 @@ import { useMemoImageUri } from '../files/MemoThumbnail';
 import { useVersionUri } from '../files/use-version-uri';
 
 const EXCERPT_HEIGHT = 200;
-const PREVIEW_WIDTH = 1_100;
+const PREVIEW_WIDTH = 700;
 const MARKER_SIZE = 22;
 
 function useMemoCard(memoId: string): MemoCard | undefined {
@@ -81,7 +81,7 @@ function ExcerptImage({ card, pin, plan, onPress }: ExcerptImageProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  frame: { height: EXCERPT_HEIGHT, overflow: 'hidden', backgroundColor: 'white' },
+  frame: { height: EXCERPT_HEIGHT, marginTop: spacing.sm, overflow: 'hidden', backgroundColor: 'white' },
   pressed: { opacity: 0.6 },
   atCenter: { position: 'absolute', left: '50%', top: '50%' },
   marker: {

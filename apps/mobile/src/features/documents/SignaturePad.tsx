@@ -169,7 +169,9 @@ function DrawingArea({ strokes, stampRef, onChange }: DrawingAreaProps): ReactNo
       <View style={styles.paper}>
         <ThemeOverride value="light">
           <View style={styles.baseline}>
-            <Text variant="caption">{t('signHere')}</Text>
+            <Text variant="caption" selectable={false}>
+              {t('signHere')}
+            </Text>
           </View>
         </ThemeOverride>
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>

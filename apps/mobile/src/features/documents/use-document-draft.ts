@@ -12,6 +12,7 @@ export interface DocumentDraft {
   base: EditBase;
   draft: EditorDraft;
   isLoaded: boolean;
+  isBaseOutdated: boolean;
   /** Stops following the memo, so that nothing changes between reading a document and signing it. */
   setBaseFixed: (isFixed: boolean) => void;
   update: (getNextDraft: (draft: EditorDraft) => EditorDraft) => void;
@@ -26,8 +27,8 @@ export function useDocumentDraft(memo: DisplayedMemo, draftKey: string): Documen
   const [fixedBase, setFixedBase] = useState<EditBase | null>(null);
   // Two messages of the page can arrive before React renders again.
   const latestDraft = useRef<EditorDraft | null>(null);
-  const base = stored.value?.base ?? fixedBase ?? currentBase;
   const draft = stored.value?.draft ?? EMPTY_DRAFT;
+  const base = (draft.operations.length > 0 ? stored.value?.base : fixedBase) ?? currentBase;
 
   function discardDraft(): Promise<void> {
     latestDraft.current = null;
@@ -39,6 +40,7 @@ export function useDocumentDraft(memo: DisplayedMemo, draftKey: string): Documen
     base,
     draft,
     isLoaded: stored.isLoaded,
+    isBaseOutdated: (base.precedingEditIds.at(-1) ?? base.baseVersionId) !== memo.versions.at(-1)?.id,
     setBaseFixed: (isFixed) => setFixedBase(isFixed ? base : null),
     update(getNextDraft) {
       latestDraft.current = getNextDraft(latestDraft.current ?? draft);
