@@ -192,6 +192,21 @@ describe('pins', () => {
     await waitForPageState({ selectedPinId: id });
   });
 
+  it('pins an existing memo to the tapped point', async () => {
+    const { admin, folder, planId, phone, page, waitForPageState } = await openPlan();
+    const { id } = await createTestMemo(admin, folder);
+    await screen.findByText('Annotate PDF');
+    phone.device.linking.openUrl(buildAppLink(`memos/${id}`));
+    await screen.findByText('Gutter');
+    await pressButtons('More', 'Pin to a plan', /Recording/);
+    await waitForPageState({ tool: 'point' });
+
+    page.emitEvent({ type: 'point-picked', point: POINT });
+    await pressButton('Save');
+
+    await waitForServerState(() => fetchMemo(admin, id), { pin: { ...POINT, planMemoId: planId } });
+  });
+
   it('filters the pins by status', async () => {
     const { admin, folder, planId, waitForPageState } = await openPlan();
     const pin = { ...POINT, planMemoId: planId };
