@@ -13,7 +13,7 @@ export function useBottomInset(): number {
 }
 
 /** The bar at the bottom of a screen that holds its main action. */
-export function Footer({ children }: { children: ReactNode }): ReactNode {
+function Footer({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.footer, { paddingBottom: useBottomInset() }]}>

@@ -2,7 +2,7 @@ import type { PassThrough, Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
 import type { FileStorage } from '../../adapters/file-storage';
 
-export interface StoredFile {
+interface StoredFile {
   fileKey: string;
   sizeBytes: number;
   sha256: string;

@@ -7,7 +7,7 @@ import type { UserScope } from '../../request-context';
 import { isReadableMemo } from '../access/readable-conditions';
 import { isNotificationReadSql } from '../read-marks/unread-conditions';
 
-export const notificationColumns = { ...omitCompanyId(getTableColumns(notifications)), read: isNotificationReadSql };
+const notificationColumns = { ...omitCompanyId(getTableColumns(notifications)), read: isNotificationReadSql };
 
 export async function listNotifications(
   { database, user }: UserScope,

@@ -4,7 +4,7 @@ import writeExcelFile, { type Cell } from 'write-excel-file/node';
 /** Excel allows 32,767 UTF-16 code units in a cell, and a character can take two. */
 const MAX_CELL_LENGTH = 16_000;
 
-export type SpreadsheetValue = string | number | { date: string } | null | undefined;
+type SpreadsheetValue = string | number | { date: string } | null | undefined;
 
 export interface Spreadsheet {
   columns: { title: string; width: number }[];

@@ -4,7 +4,7 @@ import type { Database } from '../../database/database';
 import { createPlaceholders, createRowPlaceholders, prepareQuery } from '../../database/queries';
 import { searchEntries, type MemoRow } from '../../database/schema';
 
-export const FILE_SOURCE = 'file';
+const FILE_SOURCE = 'file';
 
 const upsertEntry = prepareQuery('upsert_search_entry', (database) =>
   database
