@@ -7,7 +7,7 @@ import {
   type RouteResponse,
 } from '@project-documentation/domain';
 import { createSHA256 } from 'hash-wasm';
-import { Upload as TusUpload, type DetailedError } from 'tus-js-client';
+
 import { api } from '../../api/session';
 
 const HASH_CHUNK_BYTES = 4_000_000;
@@ -43,11 +43,11 @@ export async function retryTransientErrors<Result>(
   return operation();
 }
 
-function convertTusError(error: Error): Error {
-  const response = (error as DetailedError).originalResponse;
-  if (!response?.getHeader('Content-Type')?.startsWith('application/problem+json') || !response.getBody())
-    return new NetworkError(error.message);
-  const problem = JSON.parse(response.getBody()) as Problem;
+function readFailure(request: XMLHttpRequest): Error {
+if (!request.getResponseHeader('Content-Type')?.startsWith('application/problem+json')) {
+return new NetworkError(`the upload failed with status ${request.status}`);
+}
+const problem = JSON.parse(request.responseText) as Problem;
   // Creating the upload again renews its token and reads its offset.
   if (problem.code === 'unauthenticated' || problem.code === 'upload_offset_mismatch')
     return new NetworkError(problem.detail);
@@ -60,27 +60,33 @@ export interface TransferControls {
   onProgress: (fraction: number) => void;
 }
 
-async function sendBytes(
-  file: File,
-  { uploadUrl, uploadToken }: RouteResponse<typeof routes.createUpload>,
-  { signal, onProgress }: TransferControls,
-): Promise<void> {
-  signal.throwIfAborted();
-  const { promise, resolve, reject } = Promise.withResolvers<unknown>();
-  const upload = new TusUpload(file, {
-    // The page may have been opened under another host name than the server's public one.
-    uploadUrl: new URL(uploadUrl).pathname,
-    headers: { Authorization: `Bearer ${uploadToken}` },
-    retryDelays: null,
-    storeFingerprintForResuming: false,
-    onProgress: (sentBytes) => onProgress(sentBytes / file.size),
-    onSuccess: resolve,
-    onError: (error) => reject(convertTusError(error)),
-  });
-  const abortUpload = (): void => void upload.abort().then(() => reject(signal.reason));
-  signal.addEventListener('abort', abortUpload);
-  upload.start();
-  await promise.finally(() => signal.removeEventListener('abort', abortUpload));
+/**
+ * Sends the remaining bytes as one tus PATCH. The creation has already returned the offset, which saves a tus client's
+ * HEAD request for each file. Unlike fetch, XMLHttpRequest reports upload progress.
+ */
+async function sendBytes(file: File, { uploadUrl, uploadToken, offsetBytes }: Upload, { signal, onProgress }: TransferControls): Promise<void> {
+signal.throwIfAborted();
+const request = new XMLHttpRequest();
+// The page may have been opened under another host name than the server's public one.
+request.open('PATCH', new URL(uploadUrl).pathname);
+request.setRequestHeader('Authorization', `Bearer ${uploadToken}`);
+request.setRequestHeader('Content-Type', 'application/offset+octet-stream');
+request.setRequestHeader('Tus-Resumable', '1.0.0');
+request.setRequestHeader('Upload-Offset', String(offsetBytes));
+request.upload.onprogress = ({ loaded }) => onProgress((offsetBytes + loaded) / file.size);
+
+const abortRequest = (): void => request.abort();
+signal.addEventListener('abort', abortRequest);
+await new Promise((resolve) => {
+request.onloadend = resolve;
+request.send(file.slice(offsetBytes));
+});
+signal.removeEventListener('abort', abortRequest);
+
+signal.throwIfAborted();
+if (request.status !== 204) throw readFailure(request);
+const storedBytes = Number(request.getResponseHeader('Upload-Offset'));
+if (storedBytes !== file.size) throw new NetworkError(`the server stored ${storedBytes} of ${file.size} bytes`);
 }
 
 /** Uploads a version. With the `id` of an unfinished upload, it continues at the server's offset. */
