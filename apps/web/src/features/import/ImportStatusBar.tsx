@@ -54,7 +54,13 @@ export function ImportStatusBar(): ReactNode {
       </Text>
       {failureCount > 0 && <Badge color="danger">{formatMessage(text.failed, { count: failureCount })}</Badge>}
       <Box flex={1}>
-        {isRunning && <Progress aria-label={text.title} transitionDuration={0} value={Math.floor(((finishedCount + partialCount) / totalCount) * 100)} />}
+        {isRunning && (
+          <Progress
+            aria-label={text.title}
+            transitionDuration={0}
+            value={Math.floor(((finishedCount + partialCount) / totalCount) * 100)}
+          />
+        )}
       </Box>
       {skippedEntries.length > 0 && (
         <Button size="xs" variant="default" onClick={() => openDialog(text.skippedTitle, <SkippedEntryList />, 'lg')}>

@@ -1,13 +1,6 @@
 import { isTransientError, NetworkError } from '@project-documentation/api-client';
-import {
-  ApiError,
-  routes,
-  type CreateUploadInput,
-  type Problem,
-  type RouteResponse,
-} from '@project-documentation/domain';
+import { ApiError, routes, type CreateUploadInput, type Problem, type Upload } from '@project-documentation/domain';
 import { createSHA256 } from 'hash-wasm';
-
 import { api } from '../../api/session';
 
 const HASH_CHUNK_BYTES = 4_000_000;
@@ -44,10 +37,10 @@ export async function retryTransientErrors<Result>(
 }
 
 function readFailure(request: XMLHttpRequest): Error {
-if (!request.getResponseHeader('Content-Type')?.startsWith('application/problem+json')) {
-return new NetworkError(`the upload failed with status ${request.status}`);
-}
-const problem = JSON.parse(request.responseText) as Problem;
+  if (!request.getResponseHeader('Content-Type')?.startsWith('application/problem+json')) {
+    return new NetworkError(`the upload failed with status ${request.status}`);
+  }
+  const problem = JSON.parse(request.responseText) as Problem;
   // Creating the upload again renews its token and reads its offset.
   if (problem.code === 'unauthenticated' || problem.code === 'upload_offset_mismatch')
     return new NetworkError(problem.detail);
@@ -64,29 +57,33 @@ export interface TransferControls {
  * Sends the remaining bytes as one tus PATCH. The creation has already returned the offset, which saves a tus client's
  * HEAD request for each file. Unlike fetch, XMLHttpRequest reports upload progress.
  */
-async function sendBytes(file: File, { uploadUrl, uploadToken, offsetBytes }: Upload, { signal, onProgress }: TransferControls): Promise<void> {
-signal.throwIfAborted();
-const request = new XMLHttpRequest();
-// The page may have been opened under another host name than the server's public one.
-request.open('PATCH', new URL(uploadUrl).pathname);
-request.setRequestHeader('Authorization', `Bearer ${uploadToken}`);
-request.setRequestHeader('Content-Type', 'application/offset+octet-stream');
-request.setRequestHeader('Tus-Resumable', '1.0.0');
-request.setRequestHeader('Upload-Offset', String(offsetBytes));
-request.upload.onprogress = ({ loaded }) => onProgress((offsetBytes + loaded) / file.size);
+async function sendBytes(
+  file: File,
+  { uploadUrl, uploadToken, offsetBytes }: Upload,
+  { signal, onProgress }: TransferControls,
+): Promise<void> {
+  signal.throwIfAborted();
+  const request = new XMLHttpRequest();
+  // The page may have been opened under another host name than the server's public one.
+  request.open('PATCH', new URL(uploadUrl).pathname);
+  request.setRequestHeader('Authorization', `Bearer ${uploadToken}`);
+  request.setRequestHeader('Content-Type', 'application/offset+octet-stream');
+  request.setRequestHeader('Tus-Resumable', '1.0.0');
+  request.setRequestHeader('Upload-Offset', String(offsetBytes));
+  request.upload.onprogress = ({ loaded }) => onProgress((offsetBytes + loaded) / file.size);
 
-const abortRequest = (): void => request.abort();
-signal.addEventListener('abort', abortRequest);
-await new Promise((resolve) => {
-request.onloadend = resolve;
-request.send(file.slice(offsetBytes));
-});
-signal.removeEventListener('abort', abortRequest);
+  const abortRequest = (): void => request.abort();
+  signal.addEventListener('abort', abortRequest);
+  await new Promise((resolve) => {
+    request.onloadend = resolve;
+    request.send(file.slice(offsetBytes));
+  });
+  signal.removeEventListener('abort', abortRequest);
 
-signal.throwIfAborted();
-if (request.status !== 204) throw readFailure(request);
-const storedBytes = Number(request.getResponseHeader('Upload-Offset'));
-if (storedBytes !== file.size) throw new NetworkError(`the server stored ${storedBytes} of ${file.size} bytes`);
+  signal.throwIfAborted();
+  if (request.status !== 204) throw readFailure(request);
+  const storedBytes = Number(request.getResponseHeader('Upload-Offset'));
+  if (storedBytes !== file.size) throw new NetworkError(`the server stored ${storedBytes} of ${file.size} bytes`);
 }
 
 /** Uploads a version. With the `id` of an unfinished upload, it continues at the server's offset. */
