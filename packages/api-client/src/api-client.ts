@@ -71,6 +71,6 @@ export function createApiClient(options: Connection & { tokenStore: TokenStore }
     getAccessToken,
     refreshAccessToken,
     request: <R extends Route>(route: R, ...[input]: RequestArguments<R>) =>
-      sendWithCredentials(route, (input ?? {})) as Promise<RouteResponse<R>>,
+      sendWithCredentials(route, input ?? {}) as Promise<RouteResponse<R>>,
   };
 }

@@ -70,10 +70,10 @@ const PERMISSION_FUNCTIONS: Record<PermissionName, Record<'get' | 'request', () 
 
 export const permissions: Permissions = {
   async getState(name) {
-const { status, canAskAgain } = await PERMISSION_FUNCTIONS[name].get();
-// Android 13 reports notifications as denied before the first prompt.
-return name === 'notifications' && status === PermissionStatus.DENIED && canAskAgain ? 'undetermined' : status;
-},
+    const { status, canAskAgain } = await PERMISSION_FUNCTIONS[name].get();
+    // Android 13 reports notifications as denied before the first prompt.
+    return name === 'notifications' && status === PermissionStatus.DENIED && canAskAgain ? 'undetermined' : status;
+  },
   request: async (name) => (await PERMISSION_FUNCTIONS[name].request()).status,
 };
 

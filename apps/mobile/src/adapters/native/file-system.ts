@@ -1,6 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 // Only the legacy API reports a download's HTTP status and reads a range as Base64.
-import { downloadAsync, FileSystemSessionType, getFreeDiskStorageAsync, readAsStringAsync } from 'expo-file-system/legacy';
+import {
+  downloadAsync,
+  FileSystemSessionType,
+  getFreeDiskStorageAsync,
+  readAsStringAsync,
+} from 'expo-file-system/legacy';
 import BlobUtil from 'react-native-blob-util';
 import type { FileSystem } from '../files';
 import { dataDirectory, deleteIfPresent, getAbsolutePath } from './directories';
@@ -20,7 +25,7 @@ export const fileSystem: FileSystem = {
   },
 
   // Unlike Paths.availableDiskSpace, this includes the space that iOS frees on demand.
-getFreeBytes: getFreeDiskStorageAsync,
+  getFreeBytes: getFreeDiskStorageAsync,
 
   async importFile(sourceUri, path) {
     const source = new File(sourceUri);

@@ -15,8 +15,8 @@ export function startPushRegistration({ client, dependencies, settings }: Accoun
     let permission = await permissions.getState('notifications');
     if (isPushEnabled && permission === 'undetermined' && appLifecycle.isInForeground()) {
       permission = await permissions.request('notifications');
-// Android would allow a second prompt.
-if (permission !== 'granted') await settings.update({ isPushEnabled: false });
+      // Android would allow a second prompt.
+      if (permission !== 'granted') await settings.update({ isPushEnabled: false });
     }
 
     const registration = isPushEnabled && permission === 'granted' ? await notifications.getPushRegistration() : null;

@@ -36,16 +36,14 @@ export function createCheckpoint(services: Services, projectId: string): Promise
     const number = previousNumber + 1;
     const hashes = [previous ? computeSha256(previous.content) : INITIAL_HASH, ...events.map(({ hash }) => hash)];
     const createdAt = services.clock.getCurrentTime().toISOString();
-    await database
-      .insert(checkpoints)
-      .values({
-        companyId,
-        projectId,
-        number,
-        lastEventId: lastEvent.id,
-        content: `${hashes.join('\n')}\n`,
-        createdAt,
-      });
+    await database.insert(checkpoints).values({
+      companyId,
+      projectId,
+      number,
+      lastEventId: lastEvent.id,
+      content: `${hashes.join('\n')}\n`,
+      createdAt,
+    });
     if (services.timestampAuthority) await enqueueJob(database, 'timestampCheckpoint', { projectId, number });
     return number;
   });

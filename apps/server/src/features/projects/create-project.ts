@@ -59,18 +59,16 @@ export async function createProject(context: RequestContext, input: CreateProjec
           defaultGrants: [],
         };
     const id = input.id ?? randomUUID();
-    await database
-      .insert(projects)
-      .values({
-        ...input,
-        ...position,
-        id,
-        companyId: user.companyId,
-        qrCode: generateQrCode(),
-        createdBy: user.id,
-        createdAt: timestamp,
-        changedAt: timestamp,
-      });
+    await database.insert(projects).values({
+      ...input,
+      ...position,
+      id,
+      companyId: user.companyId,
+      qrCode: generateQrCode(),
+      createdBy: user.id,
+      createdAt: timestamp,
+      changedAt: timestamp,
+    });
 
     const transaction = await lockProject(companyTransaction, id);
     await insertTemplateContent(transaction, template);
