@@ -20,7 +20,6 @@ export const accountTranslations = defineTranslations({
     notAnInvite: 'This is not an invite. Ask your admin to show you its QR code.',
     serverAddress: 'Server address',
     serverAddressHint: 'The address that your office opens in the browser.',
-    server: 'Server: {{host}}',
     forgotPassword: 'Forgot your password?',
     codeTitle: 'Sign in with a code',
     codeIntroduction: 'We send you a code by e-mail. It signs you in and lets you choose a new password.',
@@ -68,7 +67,6 @@ export const accountTranslations = defineTranslations({
     notAnInvite: 'Das ist keine Einladung. Lassen Sie sich den QR-Code von Ihrem Admin zeigen.',
     serverAddress: 'Serveradresse',
     serverAddressHint: 'Die Adresse, die Ihr Büro im Browser öffnet.',
-    server: 'Server: {{host}}',
     forgotPassword: 'Passwort vergessen?',
     codeTitle: 'Mit Code anmelden',
     codeIntroduction:

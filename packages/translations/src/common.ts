@@ -51,7 +51,6 @@ export const commonTranslations = defineTranslations({
     saved: 'Saved',
     search: 'Search',
     share: 'Share',
-    showAll: 'Show all',
     showMore: 'Show more',
     tags: 'Tags',
     title: 'Title',
@@ -64,7 +63,13 @@ export const commonTranslations = defineTranslations({
     folderCount_other: '{{count}} folders',
     memberCount_one: '{{count}} member',
     memberCount_other: '{{count}} members',
-    tabs: { dashboard: 'Dashboard', projects: 'Projects', scan: 'Scan', uploads: 'Uploads', profile: 'Profile' },
+    tabs: {
+      dashboard: 'Dashboard',
+      projects: 'Projects',
+      scan: 'Scan',
+      uploads: 'Uploads',
+      profile: 'Profile',
+    },
     kinds: {
       photo: 'Photo',
       video: 'Video',
@@ -75,19 +80,30 @@ export const commonTranslations = defineTranslations({
       audio: 'Audio',
       file: 'File',
     },
-    roles: { admin: 'Admin', manager: 'Manager', member: 'Member' },
+    roles: {
+      admin: 'Admin',
+      manager: 'Manager',
+      member: 'Member',
+    },
     roleDescriptions: {
       admin: 'Manages every project, and the users, groups, templates and integrations.',
       manager: 'Creates projects and manages them. Edits form and checklist templates.',
       member: 'Works in the projects and folders that are shared with them.',
     },
-    levels: { view: 'View', edit: 'Edit', manage: 'Manage' },
+    levels: {
+      view: 'View',
+      edit: 'Edit',
+      manage: 'Manage',
+    },
     levelDescriptions: {
       view: 'Read and comment',
       edit: 'Also add memos, versions and signatures',
       manage: 'Also change folders, access and share links',
     },
-    languages: { en: 'English', de: 'Deutsch' },
+    languages: {
+      en: 'English',
+      de: 'Deutsch',
+    },
   },
   de: {
     appName: 'Project Documentation',
@@ -139,7 +155,6 @@ export const commonTranslations = defineTranslations({
     saved: 'Gespeichert',
     search: 'Suchen',
     share: 'Teilen',
-    showAll: 'Alle anzeigen',
     showMore: 'Mehr anzeigen',
     tags: 'Schlagwörter',
     title: 'Titel',
@@ -152,7 +167,13 @@ export const commonTranslations = defineTranslations({
     folderCount_other: '{{count}} Ordner',
     memberCount_one: '{{count}} Mitglied',
     memberCount_other: '{{count}} Mitglieder',
-    tabs: { dashboard: 'Übersicht', projects: 'Projekte', scan: 'Scannen', uploads: 'Uploads', profile: 'Profil' },
+    tabs: {
+      dashboard: 'Übersicht',
+      projects: 'Projekte',
+      scan: 'Scannen',
+      uploads: 'Uploads',
+      profile: 'Profil',
+    },
     kinds: {
       photo: 'Foto',
       video: 'Video',
@@ -163,18 +184,29 @@ export const commonTranslations = defineTranslations({
       audio: 'Audio',
       file: 'Datei',
     },
-    roles: { admin: 'Admin', manager: 'Projektleitung', member: 'Mitglied' },
+    roles: {
+      admin: 'Admin',
+      manager: 'Projektleitung',
+      member: 'Mitglied',
+    },
     roleDescriptions: {
       admin: 'Verwaltet alle Projekte sowie Personen, Gruppen, Vorlagen und Schnittstellen.',
       manager: 'Legt Projekte an und verwaltet sie. Bearbeitet Formular- und Checklistenvorlagen.',
       member: 'Arbeitet in den freigegebenen Projekten und Ordnern.',
     },
-    levels: { view: 'Ansehen', edit: 'Bearbeiten', manage: 'Verwalten' },
+    levels: {
+      view: 'Ansehen',
+      edit: 'Bearbeiten',
+      manage: 'Verwalten',
+    },
     levelDescriptions: {
       view: 'Lesen und kommentieren',
       edit: 'Auch Memos, Versionen und Unterschriften hinzufügen',
       manage: 'Auch Ordner, Zugriff und Freigabelinks ändern',
     },
-    languages: { en: 'English', de: 'Deutsch' },
+    languages: {
+      en: 'English',
+      de: 'Deutsch',
+    },
   },
 });

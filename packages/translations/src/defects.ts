@@ -35,7 +35,6 @@ export const defectTranslations = defineTranslations({
       title: 'Site diary',
       draftToday: "Draft today's report",
       draft: 'Draft report',
-      openReport: 'Open report',
       previousMonth: 'Previous month',
       nextMonth: 'Next month',
       states: {
@@ -87,7 +86,6 @@ export const defectTranslations = defineTranslations({
       title: 'Bautagebuch',
       draftToday: 'Heutigen Bericht entwerfen',
       draft: 'Bericht entwerfen',
-      openReport: 'Bericht öffnen',
       previousMonth: 'Voriger Monat',
       nextMonth: 'Nächster Monat',
       states: {

@@ -10,7 +10,7 @@ import {
 } from '@project-documentation/domain';
 import { commonTranslations } from './common';
 import { defectTranslations } from './defects';
-import { formatDate, formatMessage, formatNumber } from './formats';
+import { formatDate, formatDateTime, formatMessage, formatNumber } from './formats';
 import { historyTranslations } from './history';
 
 export interface AuditContext {
@@ -26,6 +26,7 @@ const itemStateSchema = checklistItemSchema.pick({ text: true, done: true });
 function describeText(field: string, text: string, { language, getName }: AuditContext): string {
   if (idSchema.safeParse(text).success) return getName(text) ?? historyTranslations[language].unknown;
   if (field === 'dueDate' && dateSchema.safeParse(text).success) return formatDate(text, language);
+  if (field === 'expiresAt') return formatDateTime(text, language);
   const { roles, levels, languages } = commonTranslations[language];
   const labelsByField: Partial<Record<string, Labels>> = {
     role: roles,

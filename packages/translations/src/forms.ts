@@ -17,8 +17,6 @@ export const formTranslations = defineTranslations({
     rowNumber: 'Row {{number}}',
     choosePhotos: 'Choose photos',
     noPhotos: 'This project has no photos yet',
-    photoCount_one: '{{count}} photo',
-    photoCount_other: '{{count}} photos',
     answers: {
       yes: 'Yes',
       no: 'No',
@@ -93,8 +91,6 @@ export const formTranslations = defineTranslations({
     rowNumber: 'Zeile {{number}}',
     choosePhotos: 'Fotos auswählen',
     noPhotos: 'In diesem Projekt gibt es noch keine Fotos',
-    photoCount_one: '{{count}} Foto',
-    photoCount_other: '{{count}} Fotos',
     answers: {
       yes: 'Ja',
       no: 'Nein',

@@ -4,7 +4,6 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import AtSign from 'lucide-react-native/icons/at-sign';
 import Bell from 'lucide-react-native/icons/bell';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -108,7 +107,6 @@ export const icons = {
   'arrow-up': ArrowUp,
   'arrow-up-down': ArrowUpDown,
   'arrow-up-right': ArrowUpRight,
-  'at-sign': AtSign,
   bell: Bell,
   'building-2': Building2,
   calendar: Calendar,

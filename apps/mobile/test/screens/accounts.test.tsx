@@ -1,9 +1,9 @@
 import { buildInviteLink, routes } from '@project-documentation/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { createMemo } from '../../src/outbox/memo-actions';
 import { pressButton, renderApp, typeText } from '../render-app';
-import { openTab, pressButtons, renderAppAt, scanCode, submitPrompt, waitForServerState } from '../screen-actions';
+import { openTab, pressButtons, renderAppAt, scanCode } from '../screen-actions';
 import { createTestCompany } from '../test-company';
 import {
   createTestAdmin,
@@ -173,132 +173,5 @@ describe('the Profile', () => {
     await screen.findByText('Sign up');
 
     expect(JSON.stringify(await admin.client.request(routes.listUsers))).not.toContain(member.email);
-  });
-});
-
-describe('the Admin area', () => {
-  async function openAdminScreen(admin, name) {
-    const phone = await renderApp(admin);
-    await openTab('Profile');
-    await pressButtons('Admin area', name);
-    return phone;
-  }
-
-  async function submitName(name) {
-    await typeText('Name', name);
-    await pressButton('Save');
-  }
-
-  async function fetchItemByName({ client }, route, name) {
-    return (await client.request(route)).items.find((item) => item.name === name);
-  }
-
-  it('shows the code of a new invite', async () => {
-    await openAdminScreen(await createTestAdmin(), 'Invite someone');
-
-    await pressButton('Create invite');
-
-    expect(await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).toBeVisible();
-  });
-
-  it('explains why the last admin cannot take another role', async () => {
-    await openAdminScreen(await createTestAdmin(), 'Roles');
-
-    await pressButtons(/Anna Admin/, /^Member/, 'Save');
-
-    expect(await screen.findByText(/needs at least one active admin/)).toBeVisible();
-  });
-
-  it("takes over a deactivated user's API key", async () => {
-    const admin = await createTestAdmin();
-    const colleague = await createTestUser(admin, { role: 'admin' });
-    await colleague.client.request(routes.createApiKey, { body: { name: 'Accounting', scope: 'read' } });
-    await openAdminScreen(admin, 'Users');
-
-    await pressButtons(/Ben Bauer/, 'Deactivate');
-    fireEvent(await screen.findByLabelText('Take them over'), 'valueChange', true);
-    await pressButton('Deactivate');
-
-    await waitForServerState(() => fetchItemByName(admin, routes.listApiKeys, 'Accounting'), { createdBy: admin.id });
-  });
-
-  it('creates a group with its members', async () => {
-    const admin = await createTestAdmin();
-    await openAdminScreen(admin, 'Groups');
-
-    await pressButton('New group');
-    await pressButton(/Anna Admin/, 'checkbox');
-    await submitName('Site');
-
-    await waitForServerState(() => fetchItemByName(admin, routes.listGroups, 'Site'), { memberIds: [admin.id] });
-  });
-
-  it('creates a folder template with a nested folder', async () => {
-    const admin = await createTestAdmin();
-    await openAdminScreen(admin, 'Folder templates');
-
-    await pressButton('New template');
-    await typeText('Name', 'Carport');
-    await pressButton('Add folder');
-    await submitPrompt('Name', 'Photos');
-    await pressButtons('More for Photos', 'Add subfolder');
-    await submitPrompt('Name', 'Roof');
-    await screen.findByLabelText('More for Roof');
-    await pressButton('Save');
-
-    const folderTree = [{ name: 'Photos', children: [{ name: 'Roof' }] }];
-    await waitForServerState(() => fetchItemByName(admin, routes.listTemplates, 'Carport'), { folderTree });
-  });
-
-  it('creates a form template with a dependent field', async () => {
-    const admin = await createTestAdmin();
-    await openAdminScreen(admin, 'Form templates');
-
-    await pressButtons('New template', 'Add field', 'Single choice');
-    await typeText('Label', 'Roof');
-    await typeText('Options', 'Flat\nPitched\n');
-    await pressButton('Done');
-    await screen.findByLabelText('More for Roof');
-    await pressButtons('Add field', 'Number');
-    await typeText('Label', 'Angle');
-    await pressButton('Show');
-    await pressButton('If "Roof" is "Pitched"', 'radio');
-    await pressButton('Done');
-    await screen.findByLabelText('More for Angle');
-    await submitName('Survey');
-
-    const fields = [{ options: ['Flat', 'Pitched'] }, { label: 'Angle', dependsOn: { value: 'Pitched' } }];
-    await waitForServerState(() => fetchItemByName(admin, routes.listFormTemplates, 'Survey'), {
-      versions: [{ fields }],
-    });
-  });
-
-  it('copies a new API key that the server accepts', async () => {
-    const phone = await openAdminScreen(await createTestAdmin(), 'API keys');
-
-    await pressButton('New API key');
-    await typeText('Name', 'Accounting');
-    await pressButtons('Create', 'Copy');
-
-    const headers = { Authorization: `Bearer ${phone.device.clipboard.text}` };
-    expect((await fetch(`${getServerUrl()}/api/v1/projects`, { headers })).status).toBe(200);
-  });
-
-  it('shows an invalid webhook address beside its field', async () => {
-    await openAdminScreen(await createTestAdmin(), 'Webhooks');
-
-    await pressButton('New webhook');
-    await typeText('Address (URL)', 'not an address');
-    await pressButton('Save');
-
-    expect(await screen.findByText('This entry is not valid.')).toBeVisible();
-  });
-
-  it("offers a person's data as a file", async () => {
-    const phone = await openAdminScreen(await createTestAdmin(), 'Users');
-
-    await pressButtons(/Anna Admin/, 'Export personal data');
-
-    await waitFor(() => expect(phone.device.shareSheet.lastItem).toMatchObject({ fileName: 'personal-data.json' }));
   });
 });

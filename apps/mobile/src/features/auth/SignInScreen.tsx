@@ -41,39 +41,44 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNo
   return (
     <Stack fill style={{ paddingTop: top }}>
       <FormScreen>
-        <Stack gap="sm" padding="lg" style={styles.introduction}>
-          <AppMark size={56} />
-          <Text role="heading" variant="title">
-            {t('common:appName')}
-          </Text>
-          <Text color="textMuted">{t('tagline')}</Text>
-        </Stack>
-        <Section>
-          {wasRevoked && <Banner tone="warning" message={describeErrorCode('invalid_refresh_token', language)} />}
-          <Panel>
-            <EmailField
-              form={form}
-              name="email"
-              returnKeyType="next"
-              onSubmitEditing={() => form.setFocus('password')}
-            />
-            <View>
-              <PasswordField form={form} name="password" returnKeyType="go" />
-              <LinkButton
-                label={t('forgotPassword')}
-                onPress={() => navigation.navigate('SignInCode', { email: form.getValues('email') })}
+        <View style={styles.content}>
+          <Stack gap="sm" padding="lg" style={styles.introduction}>
+            <AppMark size={56} />
+            <Text role="heading" variant="title">
+              {t('common:appName')}
+            </Text>
+            <Text color="textMuted">{t('tagline')}</Text>
+          </Stack>
+          <Section>
+            {wasRevoked && <Banner tone="warning" message={describeErrorCode('invalid_refresh_token', language)} />}
+            <Panel>
+              <EmailField
+                form={form}
+                name="email"
+                returnKeyType="next"
+                onSubmitEditing={() => form.setFocus('password')}
               />
-            </View>
-            <Stack gap="sm">
-              <SubmitButton form={form} label={t('signIn')} />
-              <Button label={t('signUp')} variant="secondary" onPress={() => navigation.navigate('SignUp')} />
-            </Stack>
-          </Panel>
-          <ServerAddressRow value={serverUrl} onChange={(value) => settings.update({ serverUrl: value })} />
-        </Section>
+              <View>
+                <PasswordField form={form} name="password" returnKeyType="go" />
+                <LinkButton
+                  label={t('forgotPassword')}
+                  onPress={() => navigation.navigate('SignInCode', { email: form.getValues('email') })}
+                />
+              </View>
+              <Stack gap="sm">
+                <SubmitButton form={form} label={t('signIn')} />
+                <Button label={t('signUp')} variant="secondary" onPress={() => navigation.navigate('SignUp')} />
+              </Stack>
+            </Panel>
+            <ServerAddressRow value={serverUrl} onChange={(value) => settings.update({ serverUrl: value })} />
+          </Section>
+        </View>
       </FormScreen>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ introduction: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: 0 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
+  introduction: { paddingBottom: 0 },
+});

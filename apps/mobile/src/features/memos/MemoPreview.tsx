@@ -26,6 +26,8 @@ export function MemoPreview({ memo, card }: { memo: DisplayedMemo; card: MemoCar
   const height = Math.min(window.width / aspectRatio, window.height * MAX_HEIGHT_RATIO);
   if (fileKind !== 'photo' && fileKind !== 'pdf') return <VersionPlayer version={version} videoStyle={{ height }} />;
 
+  // A photo is never cropped. A PDF shows the top of its first page.
+  const width = fileKind === 'photo' ? height * aspectRatio : '100%';
   const openViewer = (): void =>
     needsDocumentViewer(memo, version)
       ? navigation.navigate('DocumentEditor', { memoId: memo.id, mode: 'view' })
@@ -35,9 +37,9 @@ export function MemoPreview({ memo, card }: { memo: DisplayedMemo; card: MemoCar
       role="button"
       aria-label={t('viewFile', { name: memo.title })}
       onPress={openViewer}
-      style={({ pressed }) => pressed && styles.pressed}
+      style={({ pressed }) => [styles.frame, pressed && styles.pressed]}
     >
-      <MemoThumbnail card={card} variant="preview" style={[styles.image, { height }]} />
+      <MemoThumbnail card={card} variant="preview" style={[styles.image, { width, height }]} />
       <View style={styles.hint}>
         <Icon name="maximize-2" size={18} color="text" />
       </View>
@@ -46,6 +48,7 @@ export function MemoPreview({ memo, card }: { memo: DisplayedMemo; card: MemoCar
 }
 
 const useStyles = createStyles((colors) => ({
+  frame: { alignItems: 'center', backgroundColor: colors.surfaceMuted },
   image: { borderRadius: 0 },
   pressed: { opacity: 0.8 },
   hint: {
