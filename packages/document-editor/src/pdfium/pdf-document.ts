@@ -41,6 +41,9 @@ export function openPdfDocument(
     return library.FPDF_GetLastError() === PASSWORD_ERROR ? 'password' : 'damaged';
   }
 
+  // Only a form environment reads and draws the widgets of form fields.
+  const formInfo = library.PDFiumExt_OpenFormFillInfo();
+  const form = library.PDFiumExt_InitFormFillEnvironment(document, formInfo);
   const pagesByIndex = new Map<number, number>();
   const pageSizes = Array.from({ length: library.FPDF_GetPageCount(document) }, (_page, pageIndex) => {
     const [width, height] = new Float32Array(
@@ -50,13 +53,19 @@ export function openPdfDocument(
   });
 
   function closePages(): void {
-    pagesByIndex.forEach((page) => library.FPDF_ClosePage(page));
+    for (const page of pagesByIndex.values()) {
+      library.FORM_OnBeforeClosePage(page, form);
+      library.FPDF_ClosePage(page);
+    }
     pagesByIndex.clear();
   }
 
   function loadPage(pageIndex: number): number {
-    if (!pagesByIndex.has(pageIndex) && pagesByIndex.size >= MAX_LOADED_PAGES) closePages();
-    const page = pagesByIndex.get(pageIndex) ?? library.FPDF_LoadPage(document, pageIndex);
+    const loadedPage = pagesByIndex.get(pageIndex);
+    if (loadedPage) return loadedPage;
+    if (pagesByIndex.size >= MAX_LOADED_PAGES) closePages();
+    const page = library.FPDF_LoadPage(document, pageIndex);
+    library.FORM_OnAfterLoadPage(page, form);
     pagesByIndex.set(pageIndex, page);
     return page;
   }
@@ -66,14 +75,9 @@ export function openPdfDocument(
 
     listFields() {
       if (!library.FPDF_GetFormType(document)) return [];
-      const formInfo = library.PDFiumExt_OpenFormFillInfo();
-      const form = library.PDFiumExt_InitFormFillEnvironment(document, formInfo);
-      const fields = pageSizes.flatMap((_size, pageIndex) =>
+      return pageSizes.flatMap((_size, pageIndex) =>
         readFields({ library, form, page: loadPage(pageIndex), pageIndex }),
       );
-      library.PDFiumExt_ExitFormFillEnvironment(form);
-      library.PDFiumExt_CloseFormFillInfo(formInfo);
-      return fields;
     },
 
     renderRegion({ pageIndex, pageSize, x, y, width, height }, background = 'white') {
@@ -82,12 +86,15 @@ export function openPdfDocument(
         const bitmap = library.FPDFBitmap_CreateEx(width, height, ALPHA_BITMAP_FORMAT, pointer, width * 4);
         library.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, BACKGROUND_COLORS[background]);
         library.FPDF_RenderPageBitmap(bitmap, page, -x, -y, pageSize.width, pageSize.height, 0, RENDER_FLAGS);
+        library.FPDF_FFLDraw(form, bitmap, page, -x, -y, pageSize.width, pageSize.height, 0, RENDER_FLAGS);
         library.FPDFBitmap_Destroy(bitmap);
       });
     },
 
     close() {
       closePages();
+      library.PDFiumExt_ExitFormFillEnvironment(form);
+      library.PDFiumExt_CloseFormFillInfo(formInfo);
       library.FPDF_CloseDocument(document);
       free(filePointer);
     },
