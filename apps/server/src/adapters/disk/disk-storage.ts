@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { link, mkdir, open, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { link, mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { FileStorage } from '../file-storage';
 
 const STREAM_BUFFER_BYTES = 1024 * 1024;
@@ -21,15 +22,24 @@ async function getSize(filePath: string): Promise<number | null> {
   }
 }
 
+/** A killed process leaves its temporary files behind. */
+async function removeOldTemporaryFiles(directory: string): Promise<void> {
+  for (const name of await readdir(directory)) {
+    const createdAtMs = Number(/^(\d+)-.*\.tmp$/.exec(name)?.[1]);
+    if (createdAtMs < Date.now() - millisecondsInDay) await rm(path.join(directory, name), { force: true });
+  }
+}
+
 export async function createDiskStorage(storageDirectory: string): Promise<FileStorage> {
   const rootDirectory = path.resolve(storageDirectory);
   const getPath = (key: string): string => path.join(rootDirectory, key);
   const getUploadPath = (uploadId: string): string => getPath(`uploads/${uploadId}`);
   await mkdir(getPath('uploads'), { recursive: true, mode: 0o700 });
+  await removeOldTemporaryFiles(getPath('uploads'));
 
   /** Creates the file under a temporary name, flushes it, renames it, and flushes each directory above it. */
   async function publishFile(key: string, createFile: (temporaryPath: string) => Promise<void>): Promise<void> {
-    const temporaryPath = getUploadPath(`${randomUUID()}.tmp`);
+    const temporaryPath = getUploadPath(`${Date.now()}-${randomUUID()}.tmp`);
     try {
       await Promise.all([
         createFile(temporaryPath),

@@ -41,6 +41,13 @@ export const readMarks = pgTable(
   (table) => [primaryKey({ columns: [table.userId, table.memoId] }), index().on(table.userId, table.changeNumber)],
 );
 
+/** A project's feed cursor as of the user's last "Mark all as read". */
+export const readProjects = pgTable(
+  'read_projects',
+  { ...userReference, projectId: uuid().notNull(), cursor: text().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.projectId] })],
+);
+
 export const favorites = pgTable(
   'favorites',
   { ...userReference, targetType: text().$type<Target['targetType']>().notNull(), targetId: uuid().notNull() },

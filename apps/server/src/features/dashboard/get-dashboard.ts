@@ -2,10 +2,11 @@ import type { Dashboard } from '@project-documentation/domain';
 import { and, desc, eq, getTableColumns, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 import { parseJsonText } from '../../database/json-text';
 import { isAnyOf, omitCompanyId } from '../../database/queries';
-import { comments, memos, readMarks } from '../../database/schema';
+import { comments, memos, projects, readMarks } from '../../database/schema';
 import type { AuthenticatedUser, UserScope } from '../../request-context';
 import { isReadableMemo } from '../access/readable-conditions';
 import { buildSummaryQuery, getSummariesById } from '../memos/memo-summaries';
+import { listChangedProjects } from '../read-marks/read-projects';
 import { isCommentUnreadSql, isMemoUnreadSql } from '../read-marks/unread-conditions';
 
 const SECTION_SIZE = 24;
@@ -21,13 +22,16 @@ function isInActiveProject(user: AuthenticatedUser): SQL | undefined {
   );
 }
 
-async function getUnreadSection(scope: UserScope): Promise<Pick<Dashboard, 'unreadCount' | 'unreadMemos'>> {
+async function getUnreadSection(
+  scope: UserScope,
+  isCandidate: SQL | undefined,
+): Promise<Pick<Dashboard, 'unreadCount' | 'unreadMemos'>> {
   const { database, user } = scope;
   const rows = await database
     .select({ id: memos.id })
     .from(memos)
     .leftJoin(readMarks, and(eq(readMarks.userId, user.id), eq(readMarks.memoId, memos.id)))
-    .where(and(isInActiveProject(user), isMemoUnreadSql(readMarks.lastReadAt)))
+    .where(and(isCandidate, isMemoUnreadSql(readMarks.lastReadAt)))
     .orderBy(desc(memos.updatedAt))
     .limit(MAX_UNREAD_COUNT);
   const memoIds = rows.slice(0, SECTION_SIZE).map(({ id }) => id);
@@ -35,21 +39,14 @@ async function getUnreadSection(scope: UserScope): Promise<Pick<Dashboard, 'unre
   return { unreadCount: rows.length, unreadMemos: memoIds.flatMap((id) => summariesById.get(id) ?? []) };
 }
 
-async function listNewComments(scope: UserScope): Promise<Dashboard['newComments']> {
+async function listNewComments(scope: UserScope, isCandidate: SQL | undefined): Promise<Dashboard['newComments']> {
   const { database, user } = scope;
   const rows = await database
     .select(omitCompanyId(getTableColumns(comments)))
     .from(comments)
     .innerJoin(memos, eq(memos.id, comments.memoId))
     .leftJoin(readMarks, and(eq(readMarks.userId, user.id), eq(readMarks.memoId, comments.memoId)))
-    .where(
-      and(
-        eq(comments.companyId, user.companyId),
-        ne(comments.authorId, user.id),
-        isInActiveProject(user),
-        isCommentUnreadSql,
-      ),
-    )
+    .where(and(eq(comments.companyId, user.companyId), ne(comments.authorId, user.id), isCandidate, isCommentUnreadSql))
     .orderBy(desc(comments.createdAt))
     .limit(SECTION_SIZE);
   const summariesById = await getSummariesById(
@@ -79,9 +76,17 @@ async function listAssignedDefects({ database, user }: UserScope): Promise<Dashb
 }
 
 export async function getDashboard(scope: UserScope): Promise<Dashboard> {
+  const projectIds = (await listChangedProjects(scope, eq(projects.status, 'active'))).map(
+    ({ projectId }) => projectId,
+  );
+  const isCandidate = and(
+    eq(memos.companyId, scope.user.companyId),
+    isAnyOf(memos.projectId, projectIds),
+    isReadableMemo(scope.user),
+  );
   const [unreadSection, newComments, assignedDefects] = await Promise.all([
-    getUnreadSection(scope),
-    listNewComments(scope),
+    getUnreadSection(scope, isCandidate),
+    listNewComments(scope, isCandidate),
     listAssignedDefects(scope),
   ]);
   return { ...unreadSection, newComments, assignedDefects };

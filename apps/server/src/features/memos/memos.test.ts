@@ -14,6 +14,7 @@ import {
   fetchMemo,
   getErrorCode,
   getRefusal,
+  grantAccess,
   listNotifications,
   server,
   updateMemo,
@@ -226,6 +227,16 @@ describe('the unread state', () => {
     await updateMemo(admin, memo, { title: 'Changed' });
 
     expect(await fetchDashboard(admin)).toMatchObject({ unreadCount: 0, newComments: [{ comment }] });
+  });
+
+  it('includes an old memo whose folder is granted after "Mark all as read"', async () => {
+    const { admin, project, folder } = await createSharedMemo();
+    const member = await createUser(admin, { target: await createFolder(admin, project) });
+    await member.request(routes.markAllAsRead);
+
+    await grantAccess(admin, folder, member, 'view');
+
+    expect((await fetchDashboard(member)).unreadCount).toBe(1);
   });
 
   it('starts as read for an imported file', async () => {

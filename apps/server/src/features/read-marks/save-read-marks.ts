@@ -7,8 +7,10 @@ import { runWriteTransaction, type Transaction } from '../../transactions/write-
 import { isReadableMemo } from '../access/readable-conditions';
 import { publishUserStateChange } from '../events/publish-events';
 import { resolveDeviceTime } from '../memos/device-time';
+import { listChangedProjects, saveReadProjects } from './read-projects';
 
 const EARLIEST_TIMESTAMP = new Date(0).toISOString();
+const PROJECTS_PER_BATCH = 10;
 const MARKS_PER_TRANSACTION = 5_000;
 
 /** Updating the counter locks the user's row, so the order of the change numbers is the commit order. */
@@ -108,6 +110,15 @@ export function saveReadMarks(
   return markMemosAsRead(context, isAnyOf(memos.id, [...timesByMemoId.keys()]), timesByMemoId);
 }
 
-export function markAllAsRead(context: RequestContext): Promise<void> {
-  return markMemosAsRead(context, eq(memos.companyId, context.user.companyId));
+export async function markAllAsRead(context: RequestContext): Promise<void> {
+  for (const states of splitIntoBatches(await listChangedProjects(context), PROJECTS_PER_BATCH)) {
+    await markMemosAsRead(
+      context,
+      isAnyOf(
+        memos.projectId,
+        states.map(({ projectId }) => projectId),
+      ),
+    );
+    await saveReadProjects(context, states);
+  }
 }

@@ -77,6 +77,8 @@ export async function createUpload(
   requireAcceptableFile(input);
   const context = omitIdempotency(callerContext);
   const status = await getUploadStatus(context, await saveUpload(context, memoId, input));
+  // A process that was killed right after the commit has left the received bytes behind.
+  if (status.state === 'done') await context.storage.deleteUpload(status.id);
   const awaitsCompletion = status.state === 'uploading' && status.offsetBytes >= status.sizeBytes;
 
   const { user, credential, secrets, settings } = callerContext;

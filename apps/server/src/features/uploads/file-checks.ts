@@ -30,5 +30,7 @@ export async function detectMimeType(firstBytes: Uint8Array, fileName: string): 
   // Android's recorder writes audio with the same container brand as video.
   if (splitFileName(fileName).extension === 'm4a' && /^(video|audio)\/(mp4|x-m4a|3gpp)$/.test(type?.mime ?? ''))
     return 'audio/mp4';
+  // 3GP is a profile of MP4, and players accept it more widely under that type.
+  if (type?.mime === 'video/3gpp') return 'video/mp4';
   return type?.mime ?? 'application/octet-stream';
 }
