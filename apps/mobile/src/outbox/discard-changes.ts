@@ -1,18 +1,29 @@
 import { routes } from '@project-documentation/domain';
 import { and, eq, not, type SQL } from 'drizzle-orm';
 import { isOneOf } from '../database/batch-statements';
-import type { Transaction } from '../database/database';
-import { outbox } from '../database/schema';
+import type { Reader, Transaction } from '../database/database';
+import { outbox, serverMemos, uploadJobs } from '../database/schema';
 import { rebuildMemos } from '../memos/rebuild-memos';
 import type { AccountContext } from '../runtime/account-context';
 import { insertEntry } from './enqueue-changes';
 import { deleteEntries, deleteEntryFiles, isInitialChange } from './entry-states';
 import { listEntries, type EntryWithJob } from './outbox-queries';
 
-/**
- * Deletes entries of one memo, and returns all that it deleted. If they include the memo's creation or its first file,
- * the whole memo is discarded.
- */
+/** Whether the memo can never become visible to others without these entries. */
+export async function dependsOnEntries(reader: Reader, memoId: string, entries: EntryWithJob[]): Promise<boolean> {
+  if (!entries.some(({ change }) => isInitialChange(change))) return false;
+  const [serverCopy] = await reader.select().from(serverMemos).where(eq(serverMemos.id, memoId));
+  const isOtherJob = not(
+    isOneOf(
+      uploadJobs.id,
+      entries.map(({ id }) => id),
+    ),
+  );
+  const otherUploadCount = await reader.$count(uploadJobs, and(eq(uploadJobs.memoId, memoId), isOtherJob));
+  return otherUploadCount === 0 && serverCopy?.memo.awaitingUpload !== false;
+}
+
+/** Deletes entries of one memo, and the whole memo if it depends on them. Returns all deleted entries. */
 export async function discardEntries(
   transaction: Transaction,
   context: AccountContext,
@@ -21,7 +32,7 @@ export async function discardEntries(
 ): Promise<EntryWithJob[]> {
   const isOfMemo = eq(outbox.targetId, memoId);
   const deletedEntries = await deleteEntries(transaction, and(isOfMemo, condition));
-  if (deletedEntries.some(({ change }) => isInitialChange(change))) {
+  if (await dependsOnEntries(transaction, memoId, deletedEntries)) {
     // A pending creation stays queued, because the server may have received it although no response arrived.
     const creationIds = (await listEntries(transaction, isOfMemo))
       .filter(({ change, state }) => change.type === 'createMemo' && state !== 'rejected')

@@ -1,12 +1,12 @@
 import type { ApiError } from '@project-documentation/domain';
-import { and, eq, lt, type SQL } from 'drizzle-orm';
+import { and, eq, lt, not, type SQL } from 'drizzle-orm';
 import { isOneOf } from '../database/batch-statements';
 import type { Transaction } from '../database/database';
 import { outbox, uploadJobs } from '../database/schema';
 import { rebuildMemos } from '../memos/rebuild-memos';
 import type { AccountContext } from '../runtime/account-context';
 import type { Change } from './changes';
-import { listEntries, type EntryWithJob, type OutboxEntry } from './outbox-queries';
+import { listEntries, listUnsentMemoIds, type EntryWithJob, type OutboxEntry } from './outbox-queries';
 import { markEntriesChanged } from './pending-entries';
 
 /** A restore from a backup that is at most this old loses nothing that a phone sent. */
@@ -81,6 +81,12 @@ export async function deleteEntries(transaction: Transaction, condition: SQL | u
   return entries;
 }
 
+/** Keeps those of a memo with unsent entries: if its file is refused, saving it elsewhere needs its text. */
+export async function deleteAcceptedEntries(transaction: Transaction, condition?: SQL): Promise<EntryWithJob[]> {
+  const isFullySent = not(isOneOf(outbox.targetId, await listUnsentMemoIds(transaction)));
+  return deleteEntries(transaction, and(eq(outbox.state, 'accepted'), isFullySent, condition));
+}
+
 export async function deleteEntryFiles(
   { dependencies }: Pick<AccountContext, 'dependencies'>,
   entries: EntryWithJob[],
@@ -92,7 +98,7 @@ export async function deleteEntryFiles(
 
 export async function deleteExpiredEntries(context: AccountContext): Promise<void> {
   const oldestRetainedTime = context.dependencies.clock.getTime() - ACCEPTED_RETENTION_MS;
-  const isExpired = and(eq(outbox.state, 'accepted'), lt(outbox.acceptedAt, oldestRetainedTime));
-  const entries = await context.database.runTransaction((transaction) => deleteEntries(transaction, isExpired));
+  const isExpired = lt(outbox.acceptedAt, oldestRetainedTime);
+  const entries = await context.database.runTransaction((transaction) => deleteAcceptedEntries(transaction, isExpired));
   await deleteEntryFiles(context, entries);
 }

@@ -62,7 +62,7 @@ export async function updateMemo(context: AccountContext, memoId: string, input:
 /** A memo that awaits its first upload is discarded instead of being uploaded first. */
 export async function deleteMemo(context: AccountContext, memoId: string): Promise<void> {
   const memo = await getMemo(context.database, memoId);
-  const pendingUploadId = memo?.awaitingUpload && memo.versions[0]?.id;
+  const pendingUploadId = memo?.awaitingUpload && memo.versions.length === 1 && memo.versions[0]?.id;
   if (pendingUploadId && (await cancelUpload(context, pendingUploadId))) return;
   await enqueueMemoChange(context, memoId, { type: 'deleteMemo' });
 }

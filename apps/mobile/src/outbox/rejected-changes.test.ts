@@ -1,6 +1,14 @@
 import { routes } from '@project-documentation/domain';
 import { describe, expect, it } from 'vitest';
-import { createPhoneScenario, goOffline, goOnline, listRejectedEntries, recordFile } from '../../test/phone-scenario';
+import { respondWithProblem } from '../../test/faulty-transport';
+import {
+  createPhoneScenario,
+  createSourceFile,
+  goOffline,
+  goOnline,
+  listRejectedEntries,
+  recordFile,
+} from '../../test/phone-scenario';
 import { createTestFile } from '../../test/test-files';
 import {
   createTestFolder,
@@ -9,6 +17,8 @@ import {
   fetchMemo,
   grantFolderAccess,
 } from '../../test/test-server';
+import { getMemo } from '../memos/get-memo';
+import { replaceFile } from '../uploads/upload-actions';
 import { discardRejectedChanges } from './discard-changes';
 import { createComment, updateChecklist, updateMemo } from './memo-actions';
 import { countUnsentChanges } from './outbox-queries';
@@ -22,6 +32,18 @@ async function createRejectedRecording() {
   const memoId = await recordFile(phone, folder, createTestFile('roof.txt'));
   await updateMemo(phone.account, memoId, { title: 'Ridge', tags: ['roof'] });
   await scenario.revokeAccess();
+  await goOnline(phone);
+  return { ...scenario, memoId };
+}
+
+/** The server accepts the memo and a comment on it, and then refuses its file. */
+async function createRefusedUpload() {
+  const scenario = await createPhoneScenario();
+  const { folder, phone, transport } = scenario;
+  transport.addFault(/POST .*uploads/, respondWithProblem('storage_quota_exceeded'), 1);
+  await goOffline(phone);
+  const memoId = await recordFile(phone, folder);
+  await createComment(phone.account, memoId, { body: 'Leaks' });
   await goOnline(phone);
   return { ...scenario, memoId };
 }
@@ -101,6 +123,25 @@ describe('rejected changes', () => {
     const memo = await saveToNewFolder(scenario, id);
 
     expect(memo.checklistItems).toMatchObject([{ done: false }, { text: 'B', done: true }]);
+  });
+
+  it('keeps the accepted text of a refused file beyond the retention time', async () => {
+    const scenario = await createRefusedUpload();
+    await scenario.revokeAccess();
+    scenario.phone.device.clock.advance(8 * 86_400_000);
+
+    expect(await saveToNewFolder(scenario, scenario.memoId)).toMatchObject({ comments: [{ body: 'Leaks' }] });
+  });
+
+  it('keeps a memo that got another file when its refused first file is discarded', async () => {
+    const { admin, phone, memoId } = await createRefusedUpload();
+    await replaceFile(phone.account, await getMemo(phone.account.database, memoId), createSourceFile(phone));
+    await phone.sync();
+
+    await discardRejectedChanges(phone.account, memoId);
+    await phone.sync();
+
+    expect((await fetchMemo(admin, memoId)).versions).toHaveLength(1);
   });
 
   it('deletes the entries and the file on discard', async () => {

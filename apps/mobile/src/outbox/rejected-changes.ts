@@ -18,9 +18,9 @@ import type { AccountContext } from '../runtime/account-context';
 import { stageFile, type StagedFile } from '../uploads/prepare-file';
 import { insertUpload } from '../uploads/upload-actions';
 import type { ChangeOfType } from './changes';
-import { discardEntries } from './discard-changes';
+import { dependsOnEntries, discardEntries } from './discard-changes';
 import { insertMemoChange } from './enqueue-changes';
-import { isInitialChange, requeueEntries } from './entry-states';
+import { requeueEntries } from './entry-states';
 import { insertNewMemo } from './memo-actions';
 import { listEntries, type EntryWithJob } from './outbox-queries';
 
@@ -53,7 +53,7 @@ export async function saveRejectedChangesToFolder(
 async function listEntriesToSave(reader: Reader, memoId: string): Promise<EntryWithJob[]> {
   const entries = await listEntries(reader, eq(outbox.targetId, memoId));
   const rejectedEntries = entries.filter(({ state }) => state === 'rejected');
-  return rejectedEntries.some(({ change }) => isInitialChange(change)) ? entries : rejectedEntries;
+  return (await dependsOnEntries(reader, memoId, rejectedEntries)) ? entries : rejectedEntries;
 }
 
 /** The first edit, unless an upload among the entries precedes it. */

@@ -1,6 +1,6 @@
 import { createApiClient } from '@project-documentation/api-client';
 import type { User } from '@project-documentation/domain';
-import { eq, ne, sql } from 'drizzle-orm';
+import { ne, sql } from 'drizzle-orm';
 import type { CoreDependencies } from '../adapters/app-dependencies';
 import { openDatabase, type Database } from '../database/database';
 import * as schema from '../database/schema';
@@ -8,7 +8,7 @@ import { startPushRegistration } from '../features/push/push-registration';
 import { startWidgetUpdates } from '../features/widgets/widget-updates';
 import { createFileCache, type FileCache } from '../files/file-cache';
 import { createOfflineDownloads, type OfflineDownloads } from '../files/offline-downloads';
-import { deleteEntries, deleteEntryFiles } from '../outbox/entry-states';
+import { deleteAcceptedEntries, deleteEntries, deleteEntryFiles } from '../outbox/entry-states';
 import { createPendingEntryList } from '../outbox/pending-entries';
 import { createSyncLoop, type SyncLoop } from '../sync/sync-loop';
 import { startSyncTriggers } from '../sync/sync-triggers';
@@ -107,7 +107,7 @@ export async function deleteCachedData(
       await transaction.run(sql`INSERT INTO ${schema.memoSearch} (memoSearch) VALUES ('delete-all')`);
       await transaction.delete(schema.accountValues).where(ne(schema.accountValues.key, 'epoch'));
       if (includesUnsentWork) await transaction.delete(schema.drafts);
-      return deleteEntries(transaction, includesUnsentWork ? undefined : eq(schema.outbox.state, 'accepted'));
+      return includesUnsentWork ? deleteEntries(transaction, undefined) : deleteAcceptedEntries(transaction);
     });
     await deleteEntryFiles({ dependencies }, entries);
     await dependencies.fileSystem.deletePath(getAccountDirectory(userId, 'cache'));

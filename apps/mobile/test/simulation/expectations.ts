@@ -2,6 +2,7 @@ import { routes } from '@project-documentation/domain';
 import { expect } from 'vitest';
 import { folders, memoSearch, projects } from '../../src/database/schema';
 import { listMemos } from '../../src/memos/get-memo';
+import { listEntries } from '../../src/outbox/outbox-queries';
 import { listRejectedEntries } from '../phone-scenario';
 import { fetchMemo } from '../test-server';
 
@@ -54,10 +55,20 @@ async function fetchAllMemos(admin) {
   return Object.values((await fetchReadableContent(admin)).memos);
 }
 
+/** A memo whose first file was refused is hidden from the admin, so its accepted changes count as rejected too. */
+async function listEntriesOfRejectedMemos(phone) {
+  const hiddenIds = (await listRejectedEntries(phone))
+    .filter(({ job, change }) => job && !change.baseVersionId)
+    .map(({ targetId }) => targetId);
+  return (await listEntries(phone.account.database)).filter(
+    ({ state, targetId }) => state === 'rejected' || hiddenIds.includes(targetId),
+  );
+}
+
 const listDuplicates = (values) => values.filter((value, index) => values.indexOf(value) !== index);
 
 export async function expectEveryRecordingOnce({ admin, phones, markers }) {
-  const rejectedEntries = (await Promise.all(phones.map(listRejectedEntries))).flat();
+  const rejectedEntries = (await Promise.all(phones.map(listEntriesOfRejectedMemos))).flat();
   const memos = await fetchAllMemos(admin);
   const titleChanges = (await fetchItems(admin, routes.listMemoHistory, memos))
     .flatMap(({ type, details }) => (type === 'memo-updated' ? details.changes : []))
