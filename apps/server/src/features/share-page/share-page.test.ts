@@ -63,7 +63,7 @@ describe('creating a share link', () => {
 });
 
 describe('a share link', () => {
-  it('is refused as expired after its default of 30 days', async () => {
+  it('acceptance check 8: is refused as expired after its default of 30 days', async () => {
     const { admin, folder } = await createCompany();
     const { url } = await createLink(admin, folder);
     advanceClock({ days: 32 });
