@@ -37,4 +37,6 @@ module.exports = {
   globalSetup: '<rootDir>/test/setup/start-server.js',
   globalTeardown: '<rootDir>/test/setup/stop-server.js',
   testTimeout: 60_000,
+  // The default leaves one core unused, which on two cores doubles the time.
+  maxWorkers: 2,
 };

@@ -4,7 +4,7 @@ import type { ServerSettings } from '../src/services';
 /** The settings that development and tests start from. */
 export const DEV_SETTINGS: ServerSettings = {
   databaseUrl: process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/project_documentation',
-  databasePoolSize: 6,
+  databasePoolSize: 4,
   publicUrl: 'http://127.0.0.1:4000',
   jwtSecret: 'development-secret-that-is-never-used-in-production',
   host: '127.0.0.1',

@@ -60,14 +60,14 @@ async function runSimulation(server, seed) {
   }
 }
 
-export function defineSimulationTests(seedCount) {
+export function defineSimulationTests(seeds) {
   let server;
 
   // Replacing the epoch affects every company, so the simulation has a server of its own.
   beforeAll(async () => void (server = await spawnServer()), 120_000);
   afterAll(() => server.stop(), 120_000);
 
-  it.each(Array.from({ length: seedCount }, (_, index) => index + 1))(
+  it.each(seeds)(
     'loses and repeats nothing, and leaves each phone equal to the server (seed %i)',
     (seed) => runSimulation(server, seed),
     300_000,

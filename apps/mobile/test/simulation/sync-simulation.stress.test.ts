@@ -1,4 +1,6 @@
 import '../setup/test-host';
 import { defineSimulationTests } from './run-simulation';
 
-defineSimulationTests(Number(process.env.SIMULATION_SEED_COUNT ?? 1_000));
+const { SIMULATION_FIRST_SEED: firstSeed = 1, SIMULATION_SEED_COUNT: seedCount = 1_000 } = process.env;
+
+defineSimulationTests(Array.from({ length: Number(seedCount) }, (_, index) => Number(firstSeed) + index));

@@ -1,3 +1,3 @@
 import { defineSimulationTests } from './run-simulation';
 
-defineSimulationTests(4);
+defineSimulationTests([1, 2, 8, 14]);

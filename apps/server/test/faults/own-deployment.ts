@@ -9,7 +9,7 @@ export async function startDeployment(settings: Record<string, string> = {}) {
   onTestFinished(() => resources.dispose());
 
   async function startProcess(processSettings: Record<string, string>) {
-    const serverProcess = await startServerProcess(resources, { DATABASE_POOL_SIZE: '6', ...processSettings });
+    const serverProcess = await startServerProcess(resources, { DATABASE_POOL_SIZE: '4', ...processSettings });
     onTestFinished(async () => void (await serverProcess.stop()));
     return serverProcess;
   }

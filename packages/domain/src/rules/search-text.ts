@@ -6,14 +6,18 @@ const MAX_TERM_COUNT = 10;
 const SNIPPET_CONTEXT_LENGTH = 60;
 const WORD_PATTERN = /[\p{L}\p{N}\p{M}]+/gu;
 
+const foldVowels = (text: string): string => text.replace(/([aou])e+/g, '$1');
+
 /** Normalizes stored text and queries alike: lowercase words, separated by one space, with ä, ae and a made equal. */
 export function normalizeSearchText(text: string): string {
-  return text
+  // Most words are plain ASCII and need only the vowel rule.
+  if (/^[a-z0-9]*$/i.test(text)) return foldVowels(text.toLowerCase());
+  const letters = text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{M}/gu, '')
-    .replace(/[ßıłøđæœ]/g, (letter) => FOLDED_LETTERS[letter] ?? letter)
-    .replace(/([aou])e+/g, '$1')
+    .replace(/[ßıłøđæœ]/g, (letter) => FOLDED_LETTERS[letter] ?? letter);
+  return foldVowels(letters)
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }

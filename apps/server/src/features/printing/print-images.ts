@@ -8,6 +8,7 @@ import { encodeJpeg, THUMBNAIL_SIZE } from '../media/render-image';
 import { ensurePreview, getRenditionKey } from '../media/renditions';
 
 export const IMAGE_CONCURRENCY = 2;
+const PRINT_JPEG_QUALITY = 72;
 
 /** An image in a temporary file, so that a long report does not hold all of its images in memory twice. */
 export interface PrintImage {
@@ -45,5 +46,8 @@ export async function writePreviewImage(
 ): Promise<PrintImage | undefined> {
   const key = version && (await findImageKey(services, version, maxSize));
   if (!key) return undefined;
-  return writePrintImage(directory, await encodeJpeg(await openImage(await services.storage.readFile(key)), maxSize));
+  return writePrintImage(
+    directory,
+    await encodeJpeg(await openImage(await services.storage.readFile(key)), maxSize, PRINT_JPEG_QUALITY),
+  );
 }

@@ -8,8 +8,8 @@ import { describeCaptureTime, listChecklistLines, listCommentLines } from '../pr
 import { IMAGE_CONCURRENCY, writePreviewImage } from '../printing/print-images';
 import type { ReportDocument, ReportEntry, ReportSource } from './report-document';
 
-/** About 220 pixels per inch at the printed size. */
-const IMAGE_SIZE_BY_LAYOUT = { 'photos-1': 1_600, 'photos-2': 1_200, 'photos-4': 800, 'photos-6': 700, table: 400 };
+/** About 200 pixels per inch at the printed size. */
+const IMAGE_SIZE_BY_LAYOUT = { 'photos-1': 1_600, 'photos-2': 1_050, 'photos-4': 670, 'photos-6': 580, table: 320 };
 
 export function listCoverRows({ context, project, language, timeZone, memos }: ReportSource): LabelRow[] {
   const { labels } = documentTranslations[language];

@@ -51,7 +51,7 @@ export async function searchMemos(scope: UserScope, query: SearchQuery): Promise
       ),
     )
     .groupBy(memoId, memoCreatedAt)
-    .having(and(...terms.map((term) => sql`bool_or(${containsText(searchText, term)})`)))
+    .having(terms.length > 1 ? and(...terms.map((term) => sql`bool_or(${containsText(searchText, term)})`)) : undefined)
     .orderBy(desc(sql.join(terms.map(buildRank), sql` + `)), desc(memoCreatedAt), memoId)
     .limit(query.limit + 1)
     .offset(offset);

@@ -1,6 +1,7 @@
 import { ApiError } from '@project-documentation/domain';
 import type { FileStorage } from '../../adapters/file-storage';
 import type { UploadRow } from '../../database/schema';
+import { awaitSteps } from '../../database/transaction';
 import type { RequestContext } from '../../request-context';
 import { runMemoTransaction } from '../../transactions/memo-transaction';
 import { computeStreamSha256 } from '../accounts/secrets';
@@ -61,13 +62,16 @@ function commitVersion(
 export async function completeUpload(context: RequestContext, upload: UploadRow): Promise<UploadRow> {
   const { database, storage } = context;
   try {
-    const mimeType = await verifyContent(storage, upload);
     const projectId = await getMemoProjectId(database, upload.memoId);
     const fileKey = buildFileKey({ id: upload.memoId, companyId: upload.companyId, projectId }, upload.id);
-    await storage.copyUploadToFile(upload.id, fileKey);
-    const completedUpload = await commitStoredFiles(storage, [fileKey], () =>
-      commitVersion(context, upload, { fileKey, mimeType }),
-    );
+    const completedUpload = await commitStoredFiles(storage, [fileKey], async () => {
+      // Hashing needs the processor and flushing waits for the disk, so they overlap.
+      const [mimeType] = await awaitSteps([
+        verifyContent(storage, upload),
+        storage.copyUploadToFile(upload.id, fileKey),
+      ]);
+      return commitVersion(context, upload, { fileKey, mimeType });
+    });
     await storage.deleteUpload(upload.id);
     return completedUpload;
   } catch (error) {
