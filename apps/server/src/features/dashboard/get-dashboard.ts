@@ -1,11 +1,10 @@
-import type { Dashboard } from '@project-documentation/domain';
+import type { Dashboard, MemoSummary } from '@project-documentation/domain';
 import { and, desc, eq, getTableColumns, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
-import { parseJsonText } from '../../database/json-text';
 import { isAnyOf, omitCompanyId } from '../../database/queries';
 import { comments, memos, projects, readMarks } from '../../database/schema';
-import type { AuthenticatedUser, UserScope } from '../../request-context';
+import type { UserScope } from '../../request-context';
 import { isReadableMemo } from '../access/readable-conditions';
-import { buildSummaryQuery, getSummariesById } from '../memos/memo-summaries';
+import { getSummariesById } from '../memos/memo-summaries';
 import { listChangedProjects } from '../read-marks/read-projects';
 import { isCommentUnreadSql, isMemoUnreadSql } from '../read-marks/unread-conditions';
 
@@ -13,13 +12,10 @@ const SECTION_SIZE = 24;
 const MAX_UNREAD_COUNT = 1_000;
 const MAX_DEFECT_COUNT = 100;
 
-function isInActiveProject(user: AuthenticatedUser): SQL | undefined {
-  const activeProjectIds = sql`select id from projects where company_id = ${user.companyId} and status = 'active'`;
-  return and(
-    eq(memos.companyId, user.companyId),
-    isReadableMemo(user),
-    sql`${memos.projectId} in (${activeProjectIds})`,
-  );
+async function listSummaries(scope: UserScope, rows: { id: string }[]): Promise<MemoSummary[]> {
+  const memoIds = rows.map(({ id }) => id);
+  const summariesById = await getSummariesById(scope, memoIds);
+  return memoIds.flatMap((id) => summariesById.get(id) ?? []);
 }
 
 async function getUnreadSection(
@@ -34,9 +30,7 @@ async function getUnreadSection(
     .where(and(isCandidate, isMemoUnreadSql(readMarks.lastReadAt)))
     .orderBy(desc(memos.updatedAt))
     .limit(MAX_UNREAD_COUNT);
-  const memoIds = rows.slice(0, SECTION_SIZE).map(({ id }) => id);
-  const summariesById = await getSummariesById(scope, memoIds);
-  return { unreadCount: rows.length, unreadMemos: memoIds.flatMap((id) => summariesById.get(id) ?? []) };
+  return { unreadCount: rows.length, unreadMemos: await listSummaries(scope, rows.slice(0, SECTION_SIZE)) };
 }
 
 async function listNewComments(scope: UserScope, isCandidate: SQL | undefined): Promise<Dashboard['newComments']> {
@@ -59,20 +53,23 @@ async function listNewComments(scope: UserScope, isCandidate: SQL | undefined): 
   });
 }
 
-async function listAssignedDefects({ database, user }: UserScope): Promise<Dashboard['assignedDefects']> {
+async function listAssignedDefects(scope: UserScope): Promise<Dashboard['assignedDefects']> {
+  const { database, user } = scope;
+  const isOpenDefect = and(
+    eq(memos.companyId, user.companyId),
+    isNotNull(memos.defect),
+    sql`${memos.defect} ->> 'status' = 'open'`,
+  );
   const isAssigned = isAnyOf(sql`(${memos.defect} -> 'assignee' ->> 'id')::uuid`, user.principalIds);
-  const rows = await buildSummaryQuery(database, {
-    userId: user.id,
-    condition: and(
-      isInActiveProject(user),
-      isNotNull(memos.defect),
-      sql`${memos.defect} ->> 'status' = 'open'`,
-      isAssigned,
-    ),
-    order: [sql`${memos.defect} ->> 'dueDate' nulls last`, desc(memos.createdAt)],
-    limit: MAX_DEFECT_COUNT,
-  });
-  return rows.map(({ json }) => parseJsonText(json));
+  // The planner expects one row from conditions on JSON, so a join would scan all projects for each defect.
+  const isInActiveProject = sql`(select status from projects where id = memos.project_id) = 'active'`;
+  const rows = await database
+    .select({ id: memos.id })
+    .from(memos)
+    .where(and(isOpenDefect, isAssigned, isInActiveProject, isReadableMemo(user)))
+    .orderBy(sql`${memos.defect} ->> 'dueDate' nulls last`, desc(memos.createdAt))
+    .limit(MAX_DEFECT_COUNT);
+  return listSummaries(scope, rows);
 }
 
 export async function getDashboard(scope: UserScope): Promise<Dashboard> {

@@ -80,17 +80,11 @@ async function markMemosAsRead(
     memos.updated_at,
     (select max(created_at) from comments where memo_id = memos.id),
     (select max(created_at) from notifications where memo_id = memos.id and user_id = ${user.id}))`;
+  const previousReadAt = sql`(select comments_read_at from read_marks where user_id = ${user.id} and memo_id = memos.id)`;
   const rows = await database
     .select({ memoId: memos.id, newestTimestamp: sql`${newestTimestamp}`.mapWith(memos.updatedAt) })
     .from(memos)
-    .leftJoin(readMarks, and(eq(readMarks.userId, user.id), eq(readMarks.memoId, memos.id)))
-    .where(
-      and(
-        condition,
-        isReadableMemo(user),
-        sql`${newestTimestamp} > coalesce(${readMarks.commentsReadAt}, '-infinity')`,
-      ),
-    );
+    .where(and(condition, isReadableMemo(user), sql`${newestTimestamp} > coalesce(${previousReadAt}, '-infinity')`));
 
   const marks = rows.map(({ memoId, newestTimestamp }) => {
     const readAt = resolveDeviceTime(timesByMemoId?.get(memoId), newestTimestamp);
