@@ -11,12 +11,18 @@ const DEVICES_PER_COMPANY = 10;
 const DURATION_SECONDS = isStressRun ? 300 : 2;
 const WRITES_PER_SECOND = 50;
 
-/** Pulls after each event, one request at a time, and collects the ids of the memos. */
+/** Collects memo ids as a phone does: one pull at a time, and one more for all events that arrive during it. */
 async function connectDevice(client, project) {
   const memoIds = new Set();
   let cursor;
   let pulls = Promise.resolve();
+  let isPullWaiting = false;
+  function requestPull() {
+    if (!isPullWaiting) pulls = pulls.then(pullChanges);
+    isPullWaiting = true;
+  }
   async function pullChanges() {
+    isPullWaiting = false;
     const page = await pullProject(client, project, { cursor });
     for (const { id } of page.memos) memoIds.add(id);
     cursor = page.cursor;
@@ -26,7 +32,7 @@ async function connectDevice(client, project) {
     const unsubscribe = subscribeToEvents({
       client,
       createSocket,
-      onEvent: () => (pulls = pulls.then(pullChanges)),
+      onEvent: requestPull,
       onConnectionChange: resolve,
     });
     onTestFinished(() => {

@@ -83,9 +83,9 @@ async function createDeletedNote(resources: Resources) {
   return memo;
 }
 
-async function createDeviceSession({ admin, colleague }: Resources) {
-  await admin.request(routes.logIn, { body: { email: colleague.email, password: TEST_PASSWORD } });
-  return (await admin.request(routes.listDeviceSessions, buildIdParams(colleague))).items[0];
+async function createDeviceSession({ admin }: Resources) {
+  const { user } = await createUser(admin);
+  return (await admin.request(routes.listDeviceSessions, buildIdParams(user))).items[0];
 }
 
 export const MATRIX: { [Name in keyof typeof routes]: MatrixRow<RouteInput<(typeof routes)[Name]>> } = {
