@@ -6,8 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { FileStorage } from '../file-storage';
 
-const UPLOAD_BUFFER_BYTES = 1024 * 1024;
-const DOWNLOAD_BUFFER_BYTES = 256 * 1024;
+const STREAM_BUFFER_BYTES = 1024 * 1024;
 
 async function syncPath(fileOrDirectoryPath: string): Promise<void> {
   const handle = await open(fileOrDirectoryPath, 'r');
@@ -60,7 +59,7 @@ export async function createDiskStorage(storageDirectory: string): Promise<FileS
     writeFile: (key, content) => publishFile(key, (temporaryPath) => writeFile(temporaryPath, content)),
     readFile: (key) => readFile(getPath(key)),
     openFile: async (key, range) =>
-      (await open(getPath(key))).createReadStream({ ...range, highWaterMark: DOWNLOAD_BUFFER_BYTES }),
+      (await open(getPath(key))).createReadStream({ ...range, highWaterMark: STREAM_BUFFER_BYTES }),
     getFileSize: (key) => getSize(getPath(key)),
     useLocalPath: (key, operation) => operation(getPath(key)),
     deleteFile: (key) => rm(getPath(key), { force: true }),
@@ -68,8 +67,8 @@ export async function createDiskStorage(storageDirectory: string): Promise<FileS
 
     getUploadOffset: async (uploadId) => (await getSize(getUploadPath(uploadId))) ?? 0,
     appendToUpload: (uploadId, _offsetBytes, chunks) =>
-      pipeline(chunks, createWriteStream(getUploadPath(uploadId), { flags: 'a', highWaterMark: UPLOAD_BUFFER_BYTES })),
-    readUpload: (uploadId) => createReadStream(getUploadPath(uploadId), { highWaterMark: UPLOAD_BUFFER_BYTES }),
+      pipeline(chunks, createWriteStream(getUploadPath(uploadId), { flags: 'a', highWaterMark: STREAM_BUFFER_BYTES })),
+    readUpload: (uploadId) => createReadStream(getUploadPath(uploadId), { highWaterMark: STREAM_BUFFER_BYTES }),
     copyUploadToFile: (uploadId, key) =>
       publishFile(key, (temporaryPath) => link(getUploadPath(uploadId), temporaryPath)),
     deleteUpload: (uploadId) => rm(getUploadPath(uploadId), { force: true }),
