@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { InterruptedImport } from './features/import/InterruptedImport';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { AppNavigation } from './navigation/AppNavigation';
 import type { AppRuntime } from './runtime/runtime';
@@ -19,6 +20,7 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactNode {
               <DialogProvider>
                 <StatusBar />
                 <AppNavigation />
+                <InterruptedImport />
               </DialogProvider>
             </LanguageProvider>
           </RuntimeProvider>

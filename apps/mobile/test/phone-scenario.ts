@@ -6,7 +6,7 @@ import { createFileMemo } from '../src/uploads/upload-actions';
 import { createFaultyTransport } from './faulty-transport';
 import { createTestFile } from './test-files';
 import { startPhone } from './test-phone';
-import { createTestAdmin, createTestFolder, createTestUser, grantFolderAccess } from './test-server';
+import { createTestAdmin, createTestFolder, createTestUser, grantFolderAccess, TEST_PASSWORD } from './test-server';
 
 /** A new company with one folder, and the synced phone of a member who can edit it. */
 export async function createPhoneScenario({ platform } = {}) {
@@ -26,6 +26,12 @@ export async function goOffline(phone) {
 
 export async function goOnline(phone) {
   phone.device.network.setConnectionType('wifi');
+  await phone.sync();
+}
+
+export async function logIn(phone, { email }) {
+  phone.device.network.setConnectionType('wifi');
+  await phone.runtime.session.logIn({ email, password: TEST_PASSWORD });
   await phone.sync();
 }
 

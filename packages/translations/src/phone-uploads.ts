@@ -41,12 +41,23 @@ export const uploadTranslations = defineTranslations({
     cancelConfirm: 'Cancel upload and delete',
     saveToFolder: 'Save to another folder',
     savedToFolder: 'Saved to "{{name}}"',
+    savedSignaturesOnly: 'The document is no longer available. Its signatures were saved as images to "{{name}}".',
+    signatureOrigin: 'Given for "{{title}}" ({{time}}). The document was no longer available.',
+    interruptedRecording: 'This recording was interrupted. Its end may be missing, or it may not play.',
     discardTitle: 'Discard "{{name}}"?',
     discardMessage: 'This exists only on this phone and cannot be restored.',
     notifications: {
       progress: { title: 'Uploading', body: 'Files left: {{fileCount}}' },
       failed: { title: 'An upload failed', body: 'The file is still on this phone. Open Uploads to try again.' },
       interrupted: { title: 'Uploads are waiting', body: 'Open the app to send the remaining files.' },
+      captureRecovered: {
+        title: 'An interrupted recording was saved',
+        body: 'The app was closed while it was recording. Please check the new memo.',
+      },
+      captureLost: {
+        title: 'A recording was not saved',
+        body: 'The app was closed before anything was recorded. Please record it again.',
+      },
     },
   },
   de: {
@@ -89,6 +100,11 @@ export const uploadTranslations = defineTranslations({
     cancelConfirm: 'Upload abbrechen und löschen',
     saveToFolder: 'In anderem Ordner speichern',
     savedToFolder: 'In „{{name}}“ gespeichert',
+    savedSignaturesOnly:
+      'Das Dokument ist nicht mehr verfügbar. Die Unterschriften wurden als Bilder in „{{name}}“ gespeichert.',
+    signatureOrigin: 'Geleistet für „{{title}}“ ({{time}}). Das Dokument war nicht mehr verfügbar.',
+    interruptedRecording:
+      'Diese Aufnahme wurde unterbrochen. Das Ende kann fehlen, oder sie lässt sich nicht abspielen.',
     discardTitle: '„{{name}}“ verwerfen?',
     discardMessage: 'Das gibt es nur auf diesem Gerät. Es lässt sich nicht wiederherstellen.',
     notifications: {
@@ -98,6 +114,14 @@ export const uploadTranslations = defineTranslations({
         body: 'Die Datei ist noch auf diesem Gerät. Öffnen Sie „Uploads“, um es erneut zu versuchen.',
       },
       interrupted: { title: 'Uploads warten', body: 'Öffnen Sie die App, um die restlichen Dateien zu senden.' },
+      captureRecovered: {
+        title: 'Eine unterbrochene Aufnahme wurde gespeichert',
+        body: 'Die App wurde während der Aufnahme beendet. Bitte prüfen Sie das neue Memo.',
+      },
+      captureLost: {
+        title: 'Eine Aufnahme wurde nicht gespeichert',
+        body: 'Die App wurde beendet, bevor etwas aufgenommen war. Bitte wiederholen Sie die Aufnahme.',
+      },
     },
   },
 });

@@ -2,7 +2,7 @@ import type { Position } from '@project-documentation/domain';
 import { fromByteArray } from 'base64-js';
 import type { AppDependencies, CoreDependencies } from '../../src/adapters/app-dependencies';
 import type { Locator } from '../../src/adapters/device';
-import type { IncomingShare, SharedContent, SourceFile } from '../../src/adapters/files';
+import type { FilePicker, IncomingShare, SharedContent, SourceFile } from '../../src/adapters/files';
 import type { Clipboard, Linking, ShareSheet } from '../../src/adapters/system-ui';
 import { createEmitter } from './emitter';
 import {
@@ -36,6 +36,7 @@ interface FakeAppOptions extends FakeDeviceOptions, Pick<AppDependencies, 'Docum
 
 export interface FakeAppDependencies extends FakeCoreDependencies, Omit<AppDependencies, keyof CoreDependencies> {
   clipboard: Clipboard & { text: string | null };
+  filePicker: FilePicker & { undeliveredMedia: SourceFile[] };
   incomingShare: IncomingShare & { content: SharedContent | null };
   linking: Linking & { initialUrl: string | null; openUrl: (url: string) => void; hasOpenedSettings: boolean };
   locator: Locator & { position: Position | null };
@@ -63,6 +64,8 @@ export function createFakeAppDependencies(options: FakeAppOptions): FakeAppDepen
     clipboard: { text: null, copyText: (text) => assignAsync(fakes.clipboard, { text }) },
     filePicker: {
       pickMedia: () => pickFiles('media'),
+      undeliveredMedia: [],
+      takeUndeliveredMedia: () => Promise.resolve(fakes.filePicker.undeliveredMedia.splice(0)),
       pickDocuments: () => pickFiles('documents'),
       async pickImageBase64() {
         const [file] = await options.provideFiles('photo');

@@ -133,6 +133,7 @@ export function createFakeCoreDependencies(options: FakeDeviceOptions): FakeCore
     device: { name: 'Fake phone', getLanguageTags: () => ['en-GB'] },
     fetch: network.fetch,
     fileSystem,
+    findUnsavedCapture: fileSystem.findUnsavedCapture,
     mediaStore: createFakeMediaStore(options.platform, network.fetch, fileSystem),
     network,
     notifications: createFakeNotifications(options.platform),

@@ -1,7 +1,8 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { fromByteArray } from 'base64-js';
-import type { FileSystem, SourceFile } from '../../src/adapters/files';
+import { getKindForMimeType } from '@project-documentation/domain';
+import { fromByteArray, toByteArray } from 'base64-js';
+import type { FileSystem, FindUnsavedCapture, SourceFile } from '../../src/adapters/files';
 import type { Transport } from './fake-network';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
@@ -10,6 +11,8 @@ export interface FakeFileSystem extends FileSystem {
   freeBytes: number;
   /** Creates a temporary file, as the camera or a picker does. */
   createSourceFile: (fileName: string, mimeType: string, content: Bytes) => SourceFile;
+  /** Looks among the temporary files that were never imported. */
+  findUnsavedCapture: FindUnsavedCapture;
   readFile: (path: string) => Bytes;
   listPaths: () => string[];
   /** Changes the URI of every file, as an update does on iOS. */
@@ -22,7 +25,7 @@ export function createFakeFileSystem(
   createObjectUrl?: (content: Bytes) => string,
 ): FakeFileSystem {
   const filesByPath = new Map<string, { content: Bytes; objectUrl: string | undefined }>();
-  const sourceContentsByUri = new Map<string, Bytes>();
+  const sourcesByUri = new Map<string, { file: SourceFile; content: Bytes }>();
   let containerNumber = 1;
   let sourceFileCount = 0;
 
@@ -30,7 +33,7 @@ export function createFakeFileSystem(
     filesByPath.get(path)?.objectUrl ?? `file:///container-${containerNumber}/${path}`;
 
   function findContent(uri: string): Bytes | undefined {
-    return sourceContentsByUri.get(uri) ?? [...filesByPath].find(([path]) => getUri(path) === uri)?.[1].content;
+    return sourcesByUri.get(uri)?.content ?? [...filesByPath].find(([path]) => getUri(path) === uri)?.[1].content;
   }
 
   function requireContent(uri: string): Bytes {
@@ -52,7 +55,7 @@ export function createFakeFileSystem(
     importFile: (sourceUri, path) =>
       runAsync(() => {
         writeFile(path, requireContent(sourceUri));
-        sourceContentsByUri.delete(sourceUri);
+        sourcesByUri.delete(sourceUri);
       }),
     async downloadFile({ url, headers, path }) {
       const response = await fetch(url, { headers });
@@ -62,6 +65,9 @@ export function createFakeFileSystem(
     computeSha256: (path) => runAsync(() => bytesToHex(sha256(readFile(path)))),
     readBase64: (path, offsetBytes, lengthBytes) =>
       runAsync(() => fromByteArray(readFile(path).subarray(offsetBytes, offsetBytes + lengthBytes))),
+    writeBase64: (path, base64) => runAsync(() => writeFile(path, new Uint8Array(toByteArray(base64)))),
+    listFiles: (directoryPath) =>
+      runAsync(() => fileSystem.listPaths().filter((path) => path.startsWith(`${directoryPath}/`))),
     deletePath: (path) =>
       runAsync(() => {
         for (const storedPath of filesByPath.keys()) {
@@ -69,10 +75,14 @@ export function createFakeFileSystem(
         }
       }),
     createSourceFile(fileName, mimeType, content) {
-      const uri = `file:///temporary/${++sourceFileCount}`;
-      sourceContentsByUri.set(uri, content);
-      return { uri, fileName, mimeType };
+      const file = { uri: `file:///temporary/${++sourceFileCount}`, fileName, mimeType };
+      sourcesByUri.set(file.uri, { file, content });
+      return file;
     },
+    findUnsavedCapture: (kind) =>
+      runAsync(
+        () => [...sourcesByUri.values()].find(({ file }) => getKindForMimeType(file.mimeType) === kind)?.file ?? null,
+      ),
     readFile,
     listPaths: () => [...filesByPath.keys()],
     moveDataDirectory: () => void containerNumber++,

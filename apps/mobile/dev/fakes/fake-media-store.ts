@@ -4,7 +4,7 @@ import type { Transport } from './fake-network';
 
 export type PhonePlatform = 'ios' | 'android';
 
-const ANDROID_CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 
 export interface FakeMediaStore extends MediaStore {
   /** Every transfer that the app has requested. */
@@ -13,7 +13,7 @@ export interface FakeMediaStore extends MediaStore {
   holdTransfers: () => void;
   /** Resolves when the held transfers have ended. */
   releaseTransfers: () => Promise<void>;
-  /** Ends the app's link to its transfers, as terminating it does. Only those on iOS continue. */
+  /** Ends the app's link to its transfers, as terminating it does. Only detached ones continue. */
   disconnectApp: () => void;
 }
 
@@ -23,7 +23,6 @@ export function createFakeMediaStore(
   fetch: Transport['fetch'],
   fileSystem: FakeFileSystem,
 ): FakeMediaStore {
-  const hasDetachedTransfers = platform === 'ios';
   const requests: TransferRequest[] = [];
   const transfers: Promise<unknown>[] = [];
   let pendingRelease = Promise.resolve();
@@ -31,15 +30,15 @@ export function createFakeMediaStore(
   let processNumber = 0;
 
   async function runTransfer(request: TransferRequest): Promise<TransferResponse> {
-    const { url, headers, offsetBytes } = request;
-    const endBytes = hasDetachedTransfers ? request.totalBytes : offsetBytes + ANDROID_CHUNK_BYTES;
+    const { url, headers, offsetBytes, isDetached } = request;
+    const endBytes = isDetached ? request.totalBytes : offsetBytes + CHUNK_BYTES;
     const body = fileSystem.readFile(request.path).slice(offsetBytes, endBytes);
     const controller = new AbortController();
     const ownerProcessNumber = processNumber;
     request.signal.addEventListener('abort', () => {
-      if (!hasDetachedTransfers || processNumber === ownerProcessNumber) controller.abort();
+      if (!isDetached || processNumber === ownerProcessNumber) controller.abort();
     });
-    if (hasDetachedTransfers) request.onDetach();
+    if (isDetached) request.onDetach();
 
     await Promise.race([
       pendingRelease,
@@ -51,7 +50,7 @@ export function createFakeMediaStore(
   }
 
   return {
-    hasDetachedTransfers,
+    hasDetachedTransfers: platform === 'ios',
     requests,
     sendRange(request) {
       const transfer = runTransfer(request);

@@ -5,7 +5,7 @@ import type { BackgroundTask } from './background-task';
 import type { AudioRecorder, CameraViewProps, QrScannerViewProps } from './capture';
 import type { Clock } from './clock';
 import type { AppLifecycle, Device, Locator, Network, Permissions } from './device';
-import type { Compressor, FilePicker, FileSystem, IncomingShare } from './files';
+import type { Compressor, FilePicker, FileSystem, FindUnsavedCapture, IncomingShare } from './files';
 import type { MediaStore } from './media-store';
 import type { Notifications } from './notifications';
 import type { KeyValueStorage, OpenSqliteConnection } from './storage';
@@ -24,6 +24,7 @@ export interface CoreDependencies {
   device: Device;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   fileSystem: FileSystem;
+  findUnsavedCapture: FindUnsavedCapture;
   mediaStore: MediaStore;
   network: Network;
   notifications: Notifications;

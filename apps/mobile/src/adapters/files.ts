@@ -5,6 +5,11 @@ export interface SourceFile {
   mimeType: string;
 }
 
+export type CaptureKind = 'photo' | 'video' | 'audio';
+
+/** Returns the file that the camera or the recorder began after startTime and never delivered. */
+export type FindUnsavedCapture = (kind: CaptureKind, startTime: number) => Promise<SourceFile | null>;
+
 interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
@@ -23,6 +28,9 @@ export interface FileSystem {
   downloadFile: (request: DownloadRequest) => Promise<number>;
   computeSha256: (path: string) => Promise<string>;
   readBase64: (path: string, offsetBytes: number, lengthBytes: number) => Promise<string>;
+  writeBase64: (path: string, base64: string) => Promise<void>;
+  /** Returns the paths of a directory's files. A missing directory has none. */
+  listFiles: (directoryPath: string) => Promise<string[]>;
   /** Deletes a file, or a directory with its content. A missing one is no error. */
   deletePath: (path: string) => Promise<void>;
 }
@@ -38,6 +46,8 @@ export interface Compressor {
 /** A cancelled picker returns no file. */
 export interface FilePicker {
   pickMedia: (selection: 'single' | 'multiple') => Promise<SourceFile[]>;
+  /** Returns, once, the result of a pickMedia call during which Android destroyed the app's screens. */
+  takeUndeliveredMedia: () => Promise<SourceFile[]>;
   pickDocuments: (selection: 'single' | 'multiple') => Promise<SourceFile[]>;
   /** One PNG or JPEG image. */
   pickImageBase64: () => Promise<string | null>;

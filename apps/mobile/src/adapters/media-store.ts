@@ -7,6 +7,8 @@ export interface TransferRequest {
   offsetBytes: number;
   totalBytes: number;
   signal: AbortSignal;
+  /** Whether the system gets all remaining bytes, to send over any network. Requires hasDetachedTransfers. */
+  isDetached: boolean;
   /** Called once the system continues the transfer without JavaScript. */
   onDetach: () => void;
   /** sentBytes counts from offsetBytes. */
@@ -20,7 +22,7 @@ export interface TransferResponse {
 
 /** Sends file content through the operating system, so that it never passes through JavaScript memory as a whole. */
 export interface MediaStore {
-  /** Whether a transfer continues after the system has suspended or terminated the app. */
+  /** Whether a transfer can continue after the system has suspended or terminated the app. */
   hasDetachedTransfers: boolean;
   /**
    * Sends one PATCH request that starts at offsetBytes and may end before totalBytes. Resolves for every HTTP

@@ -33,12 +33,17 @@ describe('migrations', () => {
     );
   });
 
-  it('keep rows that were written before them', async () => {
-    const { connection } = await openWithDraft();
+  it('keep an upload job that the first release queued', async () => {
+    const connection = await openConnection();
+    await migrateDatabase(connection, MIGRATIONS.slice(0, 1));
+    await connection.executeScript(`INSERT INTO uploadJobs VALUES
+      ('job', 'memo', 'user/uploads/job.mov', 'roof.mov', 'video/quicktime', NULL, 0, 1000, 'queued', 0, NULL, NULL)`);
 
-    await migrateDatabase(connection, [...MIGRATIONS, 'ALTER TABLE drafts ADD revision integer DEFAULT 1']);
+    const database = await openDatabase(connection);
 
-    expect(await connection.execute('SELECT key, revision FROM drafts', [])).toEqual([['first', 1]]);
+    expect(await database.select().from(schema.uploadJobs)).toMatchObject([
+      { id: 'job', localUri: 'user/uploads/job.mov', totalBytes: 1_000, state: 'queued', compressionCount: 0 },
+    ]);
   });
 
   it('change nothing when one fails halfway', async () => {
@@ -54,7 +59,7 @@ describe('migrations', () => {
   it('refuse a database of a newer release', async () => {
     const { connection } = await openWithDraft();
 
-    await expect(migrateDatabase(connection, [])).rejects.toThrow('user_version 1 is newer');
+    await expect(migrateDatabase(connection, [])).rejects.toThrow(`user_version ${MIGRATIONS.length} is newer`);
   });
 });
 

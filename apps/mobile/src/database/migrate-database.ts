@@ -1,8 +1,9 @@
 import type { SqliteConnection } from '../adapters/storage';
 import { initialMigration } from './migrations/0001-initial';
+import { capturesMigration } from './migrations/0002-captures';
 
 /** Append only. `PRAGMA user_version` counts the migrations that a database has received. */
-export const MIGRATIONS = [initialMigration];
+export const MIGRATIONS = [initialMigration, capturesMigration];
 
 export async function migrateDatabase(connection: SqliteConnection, migrations = MIGRATIONS): Promise<void> {
   const [row] = await connection.execute('PRAGMA user_version', []);

@@ -1,5 +1,6 @@
 import type {
   AccessLevel,
+  CreateMemoInput,
   DefectStatus,
   Manifest,
   Memo,
@@ -9,6 +10,7 @@ import type {
 } from '@project-documentation/domain';
 import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { CaptureKind } from '../adapters/files';
 import type { DisplayedMemo, MemoCard } from '../memos/displayed-memo';
 import type { Change, ChangeSubject, StoredError } from '../outbox/changes';
 
@@ -168,7 +170,7 @@ export const offlineProjects = sqliteTable('offlineProjects', { projectId: text(
 // The tables below hold what exists only on this device. Sign-out keeps them.
 
 export const accountValues = sqliteTable('accountValues', {
-  key: text().$type<'epoch' | 'userStateCursor' | 'lastFolderId'>().primaryKey(),
+  key: text().$type<'epoch' | 'userStateCursor' | 'lastFolderId' | 'pickerFolderId'>().primaryKey(),
   value: text().notNull(),
 });
 
@@ -208,6 +210,17 @@ export const uploadJobs = sqliteTable('uploadJobs', {
   attempts: integer().notNull(),
   nextAttemptAt: integer(),
   error: text({ mode: 'json' }).$type<StoredError>(),
+  /** How often compression was started. */
+  compressionCount: integer().notNull().default(0),
+});
+
+/** A capture has a row from its start until its memo is committed. */
+export const captures = sqliteTable('captures', {
+  /** Becomes the id of the upload job. */
+  id: text().primaryKey(),
+  kind: text().$type<CaptureKind>().notNull(),
+  startTime: integer().notNull(),
+  fields: text({ mode: 'json' }).$type<Omit<CreateMemoInput, 'kind'>>().notNull(),
 });
 
 export const drafts = sqliteTable('drafts', {

@@ -9,10 +9,15 @@ const FILES_PER_STEP = 200;
 
 /**
  * Deletes the files of memos that left the device, and the least recently used files above limitBytes. Returns whether
- * it deleted any. Offline projects do not count. Neither does a memo with unsent changes: an edit needs its base file.
+ * it deleted any. Offline projects do not count. Neither does a memo that is open or has unsent changes: an edit needs
+ * its base file.
  */
-export async function evictFiles({ database, dependencies }: AccountContext, limitBytes: number): Promise<boolean> {
-  const paths = await listPathsToEvict(database, limitBytes);
+export async function evictFiles(
+  { database, dependencies }: AccountContext,
+  limitBytes: number,
+  openMemoIds: string[] = [],
+): Promise<boolean> {
+  const paths = await listPathsToEvict(database, limitBytes, [...openMemoIds, ...(await listUnsentMemoIds(database))]);
   if (paths.length === 0) return false;
   for (const path of paths) await dependencies.fileSystem.deletePath(path);
   await database.runTransaction(async (transaction) => {
@@ -22,7 +27,7 @@ export async function evictFiles({ database, dependencies }: AccountContext, lim
   return true;
 }
 
-async function listPathsToEvict(reader: Reader, limitBytes: number): Promise<string[]> {
+async function listPathsToEvict(reader: Reader, limitBytes: number, exemptMemoIds: string[]): Promise<string[]> {
   const candidates = reader
     .select({
       path: cachedFiles.path,
@@ -33,7 +38,7 @@ async function listPathsToEvict(reader: Reader, limitBytes: number): Promise<str
     .from(cachedFiles)
     .leftJoin(memos, eq(memos.id, cachedFiles.memoId))
     .leftJoin(offlineProjects, eq(offlineProjects.projectId, memos.projectId))
-    .where(and(isNull(offlineProjects.projectId), not(isOneOf(cachedFiles.memoId, await listUnsentMemoIds(reader)))))
+    .where(and(isNull(offlineProjects.projectId), not(isOneOf(cachedFiles.memoId, exemptMemoIds))))
     .as('candidates');
 
   const orphans = await reader.select().from(candidates).where(isNull(candidates.displayedId)).limit(FILES_PER_STEP);

@@ -32,6 +32,8 @@ export interface FileCache {
   findFile: (version: VersionReference, variant: FileVariant) => Promise<string | null>;
   /** Like findFile, but downloads a missing file. */
   fetchFile: (version: VersionReference, variant: FileVariant) => Promise<string>;
+  /** Keeps a memo's files, also if it leaves the device, until the returned function is called. */
+  retainFiles: (memoId: string) => () => void;
   waitUntilIdle: () => Promise<void>;
   stop: () => void;
 }
@@ -46,9 +48,10 @@ export function createFileCache(context: AccountContext): FileCache {
   const { client, database, settings, userId } = context;
   const { clock, fileSystem, reportError } = context.dependencies;
   const pendingFetches = new Map<string, Promise<string>>();
+  const retainedMemoIds: string[] = [];
 
   const evictionWorker = createWorker({
-    runStep: () => evictFiles(context, settings.getState().cacheLimitBytes),
+    runStep: () => evictFiles(context, settings.getState().cacheLimitBytes, retainedMemoIds),
     onError: reportError,
   });
   const unsubscribeFromDatabase = database.subscribe(
@@ -123,6 +126,13 @@ export function createFileCache(context: AccountContext): FileCache {
           .finally(() => pendingFetches.delete(path));
       pendingFetches.set(path, pendingFetch);
       return pendingFetch;
+    },
+    retainFiles(memoId) {
+      retainedMemoIds.push(memoId);
+      return () => {
+        retainedMemoIds.splice(retainedMemoIds.indexOf(memoId), 1);
+        evictionWorker.wake();
+      };
     },
     waitUntilIdle: evictionWorker.waitUntilIdle,
     stop() {

@@ -7,6 +7,7 @@ import {
   goOnline,
   listCards,
   listRejectedEntries,
+  logIn,
   recordFile,
 } from '../../test/phone-scenario';
 import { createTestPdf, createTestPhoto, TEST_PNG_BASE64 } from '../../test/test-files';
@@ -50,6 +51,64 @@ async function createPlanScenario() {
   await goOffline(phone);
   return { ...scenario, adminPhone, planId };
 }
+
+/** Returns the memo that arrives on the server. */
+async function saveToOtherProject({ admin, member, phone, planId }) {
+  const otherFolder = await createTestFolder(admin, { projectName: 'School' });
+  await grantFolderAccess(admin, member, otherFolder, 'edit');
+  await goOnline(phone);
+  await phone.account.fileCache.waitUntilIdle();
+  await saveRejectedChangesToFolder(phone.account, planId, otherFolder);
+  await phone.sync();
+  return fetchMemo(admin, (await listCards(phone))[0].id);
+}
+
+describe('a signature that is rejected because access was revoked', () => {
+  async function createSignedScenario() {
+    const scenario = await createPlanScenario();
+    await editDocument(scenario.phone, scenario.planId, createSignature('Customer'));
+    await scenario.revokeAccess();
+    return scenario;
+  }
+
+  it('is saved with its document to another folder', async () => {
+    expect(listContents(await saveToOtherProject(await createSignedScenario()))).toEqual(['Customer']);
+  });
+
+  it('keeps its document through a sign-out', async () => {
+    const scenario = await createSignedScenario();
+
+    await scenario.phone.runtime.session.signOut();
+    await logIn(scenario.phone, scenario.member);
+
+    expect(listContents(await saveToOtherProject(scenario))).toEqual(['Customer']);
+  });
+
+  it('keeps its document when access ends while the editor is open', async () => {
+    const scenario = await createPlanScenario();
+    const { phone, planId } = scenario;
+    const base = getEditBase(await getMemo(phone.account.database, planId));
+    const releaseFiles = phone.account.fileCache.retainFiles(planId);
+
+    await scenario.revokeAccess();
+    await goOnline(phone);
+    await phone.account.fileCache.waitUntilIdle();
+    await createEdit(phone.account, planId, base, [createSignature('Customer')]);
+    releaseFiles();
+
+    expect(listContents(await saveToOtherProject(scenario))).toEqual(['Customer']);
+  });
+
+  it('is copied as an image, and stays for a retry, when its document is gone', async () => {
+    const scenario = await createSignedScenario();
+    await scenario.phone.device.fileSystem.deletePath(`${scenario.member.id}/cache`);
+
+    const memo = await saveToOtherProject(scenario);
+
+    expect(memo).toMatchObject({ title: 'Signature of Customer', versions: [{ mimeType: 'image/png' }] });
+    expect(await listRejectedEntries(scenario.phone)).toHaveLength(1);
+  });
+});
 
 describe('document edits', () => {
   it('keeps the marks of two devices that annotated one plan offline', async () => {
@@ -103,21 +162,6 @@ describe('document edits', () => {
     expect(await Promise.all(copies.map(async ({ id }) => listContents(await fetchMemo(admin, id))))).toEqual([
       ['Customer', 'Contractor'],
     ]);
-  });
-
-  it('saves a signature with its document to another folder after access was revoked', async () => {
-    const { admin, member, phone, planId, revokeAccess } = await createPlanScenario();
-    await editDocument(phone, planId, createSignature('Customer'));
-    await revokeAccess();
-    const otherFolder = await createTestFolder(admin, { projectName: 'School' });
-    await grantFolderAccess(admin, member, otherFolder, 'edit');
-    await goOnline(phone);
-
-    await saveRejectedChangesToFolder(phone.account, planId, otherFolder);
-    await phone.sync();
-
-    const [copy] = await listCards(phone);
-    expect(listContents(await fetchMemo(admin, copy.id))).toEqual(['Customer']);
   });
 
   it("holds a form's answers until its photo is uploaded", async () => {

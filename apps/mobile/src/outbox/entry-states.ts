@@ -87,10 +87,7 @@ export async function deleteAcceptedEntries(transaction: Transaction, condition?
   return deleteEntries(transaction, and(eq(outbox.state, 'accepted'), isFullySent, condition));
 }
 
-export async function deleteEntryFiles(
-  { dependencies }: Pick<AccountContext, 'dependencies'>,
-  entries: EntryWithJob[],
-): Promise<void> {
+export async function deleteEntryFiles({ dependencies }: AccountContext, entries: EntryWithJob[]): Promise<void> {
   for (const { job } of entries) {
     if (job) await dependencies.fileSystem.deletePath(job.localUri);
   }

@@ -23,6 +23,8 @@ import { insertMemoChange } from './enqueue-changes';
 import { requeueEntries } from './entry-states';
 import { insertNewMemo } from './memo-actions';
 import { listEntries, type EntryWithJob } from './outbox-queries';
+import { saveSignatureImages } from './save-signature-images';
+import { isRefusal } from './send-entry';
 
 type TargetFolder = Pick<Folder, 'id' | 'projectId'>;
 
@@ -31,13 +33,25 @@ export function retryRejectedChanges({ database, userId }: AccountContext, memoI
   return database.runTransaction((transaction) => requeueEntries(transaction, userId, isRejected));
 }
 
-/** Replaces a memo's rejected changes by a new memo in `folder` that holds their text, files, marks and signatures. */
+/**
+ * Replaces a memo's rejected changes by a new memo in `folder` that holds their text, files, marks and signatures. If
+ * neither the device nor the server provides an edit's base file, the changes stay and only their signatures are copied.
+ */
 export async function saveRejectedChangesToFolder(
   account: Account,
   memoId: string,
   folder: TargetFolder,
-): Promise<void> {
-  const baseFile = await stageBaseFile(account, await listEntriesToSave(account.database, memoId));
+): Promise<'complete' | 'signaturesOnly'> {
+  const rejectedEntries = await listEntriesToSave(account.database, memoId);
+  let baseFile: StagedFile | null;
+  try {
+    baseFile = await stageBaseFile(account, rejectedEntries);
+  } catch (error) {
+    if (isRefusal(error) && (await saveSignatureImages(account, rejectedEntries, folder.id)) > 0)
+      return 'signaturesOnly';
+    throw error;
+  }
+
   await account.database.runTransaction(async (transaction) => {
     const entries = await listEntriesToSave(transaction, memoId);
     const fields = await buildMemoFields(transaction, account.userId, entries, folder);
@@ -47,6 +61,7 @@ export async function saveRejectedChangesToFolder(
     if (baseFile) await insertUpload(transaction, account, { memoId: newMemoId, file: baseFile });
     await insertVersionsAndComments(transaction, account, newMemoId, entries);
   });
+  return 'complete';
 }
 
 /** A memo that never became visible to others moves as a whole, including its accepted changes. */

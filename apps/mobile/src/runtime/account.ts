@@ -1,20 +1,19 @@
 import { createApiClient } from '@project-documentation/api-client';
 import type { User } from '@project-documentation/domain';
-import { ne, sql } from 'drizzle-orm';
 import type { CoreDependencies } from '../adapters/app-dependencies';
 import { openDatabase, type Database } from '../database/database';
-import * as schema from '../database/schema';
 import { startPushRegistration } from '../features/push/push-registration';
 import { startWidgetUpdates } from '../features/widgets/widget-updates';
 import { createFileCache, type FileCache } from '../files/file-cache';
 import { createOfflineDownloads, type OfflineDownloads } from '../files/offline-downloads';
-import { deleteAcceptedEntries, deleteEntries, deleteEntryFiles } from '../outbox/entry-states';
 import { createPendingEntryList } from '../outbox/pending-entries';
 import { createSyncLoop, type SyncLoop } from '../sync/sync-loop';
 import { startSyncTriggers } from '../sync/sync-triggers';
 import { startBackgroundExecution } from '../uploads/background-execution';
+import { recoverCaptures } from '../uploads/captures';
+import { deleteOrphanedFiles } from '../uploads/delete-orphaned-files';
 import { createUploadQueue, type UploadQueue } from '../uploads/upload-queue';
-import { getAccountDirectory, type AccountContext } from './account-context';
+import type { AccountContext } from './account-context';
 import type { SettingsStore } from './settings';
 import { createTokenStore } from './token-storage';
 
@@ -39,20 +38,7 @@ interface AccountOptions extends CachedSession {
   onSessionEnd: () => void;
 }
 
-const REPLICATED_TABLES = [
-  schema.manifests,
-  schema.projects,
-  schema.projectFeeds,
-  schema.folders,
-  schema.readerGrants,
-  schema.serverMemos,
-  schema.memos,
-  schema.readMarks,
-  schema.favorites,
-  schema.cachedFiles,
-];
-
-async function openAccountDatabase(dependencies: CoreDependencies, userId: string): Promise<Database> {
+export async function openAccountDatabase(dependencies: CoreDependencies, userId: string): Promise<Database> {
   return openDatabase(await dependencies.openSqliteConnection(`${userId}.db`));
 }
 
@@ -69,6 +55,8 @@ export async function openAccount({
   const client = createApiClient({ baseUrl: serverUrl, fetch: dependencies.fetch, tokenStore });
   const listPendingEntries = createPendingEntryList(database);
   const context: AccountContext = { userId: user.id, client, database, dependencies, settings, listPendingEntries };
+  await recoverCaptures(context);
+  await deleteOrphanedFiles(context).catch(dependencies.reportError);
 
   const sync = createSyncLoop(context);
   const uploads = createUploadQueue(context, sync);
@@ -92,26 +80,4 @@ export async function openAccount({
   }
 
   return { ...context, user, serverUrl, sync, uploads, fileCache, offlineDownloads, close: closeAccount };
-}
-
-/** Deletes everything that the server also has. The account must be closed, so that no late response writes again. */
-export async function deleteCachedData(
-  dependencies: CoreDependencies,
-  userId: string,
-  includesUnsentWork: boolean,
-): Promise<void> {
-  const database = await openAccountDatabase(dependencies, userId);
-  try {
-    const entries = await database.runTransaction(async (transaction) => {
-      for (const table of REPLICATED_TABLES) await transaction.delete(table);
-      await transaction.run(sql`INSERT INTO ${schema.memoSearch} (memoSearch) VALUES ('delete-all')`);
-      await transaction.delete(schema.accountValues).where(ne(schema.accountValues.key, 'epoch'));
-      if (includesUnsentWork) await transaction.delete(schema.drafts);
-      return includesUnsentWork ? deleteEntries(transaction, undefined) : deleteAcceptedEntries(transaction);
-    });
-    await deleteEntryFiles({ dependencies }, entries);
-    await dependencies.fileSystem.deletePath(getAccountDirectory(userId, 'cache'));
-  } finally {
-    await database.close();
-  }
 }

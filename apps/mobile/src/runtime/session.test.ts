@@ -1,17 +1,11 @@
 import { routes } from '@project-documentation/domain';
 import { describe, expect, it, vi } from 'vitest';
 import { dropResponse, respondWithProblem } from '../../test/faulty-transport';
-import { createPhoneScenario, goOffline, listTitles, recordFile } from '../../test/phone-scenario';
-import { createTestMemo, fetchFolderMemos, TEST_PASSWORD } from '../../test/test-server';
+import { createPhoneScenario, goOffline, listTitles, logIn, recordFile } from '../../test/phone-scenario';
+import { createTestMemo, fetchFolderMemos } from '../../test/test-server';
 import { countUnsentChanges } from '../outbox/outbox-queries';
 import { setFavorite } from '../outbox/user-state-actions';
 import { serverUrlSchema } from './settings';
-
-async function logIn(phone, { email }) {
-  phone.device.network.setConnectionType('wifi');
-  await phone.runtime.session.logIn({ email, password: TEST_PASSWORD });
-  await phone.sync();
-}
 
 async function fetchPhoneSessions({ client, id }) {
   const { items } = await client.request(routes.listDeviceSessions, { params: { id } });
@@ -95,6 +89,18 @@ describe('sign-out', () => {
 
     await logIn(phone, member);
     expect(await fetchFolderMemos(admin, folder)).toMatchObject([{ createdBy: member.id }]);
+  });
+
+  it('lasts although the cached data cannot be deleted', async () => {
+    const { phone } = await createPhoneScenario();
+    phone.device.reportError = vi.fn();
+    await phone.restart();
+    vi.spyOn(phone.device, 'openSqliteConnection').mockRejectedValueOnce(new Error('database or disk is full'));
+
+    await phone.runtime.session.signOut();
+    await phone.restart();
+
+    expect(phone.account).toBeNull();
   });
 
   it('ends the session on the server at the next start after an offline sign-out', async () => {

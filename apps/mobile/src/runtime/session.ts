@@ -10,7 +10,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreDependencies } from '../adapters/app-dependencies';
 import { createMutex } from '../concurrency/mutex';
 import { buildSignedOutSnapshot } from '../features/widgets/widget-updates';
-import { deleteCachedData, openAccount, type Account, type CachedSession } from './account';
+import { openAccount, type Account, type CachedSession } from './account';
+import { deleteCachedData } from './delete-cached-data';
 import type { SettingsStore } from './settings';
 import { createAnonymousClient, discardTokens, reportEndedSession, saveTokens } from './token-storage';
 
@@ -72,7 +73,8 @@ export function createSessionStore(dependencies: CoreDependencies, settings: Set
       if (account) {
         store.setState({ account: null, wasRevoked });
         await account.close();
-        await deleteCachedData(dependencies, account.userId, false);
+        // On a full device this can fail. The next start must not sign the user in again.
+        await deleteCachedData(dependencies, account.userId, false).catch(reportError);
         await preferences.removeItem(STORAGE_KEY);
         await clearWidgets();
         await notifications.dismissAll();

@@ -66,6 +66,33 @@ describe('compression', () => {
     });
   });
 
+  it('sends the original video after the process has died twice while compressing it', async () => {
+    const { admin, folder, phone } = await createPhoneScenario();
+    const compressVideo = vi
+      .spyOn(phone.device.compressor, 'compressVideo')
+      .mockReturnValue(new Promise(() => undefined));
+    const memoId = await recordFile(phone, folder, createVideo());
+
+    for (const callCount of [1, 2]) {
+      await expect.poll(() => compressVideo).toHaveBeenCalledTimes(callCount);
+      await phone.restart();
+    }
+    await phone.sync();
+
+    expect((await fetchMemo(admin, memoId)).versions).toMatchObject([{ fileName: 'roof.mov' }]);
+  });
+
+  it('deletes at the next start an original that outlived its compression', async () => {
+    const scenario = await createCompressionScenario();
+    const { fileSystem } = scenario.phone.device;
+    vi.spyOn(fileSystem, 'deletePath').mockResolvedValueOnce();
+    await uploadFile(scenario, createVideo());
+
+    await scenario.phone.restart();
+
+    expect(fileSystem.listPaths()).toEqual([expect.stringMatching(/\.mp4$/)]);
+  });
+
   it('applies the size limit to a video after compression', async () => {
     const scenario = await createCompressionScenario();
     reportNextSize(scenario.phone, 2 * LIMITS.maxFileSizeBytes);
@@ -97,5 +124,29 @@ describe('videos on Wi-Fi only', () => {
 
     await goOnline(phone);
     expect(await listStates()).toEqual(['done', 'done']);
+  });
+
+  it("keeps only the video out of iOS's background session, which would use mobile data", async () => {
+    const scenario = await createPhoneScenario({ platform: 'ios' });
+    await scenario.phone.runtime.settings.update({ uploadsVideosOnWifiOnly: true });
+
+    await uploadFile(scenario, createVideo());
+    await recordFile(scenario.phone, scenario.folder, createPhoto());
+
+    await expect
+      .poll(() => scenario.phone.device.mediaStore.requests)
+      .toMatchObject([{ isDetached: false }, { isDetached: true }]);
+  });
+
+  it("takes a video back from iOS's background session when the setting is turned on", async () => {
+    const { folder, phone } = await createPhoneScenario({ platform: 'ios' });
+    const { mediaStore } = phone.device;
+    mediaStore.holdTransfers();
+    await recordFile(phone, folder, createVideo());
+    await expect.poll(() => mediaStore.requests).toHaveLength(1);
+
+    await phone.runtime.settings.update({ uploadsVideosOnWifiOnly: true });
+
+    await expect.poll(() => mediaStore.requests).toMatchObject([{ signal: { aborted: true } }, { isDetached: false }]);
   });
 });

@@ -15,6 +15,9 @@ import { updateJob } from './upload-jobs';
 const MAX_EXTENSION_LENGTH = 9;
 const COMPRESSIBLE_PHOTO_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
 
+/** A codec that crashes the process would otherwise do so at every start. */
+const MAX_COMPRESSION_COUNT = 2;
+
 /** A file in the uploads directory. */
 export type StagedFile = Pick<UploadJob, 'id' | 'localUri' | 'fileName' | 'mimeType' | 'totalBytes' | 'sha256'>;
 
@@ -29,9 +32,12 @@ function requireAcceptableFile(fileName: string, sizeBytes: number): void {
 }
 
 /** Takes a file into the uploads directory, or throws the refusal that the server would give. */
-export async function stageFile(context: AccountContext, source: SourceFile): Promise<StagedFile> {
-  const { createId, fileSystem } = context.dependencies;
-  const id = createId();
+export async function stageFile(
+  context: AccountContext,
+  source: SourceFile,
+  id = context.dependencies.createId(),
+): Promise<StagedFile> {
+  const { fileSystem } = context.dependencies;
   const { baseName, extension } = splitFileName(normalizeText(source.fileName) || id);
   const totalBytes = (await fileSystem.getSizeBytes(source.uri)) ?? 0;
   const localUri = `${getAccountDirectory(context.userId, 'uploads')}/${joinFileName(id, extension)}`;
@@ -50,20 +56,24 @@ export async function stageFile(context: AccountContext, source: SourceFile): Pr
     if (compressedFile) return { ...compressedFile, sha256: await fileSystem.computeSha256(compressedFile.localUri) };
   }
   requireAcceptableFile(file.fileName, totalBytes);
-  await fileSystem.importFile(source.uri, localUri);
+  if (source.uri !== fileSystem.getUri(localUri)) await fileSystem.importFile(source.uri, localUri);
   return file;
 }
 
-/** Returns null when the original is to be sent: compression does not apply, fails, or does not help. */
-async function compressFile(context: AccountContext, file: StagedFile, uri: string): Promise<StagedFile | null> {
-  const { compressor, fileSystem } = context.dependencies;
-  const isVideo = getKindForMimeType(file.mimeType) === 'video';
-  const isReduciblePhoto =
-    context.settings.getState().savesMobileData && COMPRESSIBLE_PHOTO_TYPES.includes(file.mimeType);
-  if (!isVideo && !isReduciblePhoto) return null;
+function needsCompression({ settings }: AccountContext, { mimeType }: StagedFile): boolean {
+  return (
+    getKindForMimeType(mimeType) === 'video' ||
+    (settings.getState().savesMobileData && COMPRESSIBLE_PHOTO_TYPES.includes(mimeType))
+  );
+}
 
+/** Returns null when the original is to be sent, because compression fails or does not help. */
+async function compressFile(context: AccountContext, file: StagedFile, uri: string): Promise<StagedFile | null> {
+  const { compressor, createId, fileSystem } = context.dependencies;
+  const isVideo = getKindForMimeType(file.mimeType) === 'video';
   const [extension, mimeType] = isVideo ? ['mp4', 'video/mp4'] : ['jpg', 'image/jpeg'];
-  const localUri = `${getAccountDirectory(context.userId, 'uploads')}/${file.id}-compressed.${extension}`;
+  // A compression that began before a sign-out can end after the next one, so each has a path of its own.
+  const localUri = `${getAccountDirectory(context.userId, 'uploads')}/${createId()}.${extension}`;
   try {
     await fileSystem.importFile(
       await (isVideo ? compressor.compressVideo(uri) : compressor.compressPhoto(uri)),
@@ -83,7 +93,11 @@ async function compressFile(context: AccountContext, file: StagedFile, uri: stri
 /** Compresses and hashes a queued file. The original is deleted only after the job names its replacement. */
 export async function prepareJob(context: AccountContext, job: UploadJob): Promise<void> {
   const { fileSystem } = context.dependencies;
-  const compressedFile = await compressFile(context, job, fileSystem.getUri(job.localUri));
+  let compressedFile: StagedFile | null = null;
+  if (needsCompression(context, job) && job.compressionCount < MAX_COMPRESSION_COUNT) {
+    await updateJob(context, job.id, { compressionCount: job.compressionCount + 1 });
+    compressedFile = await compressFile(context, job, fileSystem.getUri(job.localUri));
+  }
   const { localUri, fileName, mimeType, totalBytes } = compressedFile ?? job;
   const sha256 = await fileSystem.computeSha256(localUri);
   const preparedJob = await updateJob(context, job.id, { localUri, fileName, mimeType, totalBytes, sha256 });

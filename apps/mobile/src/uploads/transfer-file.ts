@@ -2,7 +2,7 @@ import { NetworkError } from '@project-documentation/api-client';
 import { ApiError, problemSchema, routes, type Upload, type UploadStatus } from '@project-documentation/domain';
 import type { TransferResponse } from '../adapters/media-store';
 import type { AccountContext } from '../runtime/account-context';
-import { updateJob, type UploadEntry } from './upload-jobs';
+import { requiresWifi, updateJob, type UploadEntry } from './upload-jobs';
 
 /** A detached transfer whose offset stands still for this long is taken to have ended. */
 const DETACHED_POLL_INTERVAL_MS = 10_000;
@@ -29,6 +29,8 @@ export async function transferFile(
   const { client } = context;
   const { clock, mediaStore } = context.dependencies;
   const { id, job, change } = entry;
+  // The system's background session cannot be restricted to Wi-Fi.
+  const isDetached = mediaStore.hasDetachedTransfers && !requiresWifi(context, job);
   let confirmedBytes = job.bytesSent;
 
   /** Confirmed progress resets the attempts. */
@@ -90,6 +92,7 @@ export async function transferFile(
         offsetBytes,
         totalBytes: job.totalBytes,
         signal: control.signal,
+        isDetached,
         onDetach: () => control.setDetached(true),
         onProgress: (sentBytes) => control.setBytesSent(offsetBytes + sentBytes),
       });
@@ -101,7 +104,7 @@ export async function transferFile(
     }
   }
 
-  const mayBeRunning = job.state === 'uploading' && mediaStore.hasDetachedTransfers;
+  const mayBeRunning = job.state === 'uploading' && isDetached;
   if (mayBeRunning && job.totalBytes >= MIN_AWAITED_BYTES) await waitForDetachedTransfer().catch(ignoreNotFound);
 
   let upload = await createUpload();

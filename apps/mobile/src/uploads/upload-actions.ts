@@ -12,7 +12,7 @@ import { stageFile, type StagedFile } from './prepare-file';
 import { updateJob } from './upload-jobs';
 
 type UploadOptions = Pick<ChangeOfType<'uploadFile'>, 'capturedAt' | 'baseVersionId'>;
-export type FileMemoInput = Omit<CreateMemoInput, 'kind'> & Pick<UploadOptions, 'capturedAt'>;
+type FileMemoInput = Omit<CreateMemoInput, 'kind'> & Pick<UploadOptions, 'capturedAt'>;
 
 export async function insertUpload(
   transaction: Transaction,
@@ -23,6 +23,18 @@ export async function insertUpload(
   await transaction.insert(uploadJobs).values({ ...file, ...RESTARTED_JOB_FIELDS, memoId, bytesSent: 0 });
   const change = { type: 'uploadFile', file: { fileName, mimeType, sizeBytes }, ...options } as const;
   await insertMemoChange(transaction, context, { id, targetId: memoId, change });
+}
+
+/** Returns the id of the new memo. */
+export async function insertFileMemo(
+  transaction: Transaction,
+  context: AccountContext,
+  file: StagedFile,
+  { capturedAt, ...fields }: FileMemoInput,
+): Promise<string> {
+  const memoId = await insertNewMemo(transaction, context, { ...fields, kind: getKindForMimeType(file.mimeType) });
+  await insertUpload(transaction, context, { memoId, file, capturedAt });
+  return memoId;
 }
 
 async function enqueueFile<Result>(
@@ -40,16 +52,8 @@ async function enqueueFile<Result>(
 }
 
 /** Returns the id of the new memo. From then on, the memo and its file survive the app being killed. */
-export function createFileMemo(
-  context: AccountContext,
-  source: SourceFile,
-  { capturedAt, ...fields }: FileMemoInput,
-): Promise<string> {
-  return enqueueFile(context, source, async (transaction, file) => {
-    const memoId = await insertNewMemo(transaction, context, { ...fields, kind: getKindForMimeType(file.mimeType) });
-    await insertUpload(transaction, context, { memoId, file, capturedAt });
-    return memoId;
-  });
+export function createFileMemo(context: AccountContext, source: SourceFile, input: FileMemoInput): Promise<string> {
+  return enqueueFile(context, source, (transaction, file) => insertFileMemo(transaction, context, file, input));
 }
 
 export async function replaceFile(context: AccountContext, memo: DisplayedMemo, source: SourceFile): Promise<void> {

@@ -1,3 +1,4 @@
+import { getKindForMimeType } from '@project-documentation/domain';
 import { eq } from 'drizzle-orm';
 import { uploadJobs } from '../database/schema';
 import type { ChangeOfType } from '../outbox/changes';
@@ -14,6 +15,10 @@ export interface UploadEntry extends EntryWithJob {
 
 export function isUploadEntry(entry: EntryWithJob): entry is UploadEntry {
   return entry.job !== null;
+}
+
+export function requiresWifi({ settings }: AccountContext, job: UploadJob): boolean {
+  return getKindForMimeType(job.mimeType) === 'video' && settings.getState().uploadsVideosOnWifiOnly;
 }
 
 /** Returns the changed job, or undefined if the user has cancelled it. */

@@ -1,13 +1,11 @@
-import { getKindForMimeType } from '@project-documentation/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { ConnectionType } from '../adapters/device';
 import { createWorker } from '../concurrency/worker';
 import { listStartableUploadIds } from '../outbox/entry-order';
 import type { UploadJob } from '../outbox/outbox-queries';
 import type { AccountContext } from '../runtime/account-context';
 import type { SyncLoop } from '../sync/sync-loop';
 import { runJob } from './run-job';
-import { isUploadEntry, RETRY_DELAYS_MS, updateJob, type UploadEntry } from './upload-jobs';
+import { isUploadEntry, requiresWifi, RETRY_DELAYS_MS, updateJob, type UploadEntry } from './upload-jobs';
 
 // Large and small files have separate slots, so that photos never wait behind a video.
 const LARGE_FILE_BYTES = 25_000_000;
@@ -91,9 +89,10 @@ export function createUploadQueue(context: AccountContext, sync: SyncLoop): Uplo
     );
   }
 
-  function isWaitingForWifi(job: UploadJob, connectionType: ConnectionType): boolean {
-    const isVideo = getKindForMimeType(job.mimeType) === 'video';
-    return isVideo && connectionType === 'cellular' && settings.getState().uploadsVideosOnWifiOnly;
+  /** A detached transfer uses any network, so it ends also when the setting is turned on while there is Wi-Fi. */
+  function violatesWifiSetting(job: UploadJob, isCellular: boolean): boolean {
+    const isDetached = store.getState().progressByJobId[job.id]?.isDetached === true;
+    return job.sha256 !== null && requiresWifi(context, job) && (isCellular || isDetached);
   }
 
   function getRemainingDelayMs({ nextAttemptAt }: UploadJob): number {
@@ -103,7 +102,7 @@ export function createUploadQueue(context: AccountContext, sync: SyncLoop): Uplo
   }
 
   async function scheduleJobs(): Promise<boolean> {
-    const connectionType = await network.getConnectionType();
+    const isCellular = (await network.getConnectionType()) === 'cellular';
     // The row of a job that ends during this step is outdated, so such a job waits for the next step.
     const runningJobs = new Map(abortControllers);
     const pendingEntries = await context.listPendingEntries();
@@ -115,7 +114,7 @@ export function createUploadQueue(context: AccountContext, sync: SyncLoop): Uplo
 
     for (const [jobId, controller] of runningJobs) {
       const entry = entries.find(({ id }) => id === jobId);
-      if (!entry || (entry.job.sha256 !== null && isWaitingForWifi(entry.job, connectionType))) controller.abort();
+      if (!entry || violatesWifiSetting(entry.job, isCellular)) controller.abort();
     }
 
     const startableIds = listStartableUploadIds(pendingEntries);
@@ -123,7 +122,7 @@ export function createUploadQueue(context: AccountContext, sync: SyncLoop): Uplo
     const delaysMs: number[] = [];
     for (const entry of entries.filter(({ id }) => !runningJobs.has(id))) {
       const { job } = entry;
-      const isPaused = sync.status.getState().isOffline || isWaitingForWifi(job, connectionType);
+      const isPaused = sync.status.getState().isOffline || (isCellular && requiresWifi(context, job));
       const isReady = job.sha256 === null || (!isPaused && startableIds.has(job.id));
       const delayMs = getRemainingDelayMs(job);
       if (delayMs > 0) delaysMs.push(delayMs);

@@ -29,6 +29,9 @@ class Directory extends Entry {
   get exists() {
     return getStats(this)?.isDirectory() ?? false;
   }
+  list() {
+    return fs.readdirSync(toPath(this)).map((name) => new File(this, name));
+  }
   create({ intermediates, idempotent } = {}) {
     if (this.exists && !idempotent) throw new Error('the directory already exists');
     fs.mkdirSync(toPath(this), { recursive: Boolean(intermediates) });
@@ -48,6 +51,12 @@ class File extends Entry {
   }
   write(content) {
     fs.writeFileSync(toPath(this), content);
+  }
+  get lastModified() {
+    return getStats(this)?.mtimeMs ?? null;
+  }
+  async bytes() {
+    return fs.readFileSync(toPath(this));
   }
   textSync() {
     return fs.readFileSync(toPath(this), 'utf8');

@@ -2,6 +2,7 @@ import { CameraView as ExpoCameraView } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useImperativeHandle, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { describeCaptureFile } from '../../files/describe-capture-file';
 import type { CameraHandle, CameraViewProps, QrScannerViewProps } from '../capture';
 
 const VIDEO_BITS_PER_SECOND = 8_000_000;
@@ -15,15 +16,13 @@ function createCameraHandle(camera: ExpoCameraView): CameraHandle {
       const additionalExif = position ? { GPSLatitude: position.lat, GPSLongitude: position.lng } : undefined;
       // Without `exif`, the file has neither a capture time nor the position.
       const { uri } = await camera.takePictureAsync({ quality: 0.9, exif: true, additionalExif });
-      return { uri, fileName: 'photo.jpg', mimeType: 'image/jpeg' };
+      return describeCaptureFile(uri);
     },
     async recordVideo(maxFileSize) {
       // iOS ignores videoBitrate without a codec. H.264 also plays in every browser.
       const video = await camera.recordAsync({ maxFileSize, codec: 'avc1' });
       if (!video) throw new Error('recordAsync returned no file');
-      return video.uri.endsWith('.mov')
-        ? { uri: video.uri, fileName: 'video.mov', mimeType: 'video/quicktime' }
-        : { uri: video.uri, fileName: 'video.mp4', mimeType: 'video/mp4' };
+      return describeCaptureFile(video.uri);
     },
     stopRecording: () => camera.stopRecording(),
   };

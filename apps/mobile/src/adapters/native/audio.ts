@@ -1,31 +1,54 @@
 import * as ExpoAudio from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { AudioRecorder } from '../capture';
 import type { AudioPlayback } from '../views';
+import { finishCaptureFile } from './capture-files';
 
-const SPEECH_OPTIONS = { ...ExpoAudio.RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
+// An MP4 file is unreadable until the recorder has written its index. iOS selects ADTS by the extension.
+const SPEECH_OPTIONS: ExpoAudio.RecordingOptions = {
+  ...ExpoAudio.RecordingPresets.HIGH_QUALITY,
+  extension: '.aac',
+  numberOfChannels: 1,
+  bitRate: 64_000,
+  android: { outputFormat: 'aac_adts', audioEncoder: 'aac' },
+};
+const INTERRUPTION_POLL_INTERVAL_MS = 500;
 const END_TOLERANCE_SECONDS = 0.2;
 
 export function useAudioRecorder(): AudioRecorder {
   // The automatic screen lock would end the recording.
   useKeepAwake();
-  const recorder = ExpoAudio.useAudioRecorder(SPEECH_OPTIONS);
   const resolveStopRef = useRef<() => void>(undefined);
+  const isStartedRef = useRef(false);
+  const recorder = ExpoAudio.useAudioRecorder(SPEECH_OPTIONS, ({ hasError }) => hasError && resolveStopRef.current?.());
+
+  // A call or an alarm pauses the recorder on iOS without an event, and it does not always resume.
+  useEffect(() => {
+    const interval = setInterval(() => {
+      if (isStartedRef.current && !recorder.isRecording) resolveStopRef.current?.();
+    }, INTERRUPTION_POLL_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [recorder]);
+
   return {
     async recordAudio() {
       const stopRequest = new Promise<void>((resolve) => (resolveStopRef.current = resolve));
       await ExpoAudio.setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
       try {
         await recorder.prepareToRecordAsync();
+        // After a reset of the media services, the recorder's uri names a new, empty file.
+        const { uri } = recorder;
+        if (!uri) throw new Error('the prepared recorder has no uri');
         recorder.record();
+        isStartedRef.current = true;
         await stopRequest;
         await recorder.stop();
+        return await finishCaptureFile(uri);
       } finally {
+        isStartedRef.current = false;
         await ExpoAudio.setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }).catch(() => undefined);
       }
-      if (!recorder.uri) throw new Error('the recorder has no uri after stop');
-      return { uri: recorder.uri, fileName: 'audio.m4a', mimeType: 'audio/mp4' };
     },
     stopRecording: () => resolveStopRef.current?.(),
   };

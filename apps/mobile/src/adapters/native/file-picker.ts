@@ -1,9 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
-import type { FilePicker } from '../files';
+import {
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
+import { UNKNOWN_MIME_TYPE } from '../../files/describe-capture-file';
+import type { FilePicker, SourceFile } from '../files';
 
-export const UNKNOWN_MIME_TYPE = 'application/octet-stream';
+function describeAsset({ uri, fileName, mimeType }: ImagePickerAsset): SourceFile {
+  return { uri, fileName: fileName ?? Paths.basename(uri), mimeType: mimeType ?? UNKNOWN_MIME_TYPE };
+}
 
 // The system pickers need no permission, and each returns a copy in the cache directory.
 export const filePicker: FilePicker = {
@@ -16,11 +24,12 @@ export const filePicker: FilePicker = {
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
       shouldDownloadFromNetwork: true,
     });
-    return (assets ?? []).map(({ uri, fileName, mimeType }) => ({
-      uri,
-      fileName: fileName ?? Paths.basename(uri),
-      mimeType: mimeType ?? UNKNOWN_MIME_TYPE,
-    }));
+    return (assets ?? []).map(describeAsset);
+  },
+
+  async takeUndeliveredMedia() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? (result.assets ?? []).map(describeAsset) : [];
   },
 
   async pickDocuments(selection) {

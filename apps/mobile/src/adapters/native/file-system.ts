@@ -1,10 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
-// Only the legacy API reports a download's HTTP status and reads a range as Base64.
+// Only the legacy API reports a download's HTTP status, reads a range, and lists and writes without blocking.
 import {
   downloadAsync,
   FileSystemSessionType,
   getFreeDiskStorageAsync,
   readAsStringAsync,
+  readDirectoryAsync,
+  writeAsStringAsync,
 } from 'expo-file-system/legacy';
 import BlobUtil from 'react-native-blob-util';
 import type { FileSystem } from '../files';
@@ -44,6 +46,14 @@ export const fileSystem: FileSystem = {
 
   readBase64: (path, position, length) =>
     readAsStringAsync(fileSystem.getUri(path), { encoding: 'base64', position, length }),
+
+  writeBase64: (path, base64) => writeAsStringAsync(prepareDestination(path).uri, base64, { encoding: 'base64' }),
+
+  async listFiles(directoryPath) {
+    const directory = new Directory(dataDirectory, directoryPath);
+    const names = directory.exists ? await readDirectoryAsync(directory.uri) : [];
+    return names.map((name) => `${directoryPath}/${name}`);
+  },
 
   deletePath(path) {
     const uri = fileSystem.getUri(path);

@@ -4,6 +4,8 @@ import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { Video } from 'react-native-compressor';
+import { createTestAdts } from '../../../test/test-files';
+import { findUnsavedCapture } from './capture-files';
 import { compressor } from './compressor';
 import { dataDirectory, prepareDirectories } from './directories';
 import { filePicker } from './file-picker';
@@ -89,8 +91,49 @@ describe('fileSystem', () => {
   });
 });
 
+describe('findUnsavedCapture', () => {
+  const audioDirectoryName = Platform.select({ ios: 'ExpoAudio', android: 'Audio' });
+  const content = 'x'.repeat(10_000);
+
+  beforeEach(() => Paths.cache.list().forEach((entry) => entry.delete()));
+
+  it("finds a video in the camera's directory", async () => {
+    const { uri } = createFile(Paths.cache, 'Camera/1.mov', content);
+
+    expect(await findUnsavedCapture('video', 0)).toEqual({ uri, fileName: '1.mov', mimeType: 'video/quicktime' });
+  });
+
+  it.each([
+    ['of another kind', '1.jpg', content, 0],
+    ['with only a header', '1.mp4', 'ftyp', 0],
+    ['from before the capture', '1.mp4', content, Infinity],
+  ])('ignores a file %s', async (_description, name, fileContent, startTime) => {
+    createFile(Paths.cache, `Camera/${name}`, fileContent);
+
+    expect(await findUnsavedCapture('video', startTime)).toBeNull();
+  });
+
+  it('replaces a truncated audio recording by an MP4 file', async () => {
+    const recording = createFile(Paths.cache, `${audioDirectoryName}/1.aac`, createTestAdts().subarray(0, -10));
+
+    const { uri, mimeType } = await findUnsavedCapture('audio', 0);
+
+    expect([mimeType, new File(uri).textSync().slice(4, 11), recording.exists]).toEqual([
+      'audio/mp4',
+      'ftypM4A',
+      false,
+    ]);
+  });
+
+  it('returns an audio recording that cannot be converted as it is', async () => {
+    const { uri } = createFile(Paths.cache, `${audioDirectoryName}/1.aac`, content);
+
+    expect(await findUnsavedCapture('audio', 0)).toMatchObject({ uri, mimeType: 'audio/aac' });
+  });
+});
+
 describe('mediaStore', () => {
-  async function sendRange(content, offsetBytes) {
+  async function sendRange(content, offsetBytes, isDetached = true) {
     createFile(dataDirectory, 'upload.bin', content);
     handleUpload.mockResolvedValue({ status: 409, body: 'conflict', headers: {} });
     const request = {
@@ -98,6 +141,7 @@ describe('mediaStore', () => {
       path: 'upload.bin',
       offsetBytes,
       totalBytes: content.length,
+      isDetached,
       onDetach: jest.fn(),
     };
     return { ...request, response: await mediaStore.sendRange(request), upload: handleUpload.mock.calls[0][0] };
@@ -111,12 +155,16 @@ describe('mediaStore', () => {
     });
   });
 
-  it('sends all of a large file on iOS, and one chunk on Android', async () => {
-    const { upload, onDetach } = await sendRange('x'.repeat(20_000_000), 0);
+  it('submits all remaining bytes of a detached transfer', async () => {
+    const { upload, onDetach } = await sendRange('x'.repeat(30_000_001), 1);
 
-    expect([upload.body.length, onDetach.mock.calls.length]).toEqual(
-      Platform.select({ ios: [20_000_000, 1], android: [2 ** 24, 0] }),
-    );
+    expect([upload.body.length, onDetach.mock.calls.length]).toEqual([30_000_000, 1]);
+  });
+
+  it('sends one chunk of any other transfer, outside the background session', async () => {
+    const { upload, onDetach } = await sendRange('x'.repeat(20_000_000), 0, false);
+
+    expect([upload.body.length, upload.sessionType, onDetach.mock.calls.length]).toEqual([2 ** 24, 'foreground', 0]);
   });
 
   it('returns an error status, and deletes the copy but not the file', async () => {

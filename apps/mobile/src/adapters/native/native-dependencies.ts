@@ -3,6 +3,7 @@ import type { AppDependencies } from '../app-dependencies';
 import { useAudioPlayback, useAudioRecorder } from './audio';
 import { createBackgroundTask } from './background-task';
 import { CameraView, QrScannerView } from './CameraViews';
+import { findUnsavedCapture } from './capture-files';
 import { compressor } from './compressor';
 import { prepareDirectories } from './directories';
 import { appLifecycle, clock, createNetwork, device, locator, permissions } from './device';
@@ -32,6 +33,7 @@ export function createNativeDependencies(): AppDependencies {
     fetch: (url, init) => fetch(url, init),
     filePicker,
     fileSystem,
+    findUnsavedCapture,
     haptics,
     incomingShare,
     linking,

@@ -7,10 +7,10 @@ import {
   type SharePayload,
 } from 'expo-sharing';
 import { Share } from 'react-native';
+import { UNKNOWN_MIME_TYPE } from '../../files/describe-capture-file';
 import type { IncomingShare } from '../files';
 import type { ShareSheet } from '../system-ui';
 import { deleteIfPresent, exportDirectory } from './directories';
-import { UNKNOWN_MIME_TYPE } from './file-picker';
 
 const isText = ({ shareType }: SharePayload): boolean => shareType === 'text' || shareType === 'url';
 

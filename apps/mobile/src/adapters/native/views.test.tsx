@@ -1,4 +1,5 @@
-import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import * as ExpoAudio from 'expo-audio';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { useAudioRecorder } from './audio';
@@ -21,12 +22,16 @@ jest.mock('expo-audio', () => {
   const mode = {};
   const recorder = {
     prepareToRecordAsync: async () => void (recorder.uri = 'file:///recording.m4a'),
-    record: () => expect(mode.allowsRecording).toBe(true),
+    record() {
+      if (!mode.allowsRecording) throw new Error('Recording not allowed on iOS');
+      recorder.isRecording = true;
+    },
     stop: jest.fn(),
   };
   return {
     RecordingPresets: {},
-    useAudioRecorder: () => recorder,
+    recorder,
+    useAudioRecorder: (options, emitStatus) => Object.assign(recorder, { options, emitStatus, isRecording: false }),
     setAudioModeAsync: async (changes) => Object.assign(mode, changes),
   };
 });
@@ -93,6 +98,28 @@ describe('useAudioRecorder', () => {
     recorder.stopRecording();
 
     expect(await recording).toMatchObject({ uri: 'file:///recording.m4a', mimeType: 'audio/mp4' });
+  });
+
+  it('records a format that needs no index at its end', () => {
+    renderHook(useAudioRecorder);
+
+    expect(ExpoAudio.recorder.options).toMatchObject({ extension: '.aac', android: { outputFormat: 'aac_adts' } });
+  });
+
+  it.each([
+    ['a call pauses it', (recorder) => (recorder.isRecording = false)],
+    ['it reports an error', (recorder) => recorder.emitStatus({ hasError: true })],
+    [
+      'the media services are reset',
+      (recorder) => Object.assign(recorder, { isRecording: false, uri: 'file:///2.m4a' }),
+    ],
+  ])('delivers what the recorder has written when %s', async (_event, interrupt) => {
+    const recording = renderHook(useAudioRecorder).result.current.recordAudio();
+    await waitFor(() => expect(ExpoAudio.recorder.isRecording).toBe(true));
+
+    interrupt(ExpoAudio.recorder);
+
+    expect(await recording).toMatchObject({ uri: 'file:///recording.m4a' });
   });
 });
 

@@ -35,6 +35,7 @@ function Recorder({ navigation, route, folder }: ScreenProps<'AudioRecorder'> & 
   const { recordAudio, stopRecording } = useAudioRecorder();
   const { getFields } = useNewMemoFields(route.params, folder);
   const { isCapturing, startCapture } = useCapture({
+    kind: 'audio',
     getFields,
     stopRecording,
     onSaved: (memoId) => navigation.replace('MemoEditor', { memoIds: [memoId] }),

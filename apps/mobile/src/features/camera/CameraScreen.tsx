@@ -77,7 +77,7 @@ function Camera({ navigation, route, folder, memoIds, onSaved }: CameraProps): R
   const [camera, setCamera] = useState<CameraHandle | null>(null);
   const { getPosition, getFields } = useNewMemoFields(route.params, folder, true);
   const stopRecording = useCallback(() => camera?.stopRecording(), [camera]);
-  const { isCapturing, startCapture } = useCapture({ getFields, stopRecording, onSaved });
+  const { isCapturing, startCapture } = useCapture({ kind: mode, getFields, stopRecording, onSaved });
   const isRecording = mode === 'video' && isCapturing;
   const otherMode = mode === 'photo' ? 'video' : 'photo';
   const isLandscape = width > height;

@@ -1,21 +1,13 @@
-import { splitFileName } from '@project-documentation/domain';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { formatISO } from 'date-fns/formatISO';
-import { lightFormat } from 'date-fns/lightFormat';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { SourceFile } from '../../adapters/files';
 import { createMutex } from '../../concurrency/mutex';
-import { requireFreeSpace } from '../../files/free-space';
 import { useDependencies } from '../../runtime/hooks';
 import { useAccount } from '../../runtime/runtime-context';
 import { useDialogs } from '../../ui';
-import { createFileMemo, type FileMemoInput } from '../../uploads/upload-actions';
+import { captureMemo, type CaptureRequest } from '../../uploads/captures';
 import { useDescribeCaptureError } from './use-describe-capture-error';
 
-const MIN_CAPTURE_BYTES = 10_000_000;
-
-interface CaptureOptions {
-  getFields: () => FileMemoInput;
+interface CaptureOptions extends Pick<CaptureRequest, 'kind' | 'getFields'> {
   /** Ends a running recording, so that it is saved. */
   stopRecording: () => void;
   onSaved: (memoId: string) => void;
@@ -23,17 +15,17 @@ interface CaptureOptions {
 
 interface Capture {
   isCapturing: boolean;
-  startCapture: (recordFile: () => Promise<SourceFile>) => void;
+  startCapture: (recordFile: CaptureRequest['recordFile']) => void;
 }
 
 /**
  * Runs captures one after the other and stores each as a memo. Leaving the screen or the app first stops a
  * recording and waits until it is stored.
  */
-export function useCapture({ getFields, stopRecording, onSaved }: CaptureOptions): Capture {
+export function useCapture({ kind, getFields, stopRecording, onSaved }: CaptureOptions): Capture {
   const navigation = useNavigation();
   const account = useAccount();
-  const { appLifecycle, clock, haptics } = useDependencies();
+  const { appLifecycle, haptics } = useDependencies();
   const { showFailure } = useDialogs();
   const describeCaptureError = useDescribeCaptureError();
   const [runExclusively] = useState(createMutex);
@@ -52,16 +44,8 @@ export function useCapture({ getFields, stopRecording, onSaved }: CaptureOptions
     [appLifecycle],
   );
 
-  async function captureMemo(recordFile: () => Promise<SourceFile>): Promise<void> {
-    await requireFreeSpace(account, MIN_CAPTURE_BYTES);
-    const startTime = clock.getTime();
-    const file = await recordFile();
-    const fileName = `${lightFormat(startTime, 'yyyy-MM-dd_HH-mm-ss')}.${splitFileName(file.fileName).extension}`;
-    const memoId = await createFileMemo(
-      account,
-      { ...file, fileName },
-      { ...getFields(), capturedAt: formatISO(startTime) },
-    );
+  async function runCapture(recordFile: CaptureRequest['recordFile']): Promise<void> {
+    const memoId = await captureMemo(account, { kind, getFields, recordFile });
     if (!isLeaving.current) onSaved(memoId);
   }
 
@@ -70,7 +54,7 @@ export function useCapture({ getFields, stopRecording, onSaved }: CaptureOptions
     startCapture(recordFile) {
       haptics.play('capture');
       setPendingCount((count) => count + 1);
-      runExclusively(() => captureMemo(recordFile))
+      runExclusively(() => runCapture(recordFile))
         .catch((error: unknown) => {
           haptics.play('error');
           showFailure(describeCaptureError(error));

@@ -67,12 +67,14 @@ export function RejectedItem({ item }: { item: UploadItem }): ReactNode {
 export function SaveToFolderSheet({ memoIds, onClose }: { memoIds: string[]; onClose: () => void }): ReactNode {
   const { t } = useTranslation('uploads');
   const account = useAccount();
-  const { runAction, showSuccess } = useDialogs();
+  const { runAction, showSuccess, showWarning } = useDialogs();
 
   async function saveToFolder(folder: Folder): Promise<void> {
     onClose();
-    for (const memoId of memoIds) await saveRejectedChangesToFolder(account, memoId, folder);
-    showSuccess(t('savedToFolder', { name: folder.name }));
+    const outcomes = [];
+    for (const memoId of memoIds) outcomes.push(await saveRejectedChangesToFolder(account, memoId, folder));
+    if (outcomes.includes('signaturesOnly')) showWarning(t('savedSignaturesOnly', { name: folder.name }));
+    else showSuccess(t('savedToFolder', { name: folder.name }));
   }
 
   return (
