@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 const SCHEME = 'projectdocs';
 const PRIMARY_COLOR = '#12469B';
 const WIDGET_NAME = 'QuickAccess';
+const PUSH_CHANNEL_ID = 'messages';
 
 const APP_NAME = 'Project Documentation';
 const MAX_SHARED_FILE_COUNT = 100;
@@ -49,7 +50,6 @@ const config: ExpoConfig = {
   android: {
     package: identifier,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PRIMARY_COLOR },
-    allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // The template and libraries add these. The app uses the system pickers and its own directories.
     blockedPermissions: [
@@ -61,6 +61,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/with-background-uploads.js',
+    './plugins/with-backup-disabled.js',
     'expo-camera',
     'expo-image-picker',
     ['expo-audio', { enableBackgroundPlayback: false }],
@@ -69,7 +70,10 @@ const config: ExpoConfig = {
       'expo-location',
       { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: PRIMARY_COLOR, defaultChannel: PUSH_CHANNEL_ID },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: PRIMARY_COLOR }],
     [

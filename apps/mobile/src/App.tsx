@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { InterruptedImport } from './features/import/InterruptedImport';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { AppNavigation } from './navigation/AppNavigation';
+import { AppErrorBoundary } from './runtime/AppErrorBoundary';
 import type { AppRuntime } from './runtime/runtime';
 import { RuntimeProvider } from './runtime/RuntimeProvider';
 import { DialogProvider } from './ui';
@@ -15,15 +16,17 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
-          <RuntimeProvider runtime={runtime}>
-            <LanguageProvider>
-              <DialogProvider>
-                <StatusBar />
-                <AppNavigation />
-                <InterruptedImport />
-              </DialogProvider>
-            </LanguageProvider>
-          </RuntimeProvider>
+          <AppErrorBoundary runtime={runtime}>
+            <RuntimeProvider runtime={runtime}>
+              <LanguageProvider>
+                <DialogProvider>
+                  <StatusBar />
+                  <AppNavigation />
+                  <InterruptedImport />
+                </DialogProvider>
+              </LanguageProvider>
+            </RuntimeProvider>
+          </AppErrorBoundary>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -2,20 +2,24 @@ import { palettes } from '@project-documentation/design-tokens';
 import { APP_SCHEME } from '@project-documentation/domain';
 import { execFileSync } from 'node:child_process';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { WIDGET_NAME } from '../src/adapters/native/widget-name';
+import { PUSH_CHANNEL_ID, WIDGET_NAME } from '../src/adapters/native/native-names';
 
 let config;
 let infoPlist;
 let manifest;
 
-// Runs every config plugin, and returns the native files that a build would get.
-beforeAll(() => {
+function runJsonCommand(command) {
   const options = {
     cwd: new URL('..', import.meta.url),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: 'pipe',
   };
-  config = JSON.parse(execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], options));
+  return JSON.parse(execFileSync('npx', [...command.split(' '), '--json'], options));
+}
+
+// Runs every config plugin, and returns the native files that a build would get.
+beforeAll(() => {
+  config = runJsonCommand('expo config --type introspect');
   infoPlist = config._internal.modResults.ios.infoPlist;
   manifest = config._internal.modResults.android.manifest.manifest;
 }, 120_000);
@@ -72,8 +76,28 @@ describe('AndroidManifest.xml', () => {
   });
 
   it('keeps project files out of cloud backups', () => {
-    expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+    expect(manifest.application[0].$).toMatchObject({
+      'android:allowBackup': 'false',
+      'tools:replace': 'android:allowBackup',
+    });
   });
+
+  it('shows pushes in the channel that the app creates', () => {
+    const entry = manifest.application[0]['meta-data'].find(
+      (item) => getName(item) === 'default_notification_channel_id',
+    );
+
+    expect(entry.$['android:value']).toBe(PUSH_CHANNEL_ID);
+  });
+});
+
+// Through Glance, expo-widgets adds work-runtime-ktx 2.7, whose classes the other library's work-runtime 2.8 repeats.
+it('links only one widget library on Android, because Gradle refuses their duplicate classes', () => {
+  const { modules } = runJsonCommand('expo-modules-autolinking resolve --platform android');
+  const packageNames = modules.map(({ packageName }) => packageName);
+
+  expect(packageNames).toContain('expo-camera');
+  expect(packageNames).not.toContain('expo-widgets');
 });
 
 it("repeats the app's scheme, colour and widget name correctly", () => {

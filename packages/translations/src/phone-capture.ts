@@ -3,6 +3,10 @@ import { defineTranslations } from './define-translations';
 export const captureTranslations = defineTranslations({
   en: {
     deviceFull: 'This phone has no free space left. Free some space and try again.',
+    appFailure: {
+      title: 'Something went wrong',
+      message: 'What you have saved is still on this phone. If this happens again, check that it has free space.',
+    },
     noFolderTitle: 'You cannot add memos here',
     noFolderMessage: 'The folder is archived, was removed, or is not shared with you for editing.',
     permissions: {
@@ -18,6 +22,8 @@ export const captureTranslations = defineTranslations({
       },
     },
     camera: {
+      unavailableTitle: 'The camera did not start',
+      unavailableMessage: 'Close other apps that use the camera, and try again.',
       takePhoto: 'Take photo',
       startRecording: 'Start recording',
       stopRecording: 'Stop recording',
@@ -62,6 +68,11 @@ export const captureTranslations = defineTranslations({
   },
   de: {
     deviceFull: 'Der Speicher dieses Geräts ist voll. Schaffen Sie Platz und versuchen Sie es erneut.',
+    appFailure: {
+      title: 'Etwas ist schiefgelaufen',
+      message:
+        'Was Sie gespeichert haben, ist noch auf diesem Gerät. Wenn das erneut passiert, prüfen Sie den freien Speicher.',
+    },
     noFolderTitle: 'Hier können Sie keine Memos anlegen',
     noFolderMessage: 'Der Ordner ist archiviert, wurde entfernt oder ist für Sie nicht zum Bearbeiten freigegeben.',
     permissions: {
@@ -77,6 +88,8 @@ export const captureTranslations = defineTranslations({
       },
     },
     camera: {
+      unavailableTitle: 'Die Kamera ist nicht gestartet',
+      unavailableMessage: 'Schließen Sie andere Apps, die die Kamera nutzen, und versuchen Sie es erneut.',
       takePhoto: 'Foto aufnehmen',
       startRecording: 'Aufnahme starten',
       stopRecording: 'Aufnahme beenden',

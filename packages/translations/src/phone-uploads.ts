@@ -47,6 +47,7 @@ export const uploadTranslations = defineTranslations({
     discardTitle: 'Discard "{{name}}"?',
     discardMessage: 'This exists only on this phone and cannot be restored.',
     notifications: {
+      channels: { messages: 'Mentions and comments', uploads: 'Upload problems' },
       progress: { title: 'Uploading', body: 'Files left: {{fileCount}}' },
       failed: { title: 'An upload failed', body: 'The file is still on this phone. Open Uploads to try again.' },
       interrupted: { title: 'Uploads are waiting', body: 'Open the app to send the remaining files.' },
@@ -108,6 +109,7 @@ export const uploadTranslations = defineTranslations({
     discardTitle: '„{{name}}“ verwerfen?',
     discardMessage: 'Das gibt es nur auf diesem Gerät. Es lässt sich nicht wiederherstellen.',
     notifications: {
+      channels: { messages: 'Erwähnungen und Kommentare', uploads: 'Probleme beim Hochladen' },
       progress: { title: 'Wird hochgeladen', body: 'Verbleibende Dateien: {{fileCount}}' },
       failed: {
         title: 'Ein Upload ist fehlgeschlagen',

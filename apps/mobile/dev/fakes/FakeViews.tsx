@@ -1,5 +1,5 @@
 import { palettes, radii, spacing } from '@project-documentation/design-tokens';
-import { useImperativeHandle, useState, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 import type { AudioRecorder, CameraMode, CameraViewProps, QrScannerViewProps } from '../../src/adapters/capture';
 import type { SourceFile } from '../../src/adapters/files';
@@ -14,13 +14,21 @@ export function createFakeRecorder(recordFile: () => Promise<SourceFile>): Audio
   };
 }
 
+export interface FakeCamera {
+  isAvailable: boolean;
+  startCount: number;
+}
+
 export function createFakeCameraView(
+  camera: FakeCamera,
   recordFile: (mode: CameraMode) => Promise<SourceFile>,
 ): ComponentType<CameraViewProps> {
   const { recordAudio: recordVideo, stopRecording } = createFakeRecorder(() => recordFile('video'));
   const handle = { takePhoto: () => recordFile('photo'), recordVideo, stopRecording };
-  return function FakeCameraView({ ref, style }) {
+  return function FakeCameraView({ ref, onStartFailure, style }) {
     useImperativeHandle(ref, () => handle, []);
+    const startCamera = useEffectEvent(() => (camera.isAvailable ? camera.startCount++ : onStartFailure()));
+    useEffect(() => void startCamera(), []);
     return (
       <View style={[styles.surface, style]}>
         <Text style={styles.text}>Fake camera: the shutter asks for a file.</Text>

@@ -19,6 +19,7 @@ import {
   FakeQrScannerView,
   FakeVideoPlayer,
   useFakeAudioPlayback,
+  type FakeCamera,
 } from './FakeViews';
 
 export type FileOrigin = 'photo' | 'video' | 'audio' | 'media' | 'documents';
@@ -35,6 +36,7 @@ interface FakeAppOptions extends FakeDeviceOptions, Pick<AppDependencies, 'Docum
 }
 
 export interface FakeAppDependencies extends FakeCoreDependencies, Omit<AppDependencies, keyof CoreDependencies> {
+  camera: FakeCamera;
   clipboard: Clipboard & { text: string | null };
   filePicker: FilePicker & { undeliveredMedia: SourceFile[] };
   incomingShare: IncomingShare & { content: SharedContent | null };
@@ -59,8 +61,10 @@ export function createFakeAppDependencies(options: FakeAppOptions): FakeAppDepen
   }
 
   const audioRecorder = createFakeRecorder(() => recordFile('audio'));
+  const camera = { isAvailable: true, startCount: 0 };
   const fakes: FakeAppDependencies = {
     ...core,
+    camera,
     clipboard: { text: null, copyText: (text) => assignAsync(fakes.clipboard, { text }) },
     filePicker: {
       pickMedia: () => pickFiles('media'),
@@ -99,7 +103,7 @@ export function createFakeAppDependencies(options: FakeAppOptions): FakeAppDepen
     },
     useAudioPlayback: useFakeAudioPlayback,
     useAudioRecorder: () => audioRecorder,
-    CameraView: createFakeCameraView(recordFile),
+    CameraView: createFakeCameraView(camera, recordFile),
     DateTimePicker: FakeDateTimePicker,
     DocumentView: options.DocumentView,
     QrScannerView: FakeQrScannerView,

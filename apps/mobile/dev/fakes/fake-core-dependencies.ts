@@ -5,13 +5,13 @@ import type { CoreDependencies } from '../../src/adapters/app-dependencies';
 import type { BackgroundTask, BackgroundTaskStatus } from '../../src/adapters/background-task';
 import type { AppLifecycle, PermissionName, Permissions, PermissionState } from '../../src/adapters/device';
 import type { LocalNotification, Notifications } from '../../src/adapters/notifications';
-import type { KeyValueStorage } from '../../src/adapters/storage';
 import type { Widgets, WidgetSnapshot } from '../../src/adapters/widgets';
 import { createEmitter } from './emitter';
 import { createFakeClock, type FakeClock } from './fake-clock';
 import { createFakeFileSystem, type Bytes, type FakeFileSystem } from './fake-file-system';
 import { createFakeMediaStore, type FakeMediaStore, type PhonePlatform } from './fake-media-store';
 import { createFakeNetwork, type FakeNetwork, type Transport } from './fake-network';
+import { createMemoryStorage } from './memory-storage';
 import { createWasmSqlite } from './wasm-sqlite';
 
 export interface FakeDeviceOptions extends Transport {
@@ -48,15 +48,6 @@ function createId(): string {
   return bytesToHex(randomBytes(16)).replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12})/, '$1-$2-4$3-8$4-$5');
 }
 
-function createMemoryStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: (key) => Promise.resolve(values.get(key) ?? null),
-    setItem: (key, value) => Promise.resolve(void values.set(key, value)),
-    removeItem: (key) => Promise.resolve(void values.delete(key)),
-  };
-}
-
 function createFakeAppLifecycle(): FakeCoreDependencies['appLifecycle'] {
   const changes = createEmitter<boolean>();
   let isInForeground = true;
@@ -87,6 +78,7 @@ function createFakeNotifications(platform: PhonePlatform): FakeCoreDependencies[
     shown: [],
     launchData: null,
     tap: taps.emit,
+    configureChannels: () => Promise.resolve(),
     getPushRegistration: () => Promise.resolve({ platform, token: notifications.pushToken }),
     subscribeToPushToken: createEmitter<PushRegistration>().subscribe,
     show: (notification) => assignAsync(notifications, { shown: [...notifications.shown, notification] }),

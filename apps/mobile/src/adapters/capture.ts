@@ -20,6 +20,8 @@ export interface CameraViewProps {
   isTorchOn: boolean;
   /** From 0 (none) to 1 (the camera's maximum). */
   zoom: number;
+  /** The camera did not start, for example because another app uses it. */
+  onStartFailure: () => void;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -32,6 +32,6 @@ export interface Permissions {
 }
 
 export interface Locator {
-  /** Never prompts. Null without permission, with location services off, or without a fix. */
+  /** Never prompts. Null without permission, with location services off, or without a precise fix. */
   getPosition: () => Promise<Position | null>;
 }

@@ -11,6 +11,8 @@ export interface LocalNotification {
 }
 
 export interface Notifications {
+  /** Creates or renames the categories that Android lists in its settings. */
+  configureChannels: (names: Record<'messages' | 'uploads', string>) => Promise<void>;
   /** Throws when the push service cannot be reached or the build has no push credentials. */
   getPushRegistration: () => Promise<PushRegistration>;
   subscribeToPushToken: Subscribe<PushRegistration>;

@@ -48,6 +48,15 @@ describe('cached session', () => {
     expect(await phone.account.client.request(routes.getCurrentUser)).toMatchObject({ id: member.id });
   });
 
+  it('asks for a new sign-in when the keychain has lost the tokens, as after a move to another phone', async () => {
+    const { phone } = await createPhoneScenario();
+    await phone.device.secureStorage.removeItem('tokens');
+
+    await phone.restart();
+
+    await expect.poll(() => phone.account).toBeNull();
+  });
+
   it('signs out when the device is revoked', async () => {
     const { member, phone } = await createPhoneScenario();
     const [{ id }] = await fetchPhoneSessions(member);

@@ -92,7 +92,7 @@ const Paths = {
   document: new Directory(rootPath, 'Documents'),
   cache: new Directory(rootPath, 'Caches'),
   join: joinUris,
-  basename: path.basename,
+  basename: (uri) => path.basename(toPath(uri)),
   info: (uri) => ({ exists: Boolean(getStats(uri)), isDirectory: getStats(uri)?.isDirectory() ?? null }),
 };
 Paths.cache.create();

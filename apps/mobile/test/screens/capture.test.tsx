@@ -1,10 +1,12 @@
 import { routes } from '@project-documentation/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { http, passthrough } from 'msw';
 import { setupServer } from 'msw/native';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
+import { App } from '../../src/App';
 import { createComment } from '../../src/outbox/memo-actions';
 import { buildAppLink } from '../../src/runtime/app-links';
+import { createRuntime } from '../../src/runtime/runtime';
 import { RETRY_DELAYS_MS } from '../../src/uploads/upload-jobs';
 import { createProblemResponse } from '../faulty-transport';
 import { createSourceFile, getUploadJob, goOffline, goOnline, listCards, recordFile } from '../phone-scenario';
@@ -31,6 +33,14 @@ async function openFolder(device = createTestDevice()) {
 async function takePhotos(count) {
   for (let index = 0; index < count; index++) await pressButton('Take photo');
   await screen.findByText(`${count} saved`);
+}
+
+const portraitWindow = Dimensions.get('window');
+beforeEach(() => Dimensions.set({ window: portraitWindow }));
+
+function rotateWindow() {
+  const { width, height } = portraitWindow;
+  act(() => Dimensions.set({ window: { ...portraitWindow, width: height, height: width } }));
 }
 
 async function saveEditor() {
@@ -225,6 +235,31 @@ describe('recording', () => {
     await waitForMemos([{ kind: 'photo', title: 'photo' }]);
   });
 
+  it('explains a camera that does not start, and starts it on Retry', async () => {
+    const { device } = await openFolder();
+    device.camera.isAvailable = false;
+    await pressButton('Camera');
+    await screen.findByText('The camera did not start');
+
+    device.camera.isAvailable = true;
+    await pressButton('Retry');
+
+    await takePhotos(1);
+  });
+
+  it.each([
+    ['restarts', 'before', [], 2],
+    ['keeps', 'during', ['Start recording'], 1],
+  ])('%s the camera when the phone is turned %s a video', async (_effect, _time, buttons, startCount) => {
+    const { device } = await openFolder();
+    await pressButtons('Add', 'Video', ...buttons);
+    await screen.findByRole('button', { name: /recording/, disabled: false });
+
+    rotateWindow();
+
+    expect(device.camera.startCount).toBe(startCount);
+  });
+
   it('names a full device as the cause before it takes a photo', async () => {
     const { phone, device } = await openFolder();
     device.fileSystem.freeBytes = 1_000_000;
@@ -233,6 +268,19 @@ describe('recording', () => {
 
     await screen.findByText(/no free space left/);
     expect(await listCards(phone)).toEqual([]);
+  });
+});
+
+describe('app start', () => {
+  it('offers Retry instead of terminating when the storage cannot be opened', async () => {
+    const device = createTestDevice();
+    jest.spyOn(device.preferences, 'getItem').mockRejectedValueOnce(new Error('database or disk is full'));
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+    render(<App runtime={createRuntime(device, '')} />);
+
+    await pressButton('Retry');
+
+    await screen.findByRole('button', { name: 'Sign in' });
   });
 });
 

@@ -28,7 +28,7 @@ function createCameraHandle(camera: ExpoCameraView): CameraHandle {
   };
 }
 
-export function CameraView({ ref, mode, isTorchOn, zoom, style }: CameraViewProps): ReactNode {
+export function CameraView({ ref, mode, isTorchOn, zoom, onStartFailure, style }: CameraViewProps): ReactNode {
   // The automatic screen lock would end a recording.
   useKeepAwake();
   const [camera, setCamera] = useState<ExpoCameraView | null>(null);
@@ -49,6 +49,7 @@ export function CameraView({ ref, mode, isTorchOn, zoom, style }: CameraViewProp
       videoQuality="1080p"
       videoBitrate={VIDEO_BITS_PER_SECOND}
       responsiveOrientationWhenOrientationLocked
+      onMountError={onStartFailure}
       onCameraReady={() => setIsReady(true)}
       style={style}
     />

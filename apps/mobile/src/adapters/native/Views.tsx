@@ -38,13 +38,15 @@ export function VideoPlayer({ source, accessibilityLabel, style }: VideoPlayerPr
 }
 
 export function DocumentView({ ref, onMessage, style }: DocumentViewProps): ReactNode {
-  const [assets] = useAssets(editorPage);
+  // Android copies the page out of the app's package, which fails on a full device.
+  const [assets, error] = useAssets(editorPage);
   const webViewRef = useRef<WebView>(null);
   const [processNumber, setProcessNumber] = useState(0);
   useImperativeHandle(ref, () => ({ postMessage: (message) => webViewRef.current?.postMessage(message) }), []);
   // The system kills a WebView's process under memory pressure. On Android that view cannot be used again.
   const replaceView = (): void => setProcessNumber((number) => number + 1);
 
+  if (error) throw error;
   const uri = assets?.[0]?.localUri;
   if (!uri) return null;
   return (

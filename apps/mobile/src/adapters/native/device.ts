@@ -1,16 +1,16 @@
-import { PermissionStatus, type PermissionResponse } from 'expo';
-import { Camera } from 'expo-camera';
 import { modelName } from 'expo-device';
 import { getLocales } from 'expo-localization';
 import * as Location from 'expo-location';
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType, type NetworkState } from 'expo-network';
-import * as ExpoNotifications from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
 import type { Clock } from '../clock';
-import type { AppLifecycle, ConnectionType, Device, Locator, Network, PermissionName, Permissions } from '../device';
+import type { AppLifecycle, ConnectionType, Device, Locator, Network } from '../device';
 
 const MAX_POSITION_AGE_MS = 60_000;
-const MAX_POSITION_ERROR_METERS = 100;
+const MAX_CACHED_POSITION_ERROR_METERS = 100;
+
+/** A fix from a cell tower, or with only "approximate location" allowed, is kilometres off. */
+const MAX_POSITION_ERROR_METERS = 300;
 
 export const clock: Clock = {
   getTime: Date.now,
@@ -61,36 +61,22 @@ export function createNetwork(): Network {
   };
 }
 
-const PERMISSION_FUNCTIONS: Record<PermissionName, Record<'get' | 'request', () => Promise<PermissionResponse>>> = {
-  camera: { get: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
-  microphone: { get: Camera.getMicrophonePermissionsAsync, request: Camera.requestMicrophonePermissionsAsync },
-  location: { get: Location.getForegroundPermissionsAsync, request: Location.requestForegroundPermissionsAsync },
-  notifications: { get: ExpoNotifications.getPermissionsAsync, request: ExpoNotifications.requestPermissionsAsync },
-};
-
-export const permissions: Permissions = {
-  async getState(name) {
-    const { status, canAskAgain } = await PERMISSION_FUNCTIONS[name].get();
-    // Android 13 reports notifications as denied before the first prompt.
-    return name === 'notifications' && status === PermissionStatus.DENIED && canAskAgain ? 'undetermined' : status;
-  },
-  request: async (name) => (await PERMISSION_FUNCTIONS[name].request()).status,
-};
-
 export const locator: Locator = {
   async getPosition() {
     try {
       const { coords } =
         (await Location.getLastKnownPositionAsync({
           maxAge: MAX_POSITION_AGE_MS,
-          requiredAccuracy: MAX_POSITION_ERROR_METERS,
+          requiredAccuracy: MAX_CACHED_POSITION_ERROR_METERS,
         })) ??
         // Below High, Android does not use GPS, so it finds no position without a network.
         (await Location.getCurrentPositionAsync({
           accuracy: Location.Accuracy.High,
           mayShowUserSettingsDialog: false,
         }));
-      return { lat: coords.latitude, lng: coords.longitude };
+      return (coords.accuracy ?? 0) > MAX_POSITION_ERROR_METERS
+        ? null
+        : { lat: coords.latitude, lng: coords.longitude };
     } catch {
       // Both functions reject without the permission, and with location services off.
       return null;

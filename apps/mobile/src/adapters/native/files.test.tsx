@@ -1,5 +1,5 @@
 import { File, handleUpload, Paths } from 'expo-file-system';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
@@ -30,7 +30,7 @@ jest.mock('react-native-blob-util', () => ({
 jest.mock('react-native-compressor', () => {
   const readDuration = (uri) => Number(new (require('expo-file-system').File)(uri).textSync());
   return {
-    Video: { compress: jest.fn() },
+    Video: { compress: jest.fn(), cancelCompression: jest.fn() },
     getVideoMetaData: (uri) => new Promise((resolve) => readDuration(uri) && resolve({ duration: readDuration(uri) })),
     createVideoThumbnail: async (uri) =>
       readDuration(uri) ? { path: '/missing/thumbnail.jpeg' } : Promise.reject(new Error('no track')),
@@ -40,6 +40,7 @@ jest.mock('react-native-compressor', () => {
 const rootDirectory = Paths.cache.parentDirectory;
 
 beforeEach(() => jest.clearAllMocks());
+afterEach(() => Paths.cache.list().forEach((entry) => entry.delete()));
 afterAll(() => rootDirectory.delete());
 
 function createFile(directory, name, content = 'content') {
@@ -94,8 +95,6 @@ describe('fileSystem', () => {
 describe('findUnsavedCapture', () => {
   const audioDirectoryName = Platform.select({ ios: 'ExpoAudio', android: 'Audio' });
   const content = 'x'.repeat(10_000);
-
-  beforeEach(() => Paths.cache.list().forEach((entry) => entry.delete()));
 
   it("finds a video in the camera's directory", async () => {
     const { uri } = createFile(Paths.cache, 'Camera/1.mov', content);
@@ -196,6 +195,20 @@ describe('compressor', () => {
     await expect(compressVideo(outputContent)).rejects.toThrow();
   });
 
+  it('cancels an encoder that makes no progress, and only then starts the next', async () => {
+    jest.useFakeTimers();
+    Video.compress.mockReturnValueOnce(new Promise(() => undefined));
+    const results = Promise.allSettled([compressVideo('60'), compressVideo('60')]);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+    jest.useRealTimers();
+
+    expect(await results).toMatchObject([{ status: 'rejected' }, { status: 'fulfilled' }]);
+    expect(Video.cancelCompression.mock.invocationCallOrder[0]).toBeLessThan(
+      Video.compress.mock.invocationCallOrder[1],
+    );
+  });
+
   it('leaves the input in place when the module returns it unchanged', async () => {
     const input = createFile(dataDirectory, 'small.mp4', '60');
     Video.compress.mockResolvedValue(input.uri);
@@ -218,6 +231,18 @@ describe('filePicker', () => {
   });
 });
 
+describe('takeUndeliveredMedia', () => {
+  it.each([
+    ['nothing', null, []],
+    ['an error', { code: 'E_FAILED', message: 'failed' }, []],
+    ['a photo', { assets: [{ uri: 'file:///1.jpeg', fileName: null }] }, [{ fileName: '1.jpeg' }]],
+  ])('reads a pending result that holds %s', async (_description, result, expectedFiles) => {
+    getPendingResultAsync.mockResolvedValue(result);
+
+    expect(await filePicker.takeUndeliveredMedia()).toMatchObject(expectedFiles);
+  });
+});
+
 describe('sharing', () => {
   it('returns a shared link as text without requesting it', async () => {
     Sharing.getSharedPayloads.mockReturnValue([{ shareType: 'url', value: 'https://example.com' }]);
@@ -226,20 +251,35 @@ describe('sharing', () => {
     expect(Sharing.getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
   });
 
-  it("gives Android's copy of a shared file a URI that importFile recognizes", async () => {
-    const payload = {
-      shareType: 'file',
-      contentUri: 'file:/cache/a%20b.pdf',
-      originalName: 'a b.pdf',
-      contentMimeType: 'application/pdf',
-    };
-    Sharing.getSharedPayloads.mockReturnValue([payload]);
-    Sharing.getResolvedSharedPayloadsAsync.mockResolvedValue([payload]);
+  if (Platform.OS === 'android') {
+    it.each([
+      ['file', 'application/pdf'],
+      ['text', 'text/csv'],
+    ])('copies a shared file with shareType %s and mimeType %s', async (shareType, mimeType) => {
+      Sharing.getSharedPayloads.mockReturnValue([{ shareType, mimeType, value: 'content://downloads/1' }]);
+      Sharing.getResolvedSharedPayloadsAsync.mockResolvedValue([
+        { shareType, contentUri: 'file:/cache/a%20b', originalName: 'a b', contentMimeType: mimeType },
+      ]);
 
-    expect((await incomingShare.getContent()).files).toEqual([
-      { uri: 'file:///cache/a%20b.pdf', fileName: 'a b.pdf', mimeType: 'application/pdf' },
-    ]);
-  });
+      expect(await incomingShare.getContent()).toEqual({
+        texts: [],
+        files: [{ uri: 'file:///cache/a%20b', fileName: 'a b', mimeType }],
+      });
+    });
+  } else {
+    it('returns a file that was shared together with a link, also offline', async () => {
+      Sharing.getSharedPayloads.mockReturnValue([
+        { shareType: 'url', value: 'https://example.com' },
+        { shareType: 'file', mimeType: 'application/pdf', value: 'file:///group/a%20b.pdf' },
+      ]);
+      Sharing.getResolvedSharedPayloadsAsync.mockRejectedValue(new Error('The Internet connection is offline'));
+
+      expect(await incomingShare.getContent()).toEqual({
+        texts: ['https://example.com'],
+        files: [{ uri: 'file:///group/a%20b.pdf', fileName: 'a b.pdf', mimeType: 'application/pdf' }],
+      });
+    });
+  }
 
   it('offers a file under its name, which cannot leave the export directory', async () => {
     const { uri } = createFile(dataDirectory, 'version.pdf');

@@ -2,6 +2,9 @@ import type { PushRegistration } from '@project-documentation/domain';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Notifications } from '../notifications';
+import { PUSH_CHANNEL_ID } from './native-names';
+
+const UPLOAD_CHANNEL_ID = 'uploads';
 
 function toRegistration({ data }: ExpoNotifications.DevicePushToken): PushRegistration {
   return { platform: Platform.OS === 'ios' ? 'ios' : 'android', token: String(data) };
@@ -19,6 +22,13 @@ export function createNotifications(): Notifications {
   });
 
   return {
+    async configureChannels(names) {
+      if (Platform.OS !== 'android') return;
+      // FCM's own fallback channel is named "Miscellaneous" and shows no banner.
+      const importance = ExpoNotifications.AndroidImportance.HIGH;
+      await ExpoNotifications.setNotificationChannelAsync(PUSH_CHANNEL_ID, { name: names.messages, importance });
+      await ExpoNotifications.setNotificationChannelAsync(UPLOAD_CHANNEL_ID, { name: names.uploads, importance });
+    },
     // This is the APNs or FCM token itself. Expo's push relay is not used.
     getPushRegistration: async () => toRegistration(await ExpoNotifications.getDevicePushTokenAsync()),
     subscribeToPushToken(listener) {
@@ -30,7 +40,7 @@ export function createNotifications(): Notifications {
       await ExpoNotifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, data: { url } },
-        trigger: null,
+        trigger: { channelId: UPLOAD_CHANNEL_ID },
       });
     },
     dismissAll: ExpoNotifications.dismissAllNotificationsAsync,

@@ -6,33 +6,43 @@ import {
   shareAsync,
   type SharePayload,
 } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { UNKNOWN_MIME_TYPE } from '../../files/describe-capture-file';
-import type { IncomingShare } from '../files';
+import type { IncomingShare, SourceFile } from '../files';
 import type { ShareSheet } from '../system-ui';
 import { deleteIfPresent, exportDirectory } from './directories';
 
-const isText = ({ shareType }: SharePayload): boolean => shareType === 'text' || shareType === 'url';
+/** Android gives a CSV or XML file the type `text`, with its URI as the value. */
+function isFile({ shareType, value }: SharePayload): boolean {
+  return shareType !== 'url' && (shareType !== 'text' || /^content:\/\/\S+$/.test(value));
+}
+
+/** The share extension has already copied them. Resolving would request a URL that was shared with them. */
+function listIosFiles(payloads: SharePayload[]): SourceFile[] {
+  return payloads.map(({ value, mimeType }) => ({
+    uri: value,
+    fileName: Paths.basename(value),
+    mimeType: mimeType ?? UNKNOWN_MIME_TYPE,
+  }));
+}
+
+async function copyAndroidFiles(): Promise<SourceFile[]> {
+  return (await getResolvedSharedPayloadsAsync()).flatMap(({ contentUri, originalName, contentMimeType }) => {
+    if (!contentUri) return [];
+    // The module writes `file:/path`.
+    const uri = contentUri.replace(/^file:\/+/, 'file:///');
+    return { uri, fileName: originalName ?? Paths.basename(uri), mimeType: contentMimeType ?? UNKNOWN_MIME_TYPE };
+  });
+}
 
 export const incomingShare: IncomingShare = {
   async getContent() {
     const payloads = getSharedPayloads();
     if (payloads.length === 0) return null;
-    // Resolving copies the files. It would also request a shared URL, which fails without a connection.
-    const resolvedPayloads = payloads.every(isText) ? [] : await getResolvedSharedPayloadsAsync();
-    return {
-      texts: payloads.filter(isText).map(({ value }) => value),
-      files: resolvedPayloads.flatMap((payload) => {
-        if (isText(payload) || !payload.contentUri) return [];
-        // Android writes `file:/path`.
-        const uri = payload.contentUri.replace(/^file:\/+/, 'file:///');
-        return {
-          uri,
-          fileName: payload.originalName ?? Paths.basename(uri),
-          mimeType: payload.contentMimeType ?? UNKNOWN_MIME_TYPE,
-        };
-      }),
-    };
+    const filePayloads = payloads.filter(isFile);
+    const texts = payloads.filter((payload) => !isFile(payload)).map(({ value }) => value);
+    if (filePayloads.length === 0) return { texts, files: [] };
+    return { texts, files: Platform.OS === 'ios' ? listIosFiles(filePayloads) : await copyAndroidFiles() };
   },
   clear: clearSharedPayloads,
 };

@@ -1,13 +1,14 @@
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import * as ExpoAudio from 'expo-audio';
 import { createRef } from 'react';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 import { useAudioRecorder } from './audio';
 import { CameraView } from './CameraViews';
 import { DateTimePicker, DocumentView } from './Views';
 import { createWidgets } from './widgets';
 
 const mockDrawnWidgets = [];
+const mockWidgetEnvironment = { widgetFamily: 'systemMedium' };
 
 jest.mock('./storage', () => ({ preferences: { setItem: jest.fn() } }));
 jest.mock('@expo/ui/community/datetime-picker', () => ({ DateTimePicker: 'DateTimePicker' }));
@@ -48,9 +49,7 @@ jest.mock('expo-widgets', () => {
   return {
     createWidget: (_name, layout) => ({
       updateSnapshot: (props) =>
-        mockDrawnWidgets.push(
-          require('node:vm').runInNewContext(`(${layout})`, scope)(props, { widgetFamily: 'systemMedium' }),
-        ),
+        mockDrawnWidgets.push(require('node:vm').runInNewContext(`(${layout})`, scope)(props, mockWidgetEnvironment)),
     }),
   };
 });
@@ -146,12 +145,28 @@ describe('DateTimePicker', () => {
 });
 
 describe('widgets', () => {
-  it("draws the camera's link and the favourites", async () => {
+  const widgets = createWidgets();
+
+  async function drawWidget({ fontScale = 1, widgetRenderingMode = 'fullColor' } = {}) {
+    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+    Object.assign(mockWidgetEnvironment, { widgetRenderingMode });
     const capture = { title: 'New photo memo', subtitle: 'Roof', url: 'projectdocs://camera/1' };
     const favorite = { title: 'Town hall', subtitle: '', url: 'projectdocs://projects/2' };
+    await act(() => widgets.publishSnapshot({ capture, favorites: [favorite], emptyText: '' }));
+    return JSON.stringify(mockDrawnWidgets.at(-1));
+  }
 
-    await act(() => createWidgets().publishSnapshot({ capture, favorites: [favorite], emptyText: '' }));
-
-    expect(JSON.stringify(mockDrawnWidgets)).toMatch(/camera\/1.*New photo memo.*projects\/2.*Town hall/);
+  it("draws the camera's link and the favourites", async () => {
+    expect(await drawWidget()).toMatch(/camera\/1.*New photo memo.*projects\/2.*Town hall/);
   });
+
+  if (Platform.OS === 'ios') {
+    it('puts the text on a translucent fill on a tinted home screen', async () => {
+      expect(await drawWidget({ widgetRenderingMode: 'accented' })).toMatch(/"#[0-9A-F]{6}33"/);
+    });
+  } else {
+    it('leaves out a favourite that large text would cut off', async () => {
+      expect(await drawWidget({ fontScale: 2 })).not.toContain('Town hall');
+    });
+  }
 });

@@ -14,7 +14,7 @@ import { palettes } from '@project-documentation/design-tokens';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 import type { JSX } from 'react';
 import type { Widgets, WidgetSnapshot } from '../widgets';
-import { WIDGET_NAME } from './widget-name';
+import { WIDGET_NAME } from './native-names';
 
 /** Empty while the system shows a placeholder. */
 type WidgetProps = Partial<{ snapshot: WidgetSnapshot; themes: typeof palettes }>;
@@ -29,6 +29,9 @@ function QuickAccessWidget({ snapshot, themes }: WidgetProps, environment: Widge
     return <Image systemName="camera.fill" modifiers={[containerBackground('clear', 'widget')]} />;
   const { capture, favorites, emptyText } = snapshot;
   const colors = environment.colorScheme === 'dark' ? themes.dark : themes.light;
+  // A tinted home screen paints everything opaque in one colour, which would hide the text on a solid fill.
+  const isTinted = (environment.widgetRenderingMode ?? 'fullColor') !== 'fullColor';
+  const captureFill = isTinted ? `${colors.capture}33` : colors.capture;
   // The layout is passed as JSON, which has no Infinity.
   const fillSpace = frame({ maxWidth: 1000, maxHeight: 1000, alignment: 'leading' });
 
@@ -51,7 +54,7 @@ function QuickAccessWidget({ snapshot, themes }: WidgetProps, environment: Widge
   return (
     <HStack spacing={12} modifiers={[containerBackground(colors.surface, 'widget')]}>
       <Link destination={capture.url}>
-        <VStack modifiers={[padding({ all: 10 }), frame({ width: 132 }), background(colors.capture), cornerRadius(12)]}>
+        <VStack modifiers={[padding({ all: 10 }), frame({ width: 132 }), background(captureFill), cornerRadius(12)]}>
           {captureContent}
         </VStack>
       </Link>

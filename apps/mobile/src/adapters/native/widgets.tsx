@@ -2,6 +2,7 @@
 
 import { fontSizes, palettes, radii, spacing, touchTargets, type Palette } from '@project-documentation/design-tokens';
 import type { JSX } from 'react';
+import { PixelRatio } from 'react-native';
 import {
   FlexWidget,
   registerWidgetTaskHandler,
@@ -13,11 +14,14 @@ import {
 } from 'react-native-android-widget';
 import type { WidgetLink, Widgets, WidgetSnapshot } from '../widgets';
 import { preferences } from './storage';
-import { WIDGET_NAME } from './widget-name';
+import { WIDGET_NAME } from './native-names';
 
 const STORAGE_KEY = 'widgetSnapshot';
 
 type WidgetColors = Record<keyof Palette, HexColor>;
+
+/** The text follows the system's font size. */
+const getRowHeight = (): number => Math.round(touchTargets.minimum * Math.max(PixelRatio.getFontScale(), 1));
 
 function renderLink({ title, subtitle, url }: WidgetLink, color: HexColor, backgroundColor: HexColor): JSX.Element {
   return (
@@ -28,7 +32,7 @@ function renderLink({ title, subtitle, url }: WidgetLink, color: HexColor, backg
       accessibilityLabel={`${title}, ${subtitle}`}
       style={{
         width: 'match_parent',
-        height: touchTargets.minimum,
+        height: getRowHeight(),
         justifyContent: 'center',
         paddingHorizontal: spacing.md,
         borderRadius: radii.md,
@@ -41,13 +45,15 @@ function renderLink({ title, subtitle, url }: WidgetLink, color: HexColor, backg
         truncate="END"
         style={{ color, fontSize: fontSizes.secondary, fontWeight: '600' }}
       />
-      <TextWidget text={subtitle} maxLines={1} truncate="END" style={{ color, fontSize: fontSizes.caption }} />
+      {subtitle !== '' && (
+        <TextWidget text={subtitle} maxLines={1} truncate="END" style={{ color, fontSize: fontSizes.caption }} />
+      )}
     </FlexWidget>
   );
 }
 
 function renderSnapshot(snapshot: WidgetSnapshot, { height }: WidgetInfo): WidgetRepresentation {
-  const favoriteCount = Math.max(Math.floor((height - 2 * spacing.sm) / touchTargets.minimum) - 1, 0);
+  const favoriteCount = Math.max(Math.floor((height - 2 * spacing.sm) / getRowHeight()) - 1, 0);
   const renderTheme = (colors: WidgetColors): JSX.Element => (
     <FlexWidget
       clickAction="OPEN_APP"

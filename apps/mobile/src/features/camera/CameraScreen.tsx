@@ -82,6 +82,10 @@ function Camera({ navigation, route, folder, memoIds, onSaved }: CameraProps): R
   const otherMode = mode === 'photo' ? 'video' : 'photo';
   const isLandscape = width > height;
 
+  // Android fixes a video's rotation when the camera starts, so turning the phone restarts it, except in a recording.
+  const [startedInLandscape, setStartedInLandscape] = useState(isLandscape);
+  if (mode === 'video' && !isRecording && startedInLandscape !== isLandscape) setStartedInLandscape(isLandscape);
+
   function handleShutter(): void {
     if (isRecording) stopRecording();
     else if (camera)
@@ -91,7 +95,9 @@ function Camera({ navigation, route, folder, memoIds, onSaved }: CameraProps): R
   }
 
   // Only one camera preview can be active, and it keeps the sensor on, so it exists only while the screen is in front.
-  const viewfinder = isFocused && <Viewfinder key={mode} ref={setCamera} mode={mode} isLandscape={isLandscape} />;
+  const viewfinder = isFocused && (
+    <Viewfinder key={`${mode}-${startedInLandscape}`} ref={setCamera} mode={mode} isLandscape={isLandscape} />
+  );
   return (
     <View style={[styles.screen, isLandscape && styles.row]}>
       <Stack fill>

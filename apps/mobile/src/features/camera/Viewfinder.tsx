@@ -5,7 +5,7 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { CameraViewProps } from '../../adapters/capture';
 import { useDependencies } from '../../runtime/hooks';
-import { IconButton } from '../../ui';
+import { EmptyState, IconButton } from '../../ui';
 
 const ZOOM_STEP = 0.25;
 
@@ -15,11 +15,23 @@ const ASPECT_RATIOS = { photo: 4 / 3, video: 16 / 9 };
 type ViewfinderProps = Pick<CameraViewProps, 'ref' | 'mode'> & { isLandscape: boolean };
 
 export function Viewfinder({ isLandscape, ...cameraProps }: ViewfinderProps): ReactNode {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation(['capture', 'common']);
   const { CameraView } = useDependencies();
   const [area, setArea] = useState<Pick<LayoutRectangle, 'width' | 'height'>>({ width: 0, height: 0 });
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [zoom, setZoom] = useState(0);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  if (hasFailed) {
+    return (
+      <EmptyState
+        icon="camera"
+        title={t('camera.unavailableTitle')}
+        message={t('camera.unavailableMessage')}
+        action={{ label: t('common:retry'), onPress: () => setHasFailed(false) }}
+      />
+    );
+  }
 
   const changeZoom = (difference: number): void => setZoom((value) => Math.min(Math.max(value + difference, 0), 1));
   const pinch = Gesture.Pinch()
@@ -32,7 +44,13 @@ export function Viewfinder({ isLandscape, ...cameraProps }: ViewfinderProps): Re
     <GestureDetector gesture={pinch}>
       <View style={styles.area} onLayout={(event) => setArea(event.nativeEvent.layout)}>
         <View style={{ width, height: width / aspectRatio }}>
-          <CameraView {...cameraProps} isTorchOn={isTorchOn} zoom={zoom} style={StyleSheet.absoluteFill} />
+          <CameraView
+            {...cameraProps}
+            isTorchOn={isTorchOn}
+            zoom={zoom}
+            onStartFailure={() => setHasFailed(true)}
+            style={StyleSheet.absoluteFill}
+          />
           <View style={styles.controls}>
             <IconButton
               icon={isTorchOn ? 'flashlight' : 'flashlight-off'}

@@ -1,4 +1,5 @@
 import { routes } from '@project-documentation/domain';
+import { uploadTranslations } from '@project-documentation/translations/phone-uploads';
 import { createWorker } from '../../concurrency/worker';
 import type { AccountContext } from '../../runtime/account-context';
 import type { SyncLoop } from '../../sync/sync-loop';
@@ -11,6 +12,7 @@ export function startPushRegistration({ client, dependencies, settings }: Accoun
 
   async function updateRegistration(): Promise<boolean> {
     hasFailed = false;
+    await notifications.configureChannels(uploadTranslations[settings.getLanguage()].notifications.channels);
     const { isPushEnabled } = settings.getState();
     let permission = await permissions.getState('notifications');
     if (isPushEnabled && permission === 'undetermined' && appLifecycle.isInForeground()) {
