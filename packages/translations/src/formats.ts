@@ -1,4 +1,4 @@
-import type { Language } from '@project-documentation/domain';
+import type { Language, Position } from '@project-documentation/domain';
 
 const LOCALE_BY_LANGUAGE: Record<Language, string> = { en: 'en-GB', de: 'de-DE' };
 const SIZE_UNITS = ['B', 'kB', 'MB', 'GB', 'TB'];
@@ -17,6 +17,11 @@ export function formatFileSize(sizeBytes: number, language: Language): string {
   const unitIndex = Math.min(Math.floor(Math.log10(Math.max(sizeBytes, 1)) / 3), SIZE_UNITS.length - 1);
   const value = sizeBytes / 1000 ** unitIndex;
   return `${formatNumber(value, language, value < 10 ? 1 : 0)} ${SIZE_UNITS[unitIndex]}`;
+}
+
+/** Decimal degrees to about a metre, in the notation that map apps accept in every language. */
+export function formatPosition({ lat, lng }: Position): string {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
 /** Formats a yyyy-mm-dd date, which has no time zone. */

@@ -18,6 +18,8 @@ export const planTranslations = defineTranslations({
     defectAsText: 'Report a defect without a photo',
     pickPoint: 'Tap the point on the plan.',
     showOnPlan: 'Show on {{name}}',
+    onPlan: 'On the plan',
+    pageNumber: 'Page {{number}}',
   },
   de: {
     password: 'Passwort',
@@ -36,5 +38,7 @@ export const planTranslations = defineTranslations({
     defectAsText: 'Mangel ohne Foto melden',
     pickPoint: 'Tippen Sie auf die Stelle im Plan.',
     showOnPlan: 'Auf {{name}} zeigen',
+    onPlan: 'Im Plan',
+    pageNumber: 'Seite {{number}}',
   },
 });

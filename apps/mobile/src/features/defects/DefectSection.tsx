@@ -1,4 +1,4 @@
-import { getLevelForStatusChange, hasLevel, type Defect, type DefectStatus } from '@project-documentation/domain';
+import { hasLevel, listNextDefectStatuses, type Defect } from '@project-documentation/domain';
 import { formatDate } from '@project-documentation/translations';
 import { useNavigation } from '@react-navigation/native';
 import { eq } from 'drizzle-orm';
@@ -20,12 +20,6 @@ import { useGetAssigneeName } from './defect-hooks';
 import { DefectBadge } from './DefectBadge';
 import { DefectSheet } from './DefectSheet';
 
-const NEXT_STATUSES: Record<DefectStatus, DefectStatus[]> = {
-  open: ['resolved'],
-  resolved: ['accepted', 'open'],
-  accepted: ['open'],
-};
-
 export function DefectSection({ context, defect }: { context: MemoContext; defect: Defect }): ReactNode {
   const { t } = useTranslation(['defects', 'common']);
   const { memo, writeLevel } = context;
@@ -37,9 +31,7 @@ export function DefectSection({ context, defect }: { context: MemoContext; defec
   const [isEditing, setIsEditing] = useState(false);
   const canEdit = hasLevel(writeLevel, 'edit');
   const canAddPhoto = canEdit && defect.status !== 'accepted';
-  const nextStatuses = NEXT_STATUSES[defect.status].filter((status) =>
-    hasLevel(writeLevel, getLevelForStatusChange(defect.status, status)),
-  );
+  const nextStatuses = listNextDefectStatuses(defect.status, writeLevel);
 
   return (
     <>

@@ -1,51 +1,54 @@
-import { pinColors, radii, spacing } from '@project-documentation/design-tokens';
+import { pinColors, radii } from '@project-documentation/design-tokens';
 import type { Pin } from '@project-documentation/domain';
-import { eq } from 'drizzle-orm';
+import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { memos } from '../../database/schema';
-import type { DisplayedMemo, MemoCard } from '../../memos/displayed-memo';
-import { useDatabaseQuery } from '../../runtime/use-database-query';
+import { getPlanExcerptReference } from '../../files/plan-excerpt';
+import type { MemoCard } from '../../memos/displayed-memo';
+import { Row, Section } from '../../ui';
 import { useMemoImageUri } from '../files/MemoThumbnail';
 import { useVersionUri } from '../files/use-version-uri';
+import { useMemoContext } from '../memos/memo-context';
 
 const EXCERPT_HEIGHT = 200;
 const PREVIEW_WIDTH = 700;
 const MARKER_SIZE = 22;
 
-function useMemoCard(memoId: string): MemoCard | undefined {
-  return useDatabaseQuery({
-    key: ['excerptCard', memoId],
-    topics: [`memo:${memoId}`],
-    query: (reader) => reader.select({ card: memos.card }).from(memos).where(eq(memos.id, memoId)),
-  }).data?.[0]?.card;
-}
+/** Where a memo is pinned. It is empty when the user cannot read the plan. */
+export function PlanExcerpt({ card, pin }: { card: MemoCard; pin: Pin }): ReactNode {
+  const { t } = useTranslation('plans');
+  const navigation = useNavigation();
+  const plan = useMemoContext(pin.planMemoId).data?.card;
+  if (!plan) return null;
 
-/** The plan around a memo's pin. It is empty when the user cannot read the plan or no image of it can be loaded. */
-export function PlanExcerpt({ memo, onPress }: { memo: DisplayedMemo; onPress?: () => void }): ReactNode {
-  const card = useMemoCard(memo.id);
-  const plan = useMemoCard(memo.pin?.planMemoId ?? '');
-  return card?.pin && plan ? <ExcerptImage card={card} pin={card.pin} plan={plan} onPress={onPress} /> : null;
+  const openPlan = (): void =>
+    navigation.navigate('DocumentEditor', { memoId: plan.id, mode: 'view', pinnedMemoId: card.id });
+  return (
+    <Section title={t('onPlan')}>
+      <ExcerptImage card={card} pin={pin} plan={plan} onPress={openPlan} />
+      <Row
+        icon="map-pin"
+        title={plan.title}
+        value={pin.pageIndex > 0 ? t('pageNumber', { number: pin.pageIndex + 1 }) : undefined}
+        onPress={openPlan}
+      />
+    </Section>
+  );
 }
 
 interface ExcerptImageProps {
   card: MemoCard;
   pin: Pin;
   plan: MemoCard;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 /** The server's excerpt is sharp and exists for every page. Without it, the plan's preview shows the first page. */
 function ExcerptImage({ card, pin, plan, onPress }: ExcerptImageProps): ReactNode {
   const { t } = useTranslation('plans');
-  const status = card.defect?.status ?? 'memo';
-  const revision = [plan.previewVersionId, pin.pageIndex, pin.x, pin.y, status].join('-');
-  const excerptUri = useVersionUri(
-    card.hasPendingChanges ? null : { id: card.id, memoId: plan.id, fileName: '', revision },
-    'planExcerpt',
-  ).data;
+  const excerptUri = useVersionUri(getPlanExcerptReference(card, plan), 'planExcerpt').data;
   const previewUri = useMemoImageUri(plan, 'preview');
   const [previewHeight, setPreviewHeight] = useState(PREVIEW_WIDTH / Math.SQRT2);
   if (!excerptUri && !(previewUri && pin.pageIndex === 0)) return null;
@@ -56,6 +59,7 @@ function ExcerptImage({ card, pin, plan, onPress }: ExcerptImageProps): ReactNod
     marginLeft: -pin.x * PREVIEW_WIDTH,
     marginTop: -pin.y * previewHeight,
   };
+  const markerStyle = { backgroundColor: pinColors[card.defect?.status ?? 'memo'] };
   return (
     <Pressable
       role="button"
@@ -73,7 +77,7 @@ function ExcerptImage({ card, pin, plan, onPress }: ExcerptImageProps): ReactNod
             onLoad={({ source }) => setPreviewHeight((PREVIEW_WIDTH * source.height) / source.width)}
             style={[styles.atCenter, previewStyle]}
           />
-          <View style={[styles.atCenter, styles.marker, { backgroundColor: pinColors[status] }]} />
+          <View style={[styles.atCenter, styles.marker, markerStyle]} />
         </>
       )}
     </Pressable>
@@ -81,7 +85,7 @@ function ExcerptImage({ card, pin, plan, onPress }: ExcerptImageProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  frame: { height: EXCERPT_HEIGHT, marginTop: spacing.sm, overflow: 'hidden', backgroundColor: 'white' },
+  frame: { height: EXCERPT_HEIGHT, overflow: 'hidden', backgroundColor: 'white' },
   pressed: { opacity: 0.6 },
   atCenter: { position: 'absolute', left: '50%', top: '50%' },
   marker: {

@@ -9,7 +9,7 @@ export function useVersionUri(
 ): UseQueryResult<string> {
   const { dependencies, fileCache } = useAccount();
   return useQuery({
-    queryKey: ['versionUri', version?.id, variant],
+    queryKey: ['versionUri', version?.id, version?.revision, variant],
     queryFn: version
       ? async () => dependencies.fileSystem.getUri(await fileCache.fetchFile(version, variant))
       : skipToken,

@@ -1,4 +1,4 @@
-import { dateSchema, type EditOperation } from '@project-documentation/domain';
+import { findAnsweredDate, type EditOperation } from '@project-documentation/domain';
 import { formatDate } from '@project-documentation/translations';
 import { useState, type ReactNode } from 'react';
 import { useDates } from '../../i18n/use-dates';
@@ -25,7 +25,7 @@ export function NewFormScreen({ route, navigation }: ScreenProps<'NewForm'>): Re
   if (!folder || !template || !version) return <LoadingState />;
 
   const createForm = async (draft: FormDraft, operations: EditOperation[]): Promise<void> => {
-    const date = dateSchema.safeParse(draft.answers.date).data ?? diary?.date ?? currentDate;
+    const date = findAnsweredDate(operations) ?? diary?.date ?? currentDate;
     const formTemplateVersionId = draft.templateVersionId;
     // The memo exists already if the app was killed between these two writes.
     if (!(await getMemo(account.database, draft.memoId))) {

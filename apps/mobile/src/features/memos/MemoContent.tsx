@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../i18n/use-dates';
@@ -18,7 +17,6 @@ export function MemoContent({ context }: { context: MemoContext }): ReactNode {
   const { t } = useTranslation(['memos', 'defects']);
   const { memo, card } = context;
   const { conflictOfMemoId, pin } = memo;
-  const navigation = useNavigation();
   const { getName } = usePeople();
   const { formatTime } = useDates();
   const openMemo = useOpenMemo();
@@ -53,14 +51,7 @@ export function MemoContent({ context }: { context: MemoContext }): ReactNode {
       {card.currentVersion?.signed && <Banner tone="success" icon="signature" message={t('signedNotice')} />}
       {memo.defect && <DefectSection context={context} defect={memo.defect} />}
       {memo.repairOfMemoId && <RepairedDefectSection defectMemoId={memo.repairOfMemoId} />}
-      {pin && (
-        <PlanExcerpt
-          memo={memo}
-          onPress={() =>
-            navigation.navigate('DocumentEditor', { memoId: pin.planMemoId, mode: 'view', pinnedMemoId: memo.id })
-          }
-        />
-      )}
+      {pin && <PlanExcerpt card={card} pin={pin} />}
       {(memo.kind === 'checklist' || memo.checklistItems.length > 0) && <ChecklistSection context={context} />}
       {memo.formTemplateVersionId && <FormAnswersSection memo={memo} />}
     </>

@@ -1,12 +1,11 @@
 import { buildAutoTags } from '@project-documentation/domain';
-import { formatCaptureTime, formatDateTime, formatFileSize } from '@project-documentation/translations';
+import { formatCaptureTime, formatDateTime, formatFileSize, formatPosition } from '@project-documentation/translations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language';
 import { toFolderTarget, useOpenTarget } from '../../navigation/actions';
 import { FactGrid, joinDetails, Row, Section } from '../../ui';
 import { usePeople } from '../people/use-people';
-import { formatPosition } from '../projects/format-position';
 import type { MemoContext } from './memo-context';
 
 export function MemoFacts({ context: { memo, project, folder } }: { context: MemoContext }): ReactNode {

@@ -1,10 +1,10 @@
 import type { Position } from '@project-documentation/domain';
+import { formatPosition } from '@project-documentation/translations';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '../../runtime/hooks';
 import { Button, Field, Icon, IconButton, Inline, Stack, Text } from '../../ui';
-import { formatPosition } from './format-position';
 
 export function PositionField({
   position,
