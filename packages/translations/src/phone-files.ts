@@ -20,6 +20,7 @@ export const fileTranslations = defineTranslations({
     mobileData: {
       title: 'Uploads',
       videosOnWifi: 'Videos on Wi-Fi only',
+      videosOnWifiHint: 'Videos are then sent only while the app is open.',
       save: 'Save mobile data',
       saveHint: 'Sends smaller photos instead of the originals.',
     },
@@ -52,6 +53,7 @@ export const fileTranslations = defineTranslations({
     mobileData: {
       title: 'Uploads',
       videosOnWifi: 'Videos nur im WLAN',
+      videosOnWifiHint: 'Videos werden dann nur gesendet, solange die App geöffnet ist.',
       save: 'Mobile Daten sparen',
       saveHint: 'Sendet verkleinerte Fotos statt der Originale.',
     },

@@ -97,6 +97,9 @@ export function useDocumentView(
     postMessage(view, { type: 'state', state: Object.fromEntries(changes) });
   });
 
+  // A loss of access must not delete the file that is being signed.
+  useEffect(() => fileCache.retainFiles(version.memoId), [fileCache, version.memoId]);
+
   const source = sourceQuery.data;
   useEffect(() => {
     if (!view || !source || loadCount === 0) return;

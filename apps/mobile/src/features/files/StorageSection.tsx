@@ -67,6 +67,7 @@ export function StorageSection(): ReactNode {
         <SwitchRow
           icon="wifi"
           title={t('mobileData.videosOnWifi')}
+          subtitle={account.dependencies.mediaStore.hasDetachedTransfers ? t('mobileData.videosOnWifiHint') : undefined}
           value={settings.uploadsVideosOnWifiOnly}
           onChange={(uploadsVideosOnWifiOnly) => updateSettings({ uploadsVideosOnWifiOnly })}
         />

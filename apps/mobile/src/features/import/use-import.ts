@@ -5,6 +5,7 @@ import { useAccount } from '../../runtime/runtime-context';
 import { useDialogs } from '../../ui';
 import { useDescribeCaptureError } from '../camera/use-describe-capture-error';
 import { importFiles } from './import-files';
+import { pickFolderMedia } from './pick-folder-media';
 
 const MAX_LISTED_FAILURE_COUNT = 4;
 
@@ -34,7 +35,8 @@ export function useImport(): Import {
   }
 
   return {
-    importMedia: async (folderId) => importAndReport(folderId, await filePicker.pickMedia('multiple')),
+    importMedia: async (folderId) =>
+      importAndReport(folderId, await pickFolderMedia(account.database, filePicker, folderId)),
     importDocuments: async (folderId) => importAndReport(folderId, await filePicker.pickDocuments('multiple')),
     importSharedFiles: importAndReport,
   };
