@@ -8,6 +8,15 @@ export type DatabasePool = Database & { $client: pg.Pool };
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+const SESSION_SETTINGS = [
+  'TimeZone=UTC',
+  'DateStyle=ISO',
+  // JIT compilation takes longer than any of this server's queries.
+  'jit=off',
+  // The default of 4 is for rotating disks, and makes the planner scan whole tables for one project's rows.
+  'random_page_cost=1.1',
+];
+
 export function createConnectionPool(databaseUrl: string, maxConnections: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -16,8 +25,7 @@ export function createConnectionPool(databaseUrl: string, maxConnections: number
     idleTimeoutMillis: 60_000,
     // Statements that are started together on one connection share a round trip and run in order.
     pipeline: true,
-    // JIT compilation takes longer than any of this server's queries.
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   });
   // Without these listeners, a connection that PostgreSQL closes would end the process.
   const logError = (error: Error): void => logger.warn({ error }, 'database connection lost');

@@ -17,12 +17,21 @@ export type WithJsonLists<Response> = {
   [Key in keyof Response]: Response[Key] | (Response[Key] extends (infer Item)[] ? JsonList<Item> : never);
 };
 
-export function serializeResponse(response: unknown): string {
-  const members = Object.entries(response as object).flatMap(([key, value]: [string, unknown]) => {
-    if (value === undefined) return [];
-    return `${JSON.stringify(key)}:${value instanceof JsonList ? `[${value.texts.join(',')}]` : JSON.stringify(value)}`;
-  });
-  return `{${members.join(',')}}`;
+/** Both objects must have at least one field. */
+export function addJsonFields<Value, Fields>(text: JsonText<Value>, fields: Fields): JsonText<Value & Fields> {
+  return `${text.slice(0, -1)},${JSON.stringify(fields).slice(1)}`;
+}
+
+const prefixSeparator = (text: string, index: number): string => (index === 0 ? text : `,${text}`);
+
+/** Encodes each list item by itself, which is five times as fast as encoding one long string. */
+export function serializeResponse(response: object): Buffer {
+  const members = Object.entries(response).filter(([, value]) => value !== undefined);
+  const parts = members.flatMap(([key, value]: [string, unknown], index) => [
+    prefixSeparator(`${JSON.stringify(key)}:`, index),
+    ...(value instanceof JsonList ? ['[', ...value.texts.map(prefixSeparator), ']'] : [JSON.stringify(value)]),
+  ]);
+  return Buffer.concat(['{', ...parts, '}'].map((part) => Buffer.from(part)));
 }
 
 function encodeColumn(column: Column): SQL {

@@ -44,12 +44,14 @@ export function omitCompanyId<Columns extends { companyId: unknown }>({
   return columns;
 }
 
+/** PostgreSQL plans a prepared query on every run while a parameter's value changes its estimate. A subquery hides it. */
+export const hideFromPlanner = (value: SQL): SQL => sql`(select ${value})`;
+
 /** Unlike inArray, this sends the ids as one parameter, so it works in a prepared query and for any count. */
 export function isAnyOf(column: SQLWrapper, ids: string[] | Placeholder): SQL {
-  // The subquery hides the list's length from the planner, which would otherwise plan a prepared query on every run.
   return Array.isArray(ids)
     ? sql`${column} = any(${sql.param(ids)}::uuid[])`
-    : sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
+    : sql`${column} = any(${hideFromPlanner(sql`${ids}::uuid[]`)}::uuid[])`;
 }
 
 /** Returns the row of a statement that always yields one. */

@@ -50,7 +50,6 @@ function parseIdempotency(request: Pick<FastifyRequest, 'headers' | 'method' | '
 
 export function createRouter(app: FastifyInstance, services: Services, limitRequest: RequestLimiter): Router {
   app.decorateRequest('caller', null);
-  app.setReplySerializer(serializeResponse);
 
   function registerRoute<R extends Route>(
     route: R,
@@ -82,7 +81,13 @@ export function createRouter(app: FastifyInstance, services: Services, limitRequ
     app,
     services,
     limitRequest,
-    addRoute: (route, operation) => registerRoute(route, (request) => operation(buildContext(request), request)),
+    addRoute: (route, operation) =>
+      registerRoute(route, async (request, reply) => {
+        const response = await operation(buildContext(request), request);
+        if (!response) return undefined;
+        reply.type('application/json; charset=utf-8');
+        return serializeResponse(response);
+      }),
     addFileRoute: (route, operation) =>
       registerRoute(route, async (request, reply) =>
         sendFile(reply, services.storage, await operation(buildContext(request), request)),

@@ -2,7 +2,7 @@
 const FOLDED_LETTERS: Record<string, string> = { ß: 'ss', ı: 'i', ł: 'l', ø: 'o', đ: 'd', æ: 'a', œ: 'o' };
 
 const MIN_TRIGRAM_LENGTH = 3;
-const MAX_TERM_COUNT = 10;
+export const MAX_TERM_COUNT = 10;
 const SNIPPET_CONTEXT_LENGTH = 60;
 const WORD_PATTERN = /[\p{L}\p{N}\p{M}]+/gu;
 

@@ -196,12 +196,12 @@ export const notifications = pgTable(
   ],
 );
 
-/** One row for a memo's own texts, one for each comment, and one for the text of its current file. */
+/** One row for a memo's own texts, one for each comment, and one for each part of its current file's text. */
 export const searchEntries = pgTable(
   'search_entries',
   {
     memoId: uuid().notNull(),
-    /** `memo`, `file` or a comment's id. */
+    /** `memo`, a comment's id, or a name that starts with `file`. */
     source: text().notNull(),
     // Copied from the memo, so that a search filters and sorts without a join.
     companyId: uuid().notNull(),

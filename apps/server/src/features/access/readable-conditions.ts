@@ -1,4 +1,5 @@
 import { and, eq, not, or, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { hideFromPlanner, isAnyOf } from '../../database/queries';
 import { memos } from '../../database/schema';
 import type { AuthenticatedUser } from '../../request-context';
 
@@ -14,17 +15,18 @@ export const READER_PLACEHOLDERS: Reader = {
 
 /** The SQL form of "getEffectiveLevel is not null", for queries across folders and projects. */
 export function isInReadableFolder(reader: Reader, row: { projectId: SQLWrapper; folderId: SQLWrapper }): SQL {
-  const principalIds = sql`${sql.param(reader.principalIds)}::uuid[]`;
+  const role = hideFromPlanner(sql`${reader.role}::text`);
+  const isOwnGrant = isAnyOf(sql`g.principal_id`, reader.principalIds);
   return sql`(
     ${row.projectId} in (
       select p.id from projects p
       where p.company_id = ${reader.companyId}
-        and (${reader.role} = 'admin' or (${reader.role} = 'manager' and p.created_by = ${reader.id}))
+        and (${role} = 'admin' or (${role} = 'manager' and p.created_by = ${reader.id}))
       union all
-      select g.project_id from grants g where g.principal_id = any(${principalIds}) and g.folder_id is null
+      select g.project_id from grants g where ${isOwnGrant} and g.folder_id is null
     ) or ${row.folderId} in (
       select f.id from grants g join folders f on f.project_id = g.project_id and g.folder_id = any(f.path_ids)
-      where g.principal_id = any(${principalIds}) and g.folder_id is not null
+      where ${isOwnGrant} and g.folder_id is not null
     ))`;
 }
 

@@ -22,7 +22,8 @@ interface SummarySelection {
   limit: number | Placeholder;
 }
 
-function buildSummaryJson(userId: string | Placeholder): SQL<JsonText<MemoSummary>> {
+/** For a query that joins projects. */
+export function buildSummaryJson(userId: string | Placeholder): SQL<JsonText<MemoSummary>> {
   const { id, number, fileName, mimeType, sizeBytes, signed, durationSeconds, previewState, thumbhash } = memoVersions;
   const version = buildJsonObject<NonNullable<MemoSummary['currentVersion']>>({
     id,

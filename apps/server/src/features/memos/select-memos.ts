@@ -18,9 +18,8 @@ export const MEMO_FIELDS = {
 };
 
 function buildPartList(item: SQL, orderColumn: Column, condition: SQL): SQL {
-  return sql`(
-    select concat('[', string_agg(${item}, ',' order by ${orderColumn}), ']')
-    from ${orderColumn.table} where memo_id = memos.id and ${condition})`;
+  const items = sql`select ${item} from ${orderColumn.table} where memo_id = memos.id and ${condition} order by ${orderColumn}`;
+  return sql`concat('[', array_to_string(array(${items}), ','), ']')`;
 }
 
 /** The whole memo as the given user sees it, for a query that joins projects. */

@@ -1,10 +1,15 @@
 import { buildSearchText, listSearchableTexts, type Comment, type Memo } from '@project-documentation/domain';
-import { and, eq, ne, or, sql } from 'drizzle-orm';
+import { and, eq, like, ne, or, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database';
 import { createPlaceholders, createRowPlaceholders, prepareQuery } from '../../database/queries';
 import { searchEntries, type MemoRow } from '../../database/schema';
 
-const FILE_SOURCE = 'file';
+const FILE_SOURCE_PREFIX = 'file';
+/**
+ * A long text holds nearly every trigram, so as one entry it would be read by every search. It is stored in parts of
+ * about 10,000 characters that end between words.
+ */
+const FILE_PART_PATTERN = /.{1,10000}\S{0,100}/gsu;
 
 const upsertEntry = prepareQuery('upsert_search_entry', (database) =>
   database
@@ -61,8 +66,12 @@ export function indexComment(database: Database, memo: MemoRow, comment: Comment
   return saveEntry(database, memo, { source: comment.id, text: comment.body });
 }
 
-export function indexFileText(database: Database, memo: MemoRow, text: string): Promise<void> {
-  return saveEntry(database, memo, { source: FILE_SOURCE, text });
+export async function indexFileText(database: Database, memo: MemoRow, text: string): Promise<void> {
+  await database
+    .delete(searchEntries)
+    .where(and(eq(searchEntries.memoId, memo.id), like(searchEntries.source, `${FILE_SOURCE_PREFIX}%`)));
+  for (const [index, part] of (text.match(FILE_PART_PATTERN) ?? []).entries())
+    await saveEntry(database, memo, { source: `${FILE_SOURCE_PREFIX}-${index}`, text: part });
 }
 
 /** Copies the memo's location and visibility to all of its entries. */

@@ -1,68 +1,94 @@
 import {
   buildSnippet,
+  MAX_TERM_COUNT,
   parseSearchTerms,
   type Page,
   type SearchQuery,
   type SearchResult,
 } from '@project-documentation/domain';
-import { and, desc, eq, like, not, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, like, not, or, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Database } from '../../database/database';
+import { addJsonFields, JsonList, type JsonText, type WithJsonLists } from '../../database/json-text';
 import { buildCompletePage, buildPage, decodeOffset } from '../../database/pagination';
+import { createPlaceholders, hideFromPlanner, prepareQuery, type PreparableQuery } from '../../database/queries';
 import { searchEntries } from '../../database/schema';
 import type { UserScope } from '../../request-context';
-import { isInReadableFolder } from '../access/readable-conditions';
-import { getSummariesById } from '../memos/memo-summaries';
+import { isInReadableFolder, READER_PLACEHOLDERS } from '../access/readable-conditions';
+import { buildSummaryJson } from '../memos/memo-summaries';
 
-const { memoId, titleText, searchText, memoCreatedAt } = searchEntries;
+interface Match {
+  summary: JsonText<Omit<SearchResult, 'snippet'>>;
+  matchedText: string;
+}
+
+const parameters = createPlaceholders('terms', 'projectId', 'limit', 'offset');
 
 /** Faster than LIKE, which only the trigram index needs. */
-const containsText = (column: Column, text: string): SQL => sql`strpos(${column}, ${text}) > 0`;
+const containsText = (column: Column, text: SQL): SQL => sql`strpos(${column}, ${text}) > 0`;
 
-function buildRank(term: string): SQL {
-  const wordStart = ` ${term.trimStart()}`;
+function buildRank(term: SQL): SQL {
+  const wordStart = hideFromPlanner(sql`' ' || ltrim(${term})`);
   return sql`max(case
-    when ${containsText(titleText, wordStart)} then 4
-    when ${containsText(titleText, term)} then 3
-    when ${containsText(searchText, wordStart)} then 1
-    else 0 end)`;
+    when ${containsText(searchEntries.titleText, term)} then 3 + (${containsText(searchEntries.titleText, wordStart)})::int
+    else (${containsText(searchEntries.searchText, wordStart)})::int end)`;
 }
 
 /** A memo matches when each term occurs in at least one of its entries. */
-export async function searchMemos(scope: UserScope, query: SearchQuery): Promise<Page<SearchResult>> {
-  const { database, user } = scope;
-  const terms = parseSearchTerms(query.query);
-  if (terms.length === 0) return buildCompletePage([]);
-  const offset = decodeOffset(query.cursor);
-  // Terms hold only letters, digits and spaces, so they need no escaping in a LIKE pattern.
-  const termConditions = terms.map((term) => like(searchText, `%${term}%`));
-
-  const matches = await database
-    .select({
-      memoId,
-      matchedText: sql<string>`(select e.original_text from search_entries e where e.memo_id = search_entries.memo_id and e.source = max(search_entries.source))`,
-    })
-    .from(searchEntries)
-    .where(
-      and(
-        eq(searchEntries.companyId, user.companyId),
-        or(...termConditions),
-        not(searchEntries.hidden),
-        isInReadableFolder(user, searchEntries),
-        query.projectId ? eq(searchEntries.projectId, query.projectId) : undefined,
-      ),
-    )
-    .groupBy(memoId, memoCreatedAt)
-    .having(terms.length > 1 ? and(...terms.map((term) => sql`bool_or(${containsText(searchText, term)})`)) : undefined)
-    .orderBy(desc(sql.join(terms.map(buildRank), sql` + `)), desc(memoCreatedAt), memoId)
-    .limit(query.limit + 1)
-    .offset(offset);
-
-  const summariesById = await getSummariesById(
-    scope,
-    matches.map((match) => match.memoId),
+function buildMatchQuery(database: Database, termCount: number): PreparableQuery<Match[]> {
+  const terms = Array.from({ length: termCount }, (_, index) =>
+    hideFromPlanner(sql`(${parameters.terms}::text[])[${sql.raw(String(index + 1))}]`),
   );
-  const results = matches.flatMap((match) => {
-    const summary = summariesById.get(match.memoId);
-    return summary ? [{ ...summary, snippet: buildSnippet(match.matchedText.split('\n'), terms) }] : [];
+  const isMatchingEntry = and(
+    eq(searchEntries.companyId, READER_PLACEHOLDERS.companyId),
+    // Terms hold only letters, digits and spaces, so they need no escaping in a LIKE pattern.
+    or(...terms.map((term) => like(searchEntries.searchText, hideFromPlanner(sql`'%' || ${term} || '%'`)))),
+    not(searchEntries.hidden),
+    isInReadableFolder(READER_PLACEHOLDERS, searchEntries),
+    sql`coalesce(${searchEntries.projectId} = ${hideFromPlanner(sql`${parameters.projectId}::uuid`)}, true)`,
+  );
+  const hasEveryTerm = and(...terms.map((term) => sql`bool_or(${containsText(searchEntries.searchText, term)})`));
+  const page = sql`(
+    select memo_id, max(source) as source from search_entries where ${isMatchingEntry}
+    group by memo_id, memo_created_at having ${termCount > 1 ? hasEveryTerm : sql`true`}
+    order by ${sql.join(terms.map(buildRank), sql` + `)} desc, memo_created_at desc, memo_id
+    limit ${hideFromPlanner(sql`${parameters.limit}::int`)} offset ${hideFromPlanner(sql`${parameters.offset}::int`)}) page`;
+
+  return database
+    .select({
+      summary: sql<Match['summary']>`(
+        select ${buildSummaryJson(READER_PLACEHOLDERS.id)}
+        from memos join projects on projects.id = memos.project_id where memos.id = page.memo_id)`,
+      matchedText: sql<string>`(select original_text from search_entries where memo_id = page.memo_id and source = page.source)`,
+    })
+    .from(page);
+}
+
+const queriesByTermCount = new Map(
+  Array.from({ length: MAX_TERM_COUNT }, (_, index) => [
+    index + 1,
+    prepareQuery(`search_memos_${index + 1}`, (database) => buildMatchQuery(database, index + 1)),
+  ]),
+);
+
+export async function searchMemos(
+  { database, user }: UserScope,
+  { query, projectId, cursor, limit }: SearchQuery,
+): Promise<WithJsonLists<Page<SearchResult>>> {
+  const terms = parseSearchTerms(query);
+  const selectMatches = queriesByTermCount.get(terms.length);
+  if (!selectMatches) return buildCompletePage([]);
+
+  const offset = decodeOffset(cursor);
+  const matches = await selectMatches(database, {
+    ...user,
+    terms,
+    projectId: projectId ?? null,
+    limit: limit + 1,
+    offset,
   });
-  return buildPage(results, query.limit, () => offset + query.limit);
+  const { items, nextCursor } = buildPage(matches, limit, () => offset + limit);
+  const results = items.map(({ summary, matchedText }) =>
+    addJsonFields(summary, { snippet: buildSnippet(matchedText.split('\n'), terms) }),
+  );
+  return { items: new JsonList(results), nextCursor };
 }
