@@ -1,24 +1,31 @@
 import { ApiError } from '@project-documentation/domain';
+import { awaitSteps } from '../database/transaction';
 import { getMemoProjectId, getMemoRow, type LocatedMemo } from '../features/memos/memo-rows';
 import type { RequestContext } from '../request-context';
-import { runProjectTransaction, type ProjectTransaction } from './project-transaction';
+import { lockProject, type ProjectTransaction } from './project-transaction';
+import { runOnce, runWriteTransaction } from './write-transaction';
 
-/** Reads a memo under its project's lock. */
-export async function getLockedMemo(transaction: ProjectTransaction, memoId: string): Promise<LocatedMemo> {
-  const memo = await getMemoRow(transaction.database, memoId);
-  if (memo.projectId !== transaction.project.id) {
-    throw new ApiError('service_unavailable', `memo ${memoId} moved to another project during the request; repeat it`);
-  }
+/** A memo's project is looked up before it is locked, so the memo may have moved in between. */
+export function requireLockedMemo({ project }: ProjectTransaction, memo: LocatedMemo): LocatedMemo {
+  if (memo.projectId !== project.id)
+    throw new ApiError('service_unavailable', `memo ${memo.id} moved to another project during the request; repeat it`);
   return memo;
 }
 
+/** Runs a write under the lock of the memo's project, with the memo as of that lock. */
 export async function runMemoTransaction<Result>(
   context: RequestContext,
   memoId: string,
   operation: (transaction: ProjectTransaction, memo: LocatedMemo) => Promise<Result>,
 ): Promise<Result> {
   const projectId = await getMemoProjectId(context.database, memoId);
-  return runProjectTransaction(context, projectId, async (transaction) =>
-    operation(transaction, await getLockedMemo(transaction, memoId)),
-  );
+  return runWriteTransaction(context, async (unlockedTransaction) => {
+    const [transaction, memo] = await awaitSteps([
+      lockProject(unlockedTransaction, projectId),
+      getMemoRow(unlockedTransaction.database, memoId),
+    ]);
+    return runOnce(transaction, context.idempotency, () =>
+      operation(transaction, requireLockedMemo(transaction, memo)),
+    );
+  });
 }

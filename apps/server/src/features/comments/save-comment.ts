@@ -22,7 +22,7 @@ import { appendAuditEvent } from '../audit/append-audit-event';
 import type { CompanyScope } from '../company/get-company';
 import { listGroups } from '../groups/list-groups';
 import type { LocatedMemo } from '../memos/memo-rows';
-import { notifyMentionedUsers, notifyThreadParticipants } from '../notifications/notify-users';
+import { notifyMentionedUsers, notifyOfNewComment } from '../notifications/notify-users';
 import { indexComment } from '../search/search-index';
 import { recordMemoChange } from '../sync/record-changes';
 import { listUsers } from '../users/list-users';
@@ -64,7 +64,6 @@ async function recordComment(
     indexComment(transaction.database, memo, comment),
     recordMemoChange(transaction, memo, type, comment.id),
     appendAuditEvent(transaction, { type, subjectId: comment.id, memo, name: memo.title, changes }),
-    notifyMentionedUsers(transaction, memo, comment),
   ]);
 }
 
@@ -96,8 +95,11 @@ export function createComment(
     }
     requireWithinLimit('comment count', memo.commentCount + 1, LIMITS.maxCommentsPerMemo);
 
-    await awaitSteps([incrementCommentCount(database, { memoId }), recordComment(transaction, memo, comment)]);
-    await notifyThreadParticipants(transaction, memo, comment);
+    await awaitSteps([
+      notifyOfNewComment(transaction, memo, comment),
+      incrementCommentCount(database, { memoId }),
+      recordComment(transaction, memo, comment),
+    ]);
     return comment;
   });
 }
@@ -122,6 +124,7 @@ export async function updateComment(
     await transaction.database.update(comments).set(values).where(eq(comments.id, commentId));
     const comment = { ...previous, ...values };
     await recordComment(transaction, memo, comment, previous.body);
+    await notifyMentionedUsers(transaction, memo, comment);
     return comment;
   });
 }

@@ -84,9 +84,9 @@ export async function insertMemo(
     indexMemo(transaction.database, row, memo),
     recordMemoChange(transaction, row, 'memo-created'),
     appendAuditEvent(transaction, { type: 'memo-created', subjectId: row.id, memo: row, name: title, changes }),
+    notifyDefectChange(transaction, row, null),
+    markOwnChangeAsRead(transaction, row.id),
   ]);
-  await notifyDefectChange(transaction, row, null);
-  await markOwnChangeAsRead(transaction, row.id);
   return { row, memo };
 }
 

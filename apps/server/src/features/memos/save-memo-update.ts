@@ -28,7 +28,7 @@ export async function saveMemoUpdate(
     indexMemo(database, row, memo),
     updateSearchScope(database, row),
     recordMemoChange(transaction, row, eventType),
+    isMemoUnread(previous, lastReadAt) ? undefined : markOwnChangeAsRead(transaction, row.id),
   ]);
-  if (!isMemoUnread(previous, lastReadAt)) await markOwnChangeAsRead(transaction, row.id);
   return { row, memo };
 }

@@ -1,6 +1,6 @@
 import { canMoveMemo, type Memo, type UpdateMemoInput } from '@project-documentation/domain';
 import type { RequestContext } from '../../request-context';
-import { getLockedMemo } from '../../transactions/memo-transaction';
+import { requireLockedMemo } from '../../transactions/memo-transaction';
 import { runProjectPairTransaction, type ProjectTransaction } from '../../transactions/project-transaction';
 import {
   getMemoLevel,
@@ -15,7 +15,7 @@ import { getFolderRow } from '../folders/folder-rows';
 import { recordMemoChange } from '../sync/record-changes';
 import { getWholeMemo } from './select-memos';
 import { requireMemoReferences } from './memo-references';
-import { getMemoProjectId, type LocatedMemo } from './memo-rows';
+import { getMemoProjectId, getMemoRow, type LocatedMemo } from './memo-rows';
 import { saveMemoUpdate } from './save-memo-update';
 
 /** `source` and `target` are the same transaction for a move within one project. */
@@ -83,7 +83,7 @@ export async function updateMemo(
   const targetProjectId = folderId ? (await getFolderRow(context.database, folderId)).projectId : sourceProjectId;
 
   return runProjectPairTransaction(context, [sourceProjectId, targetProjectId], async (source, target) => {
-    const memo = await getLockedMemo(source, memoId);
+    const memo = requireLockedMemo(source, await getMemoRow(source.database, memoId));
     requireMemoLevel(source, memo, 'edit');
     requireActiveProject(source);
     const isMove = folderId !== undefined && folderId !== memo.folderId;

@@ -80,11 +80,9 @@ export async function notifyMentionedUsers(
   });
 }
 
-export async function notifyThreadParticipants(
-  transaction: Transaction,
-  memo: LocatedMemo,
-  comment: Comment,
-): Promise<void> {
+/** Notifies the mentioned users, and then the memo's author and earlier commenters who are not among them. */
+export async function notifyOfNewComment(transaction: Transaction, memo: LocatedMemo, comment: Comment): Promise<void> {
+  await notifyMentionedUsers(transaction, memo, comment);
   const authors = await selectCommentAuthors(transaction.database, { memoId: memo.id });
   const userIds = [memo.createdBy, ...authors.map(({ authorId }) => authorId)].filter((id) => id !== comment.authorId);
   await notifyUsers(transaction, memo, { kind: 'comment', userIds, commentId: comment.id });
