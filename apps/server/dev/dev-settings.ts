@@ -18,5 +18,6 @@ export const DEV_SETTINGS: ServerSettings = {
   metricsToken: null,
   migrationsDirectory: fileURLToPath(new URL('../migrations', import.meta.url)),
   taskWorkerPath: fileURLToPath(new URL('task-worker.js', import.meta.url)),
+  taskMemoryLimitMegabytes: 4_000,
   webDirectory: null,
 };

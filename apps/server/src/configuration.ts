@@ -22,6 +22,7 @@ const environmentSchema = z.object({
   ALLOW_SIGN_UP: flagSchema.default(true),
   ALLOW_PRIVATE_WEBHOOKS: flagSchema.default(false),
   COMPANY_STORAGE_LIMIT_GB: z.coerce.number({ error: 'must be a number' }).positive().optional(),
+  TASK_MEMORY_LIMIT_MB: countSchema.min(500).default(4_000),
   METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
 
   STORAGE_DIRECTORY: z.string().optional(),

@@ -25,7 +25,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const cluster = new ClusterConnection(settings.databaseUrl, logger);
   await cluster.connect();
 
-  const taskPool = createTaskPool(settings.taskWorkerPath);
+  const taskPool = createTaskPool(settings);
   const services = {
     ...dependencies,
     database,
@@ -43,7 +43,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     const timeout = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_PERIOD_MS);
     await Promise.all([app.close(), stopWorkers?.()]);
     clearTimeout(timeout);
-    await Promise.all([taskPool.close(), cluster.close(), database.$client.end()]);
+    taskPool.close();
+    await Promise.all([cluster.close(), database.$client.end()]);
   }
 
   return { services, url, close: closeServer };

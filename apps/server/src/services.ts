@@ -27,6 +27,7 @@ export interface ServerSettings {
   metricsToken: string | null;
   migrationsDirectory: string;
   taskWorkerPath: string;
+  taskMemoryLimitMegabytes: number;
   /** Null when another server delivers the web client. */
   webDirectory: string | null;
 }

@@ -1,10 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DEV_SETTINGS } from '../dev/dev-settings';
+import { getPeakRssMegabytes, getRssMegabytes } from './process-memory';
 
 export async function findFreePort() {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -24,6 +24,7 @@ export async function startServerProcess(
   const env = {
     PATH: process.env.PATH,
     UV_THREADPOOL_SIZE: '16',
+    MALLOC_ARENA_MAX: '2',
     DATABASE_URL: resources.databaseUrl,
     STORAGE_DIRECTORY: resources.storageDirectory,
     PUBLIC_URL: url,
@@ -47,9 +48,8 @@ export async function startServerProcess(
     url,
     port,
     pid: child.pid,
-    /** Linux only. */
-    getRssMegabytes: () =>
-      (Number(/VmRSS:\s+(\d+)/.exec(readFileSync(`/proc/${child.pid}/status`, 'utf8'))?.[1]) * 1024) / 1e6,
+    getRssMegabytes: () => getRssMegabytes(child.pid),
+    getPeakRssMegabytes: () => getPeakRssMegabytes(child.pid),
     /** Returns the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGKILL'): Promise<number | null> {
       child.kill(signal);

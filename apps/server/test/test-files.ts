@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { createCipheriv, createHash } from 'node:crypto';
 import { PDF } from '@libpdf/core';
+import { strToU8, zipSync } from 'fflate';
 import sharp from 'sharp';
 
 export const GPS_EXIF = {
@@ -15,11 +16,18 @@ export function generateBytes(byteCount: number, seed = 0) {
     .fill('data', 0, Math.min(64, byteCount));
 }
 
-export function createJpeg({ width = 800, height = 600, color = 'white', exif = {}, orientation = 1 } = {}) {
+export function createJpeg({
+  width = 800,
+  height = 600,
+  color = 'white',
+  exif = {},
+  orientation = 1,
+  progressive = false,
+} = {}) {
   return sharp({ create: { width, height, channels: 3, background: color } })
     .withMetadata({ orientation })
     .withExif(exif)
-    .jpeg()
+    .jpeg({ progressive })
     .toBuffer();
 }
 
@@ -28,6 +36,16 @@ export async function createPdf({ text = 'Ground floor', pageCount = 1 } = {}) {
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++)
     pdf.addPage({ size: 'a4' }).drawText(text, { x: 50, y: 780, size: 14 });
   return Buffer.from(await pdf.save());
+}
+
+export function createDocx(text: string) {
+  const contentType = 'application/vnd.openxmlformats-officedocument.wordprocessingml.document.main+xml';
+  return zipSync({
+    '[Content_Types].xml': strToU8(
+      `<Types><Override PartName="/word/document.xml" ContentType="${contentType}"/></Types>`,
+    ),
+    'word/document.xml': strToU8(`<w:document><w:p><w:t>${text}</w:t></w:p></w:document>`),
+  });
 }
 
 /** One second of 320 by 240 pixels, recorded at 48.5, 9.25. */

@@ -1,4 +1,12 @@
-import { routes, type CreateMemoInput, type CreateUploadInput, type Upload } from '@project-documentation/domain';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { buildRouteUrl } from '@project-documentation/api-client';
+import {
+  ApiError,
+  routes,
+  type CreateMemoInput,
+  type CreateUploadInput,
+  type Upload,
+} from '@project-documentation/domain';
 import { computeSha256 } from '../src/features/accounts/secrets';
 import { buildIdParams, createMemo, fetchMemo } from './requests';
 import type { TestClient } from './test-client';
@@ -40,6 +48,34 @@ export async function uploadVersion(
   if (response.status !== 204)
     throw new Error(`upload failed with status ${response.status}: ${await response.text()}`);
   return fetchUploadStatus(client, upload);
+}
+
+export async function postMultipartFile(
+  client: TestClient,
+  folder: { id: string },
+  content: Uint8Array,
+  { fileName = 'file.bin', ...fields }: Record<string, string> = {},
+) {
+  const body = new FormData();
+  for (const [name, value] of Object.entries(fields)) body.set(name, value);
+  body.set('file', new File([content], fileName));
+  const response = await fetch(buildRouteUrl(client.baseUrl, routes.uploadFile, buildIdParams(folder)), {
+    method: 'POST',
+    headers: { authorization: `Bearer ${client.tokens.accessToken}` },
+    body,
+  });
+  const result = await response.json();
+  if (!response.ok) throw new ApiError(result.code, result.detail, result);
+  return result;
+}
+
+/** Returns the memo's first version once it is no longer pending. */
+export async function waitForPreviewState(client: TestClient, memo: { id: string }) {
+  for (;;) {
+    const [version] = (await fetchMemo(client, memo)).versions;
+    if (version.previewState !== 'pending') return version;
+    await sleep(50);
+  }
 }
 
 /** Creates a memo and uploads its first version. */

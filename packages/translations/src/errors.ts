@@ -56,6 +56,7 @@ export const errorTranslations = defineTranslations({
       file_type_refused: 'Programs and scripts cannot be stored.',
       range_not_satisfiable: 'This part of the file does not exist.',
       limit_exceeded: 'The limit of {{limit}} has been reached.',
+      processing_limit_exceeded: 'This is too large for the server to process. Try a smaller file or fewer memos.',
       idempotency_key_reused: 'This change was already sent in another form.',
       invalid_invite_code: 'This invite code is not known. Please check it.',
       invalid_sign_in_code: 'This code is wrong, used or expired. Check it or request a new one.',
@@ -139,6 +140,8 @@ export const errorTranslations = defineTranslations({
       file_type_refused: 'Programme und Skripte können nicht gespeichert werden.',
       range_not_satisfiable: 'Diesen Teil der Datei gibt es nicht.',
       limit_exceeded: 'Die Höchstzahl von {{limit}} ist erreicht.',
+      processing_limit_exceeded:
+        'Das ist zu groß für den Server. Versuchen Sie es mit einer kleineren Datei oder weniger Memos.',
       idempotency_key_reused: 'Diese Änderung wurde bereits in anderer Form gesendet.',
       invalid_invite_code: 'Dieser Einladungscode ist nicht bekannt. Bitte prüfen Sie ihn.',
       invalid_sign_in_code:

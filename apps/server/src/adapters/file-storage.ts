@@ -13,7 +13,7 @@ export interface FileStorage {
   openFile(key: string, range?: ByteRange): Promise<Readable>;
   /** Returns null when the file does not exist. */
   getFileSize(key: string): Promise<number | null>;
-  /** For programs that need a path. The path is valid until the operation settles. */
+  /** For programs that need a path. The path is valid until the operation settles. Throws if the file is missing. */
   useLocalPath<Result>(key: string, operation: (path: string) => Promise<Result>): Promise<Result>;
   deleteFile(key: string): Promise<void>;
   deleteDirectory(keyPrefix: string): Promise<void>;
@@ -21,7 +21,9 @@ export interface FileStorage {
   getUploadOffset(uploadId: string): Promise<number>;
   /** The caller holds the upload's lock, and offsetBytes is its current offset. */
   appendToUpload(uploadId: string, offsetBytes: number, chunks: AsyncIterable<Uint8Array>): Promise<void>;
-  readUpload(uploadId: string): AsyncIterable<Uint8Array>;
+  openUpload(uploadId: string): AsyncIterable<Uint8Array>;
+  /** Returns the first byteCount bytes, which the upload must have. */
+  readUpload(uploadId: string, byteCount: number): Promise<Buffer>;
   /** Makes the upload's bytes a durable file. The upload remains, so that an interrupted completion can be repeated. */
   copyUploadToFile(uploadId: string, key: string): Promise<void>;
   deleteUpload(uploadId: string): Promise<void>;

@@ -1,38 +1,68 @@
+import type { ChildProcess } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 import { ApiError } from '@project-documentation/domain';
-import { Piscina } from 'piscina';
-import type { TaskFunction, TaskName, TaskOutcome } from './task-worker';
+import pLimit from 'p-limit';
+import { sendTask, startTaskProcess, type TaskProcessSettings } from './task-process';
+import type { TaskFunction, TaskName, TaskRequest, TaskResponse } from './task-definitions';
 
 const DEFAULT_TIMEOUT_MS = 120_000;
-const MAX_HEAP_MEGABYTES = 1_024;
 const IDLE_TIMEOUT_MS = 60_000;
+/** Jobs occupy at most one process per core plus two for reports, which leaves two for requests. */
+const MAX_PROCESS_COUNT = availableParallelism() + 4;
+/** WebAssembly memory never shrinks, so a process that has grown past this size is not reused. */
+const MAX_IDLE_RSS_BYTES = 400_000_000;
 
 export interface TaskPool {
-  /** Runs a task in a worker thread. Aborting the signal, or exceeding the heap limit, ends that thread only. */
+  /** Runs a task in a child process. A crash, the timeout or the memory limit ends that process only. */
   runTask<Name extends TaskName>(
     name: Name,
     input: Parameters<TaskFunction<Name>>[0],
-    signal?: AbortSignal,
+    timeoutMs?: number,
   ): Promise<Awaited<ReturnType<TaskFunction<Name>>>>;
-  close(): Promise<void>;
+  close(): void;
 }
 
-export function createTaskPool(workerPath: string): TaskPool {
-  const piscina = new Piscina<unknown, TaskOutcome>({
-    filename: workerPath,
-    minThreads: 0,
-    // Jobs occupy at most one thread per core plus two for reports, which leaves two for requests.
-    maxThreads: availableParallelism() + 4,
-    idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MEGABYTES },
-  });
+export function createTaskPool(settings: TaskProcessSettings): TaskPool {
+  const limitConcurrency = pLimit(MAX_PROCESS_COUNT);
+  const children = new Set<ChildProcess>();
+  const timersByIdleChild = new Map<ChildProcess, NodeJS.Timeout>();
+
+  function clearIdleTimer(child: ChildProcess): void {
+    clearTimeout(timersByIdleChild.get(child));
+    timersByIdleChild.delete(child);
+  }
+
+  function stopChild(child: ChildProcess): void {
+    clearIdleTimer(child);
+    children.delete(child);
+    child.kill('SIGKILL');
+  }
+
+  function startChild(): ChildProcess {
+    const child = startTaskProcess(settings);
+    children.add(child);
+    return child.on('error', () => stopChild(child)).on('exit', () => stopChild(child));
+  }
+
+  async function runInChild(request: TaskRequest, timeoutMs: number): Promise<TaskResponse> {
+    const child = [...timersByIdleChild.keys()].at(-1) ?? startChild();
+    clearIdleTimer(child);
+    const response = await sendTask(child, request, timeoutMs);
+    if (response.rssBytes > MAX_IDLE_RSS_BYTES) stopChild(child);
+    else timersByIdleChild.set(child, setTimeout(stopChild, IDLE_TIMEOUT_MS, child));
+    return response;
+  }
 
   return {
-    async runTask(name, input, signal = AbortSignal.timeout(DEFAULT_TIMEOUT_MS)): Promise<never> {
-      const outcome = await piscina.run({ name, input }, { signal });
-      if ('refusal' in outcome) throw new ApiError(outcome.refusal.code, outcome.refusal.detail, outcome.refusal);
-      return outcome.result as never;
+    async runTask(name, input, timeoutMs = DEFAULT_TIMEOUT_MS): Promise<never> {
+      const { result, refusal, error } = await limitConcurrency(() => runInChild({ name, input }, timeoutMs));
+      if (refusal) throw new ApiError(refusal.code, refusal.detail, refusal);
+      if (error) throw error;
+      return result as never;
     },
-    close: () => piscina.destroy(),
+    close() {
+      limitConcurrency.clearQueue();
+      children.forEach(stopChild);
+    },
   };
 }

@@ -47,6 +47,7 @@ export const ERROR_STATUS_BY_CODE = {
   range_not_satisfiable: 416,
 
   limit_exceeded: 422,
+  processing_limit_exceeded: 422,
   idempotency_key_reused: 422,
   invalid_invite_code: 422,
   invalid_sign_in_code: 422,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { link, mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { access, link, mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { millisecondsInDay } from 'date-fns/constants';
@@ -61,14 +61,23 @@ export async function createDiskStorage(storageDirectory: string): Promise<FileS
     openFile: async (key, range) =>
       (await open(getPath(key))).createReadStream({ ...range, highWaterMark: STREAM_BUFFER_BYTES }),
     getFileSize: (key) => getSize(getPath(key)),
-    useLocalPath: (key, operation) => operation(getPath(key)),
+    async useLocalPath(key, operation) {
+      await access(getPath(key));
+      return operation(getPath(key));
+    },
     deleteFile: (key) => rm(getPath(key), { force: true }),
     deleteDirectory: (keyPrefix) => rm(getPath(keyPrefix), { recursive: true, force: true }),
 
     getUploadOffset: async (uploadId) => (await getSize(getUploadPath(uploadId))) ?? 0,
     appendToUpload: (uploadId, _offsetBytes, chunks) =>
       pipeline(chunks, createWriteStream(getUploadPath(uploadId), { flags: 'a', highWaterMark: STREAM_BUFFER_BYTES })),
-    readUpload: (uploadId) => createReadStream(getUploadPath(uploadId), { highWaterMark: STREAM_BUFFER_BYTES }),
+    openUpload: (uploadId) => createReadStream(getUploadPath(uploadId), { highWaterMark: STREAM_BUFFER_BYTES }),
+    async readUpload(uploadId, byteCount) {
+      const handle = await open(getUploadPath(uploadId));
+      const { buffer, bytesRead } = await handle.read(Buffer.allocUnsafe(byteCount)).finally(() => handle.close());
+      if (bytesRead < byteCount) throw new Error(`read ${bytesRead} of ${byteCount} bytes of upload ${uploadId}`);
+      return buffer;
+    },
     copyUploadToFile: (uploadId, key) =>
       publishFile(key, (temporaryPath) => link(getUploadPath(uploadId), temporaryPath)),
     deleteUpload: (uploadId) => rm(getUploadPath(uploadId), { force: true }),

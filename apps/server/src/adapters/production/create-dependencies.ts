@@ -82,6 +82,7 @@ function buildSettings(configuration: Configuration, buildDirectory: string): Se
     metricsToken: configuration.METRICS_TOKEN ?? null,
     migrationsDirectory: path.join(buildDirectory, '../migrations'),
     taskWorkerPath: path.join(buildDirectory, 'task-worker.js'),
+    taskMemoryLimitMegabytes: configuration.TASK_MEMORY_LIMIT_MB,
     webDirectory: path.join(buildDirectory, '../../web/dist'),
   };
 }

@@ -68,7 +68,7 @@ export async function createS3Storage({
     for (const key of keys.reverse()) await deleteObject(key);
   }
 
-  async function* readUpload(uploadId: string): AsyncGenerator<Uint8Array> {
+  async function* openUpload(uploadId: string): AsyncGenerator<Uint8Array> {
     for await (const { key } of listObjects(getUploadPrefix(uploadId))) yield* await openObject(key);
   }
 
@@ -100,8 +100,18 @@ export async function createS3Storage({
     },
     appendToUpload: (uploadId, offsetBytes, chunks) =>
       putObject(`${getUploadPrefix(uploadId)}/${String(offsetBytes).padStart(12, '0')}`, Readable.from(chunks)),
-    readUpload,
-    copyUploadToFile: (uploadId, key) => putObject(key, Readable.from(readUpload(uploadId))),
+    openUpload,
+    async readUpload(uploadId, byteCount) {
+      const chunks: Uint8Array[] = [];
+      let receivedCount = 0;
+      for await (const chunk of openUpload(uploadId)) {
+        chunks.push(chunk);
+        receivedCount += chunk.length;
+        if (receivedCount >= byteCount) return Buffer.concat(chunks, byteCount);
+      }
+      throw new Error(`read ${receivedCount} of ${byteCount} bytes of upload ${uploadId}`);
+    },
+    copyUploadToFile: (uploadId, key) => putObject(key, Readable.from(openUpload(uploadId))),
     deleteUpload: (uploadId) => deleteDirectory(getUploadPrefix(uploadId)),
   };
 }

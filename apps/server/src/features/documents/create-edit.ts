@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import path from 'node:path';
 import {
   ApiError,
   isSignatureOperation,
@@ -8,10 +11,10 @@ import {
   type MemoVersion,
 } from '@project-documentation/domain';
 import { omitIdempotency, type RequestContext } from '../../request-context';
+import { useTemporaryDirectory } from '../../temporary-directory';
 import { runMemoTransaction } from '../../transactions/memo-transaction';
 import { requireActiveProject, requireMemoLevel } from '../access/require-access';
-import { computeSha256 } from '../accounts/secrets';
-import { getCompany } from '../company/get-company';
+import { computeSha256, computeStreamSha256 } from '../accounts/secrets';
 import { requireStorageQuota } from '../company/storage-usage';
 import { validateFormOperations } from '../forms/validate-form-operations';
 import { resolveDeviceTime } from '../memos/device-time';
@@ -39,25 +42,27 @@ function completeOperation(operation: EditOperation, receivedAt: string): EditOp
     : { ...operation, id };
 }
 
-async function storeRenderedFile(
+function storeRenderedFile(
   context: RequestContext,
   target: EditTarget,
   id: string,
   state: DocumentState,
 ): Promise<NewVersion> {
-  const { content, ...file } = await renderDocument(context, target, state, (await getCompany(context)).timeZone);
-  const fileKey = buildUniqueFileKey(target.memo, id);
-  await context.storage.writeFile(fileKey, content);
-  const signed = state.operations.some(isSignatureOperation);
-  return {
-    id,
-    fileKey,
-    ...file,
-    sizeBytes: content.length,
-    sha256: computeSha256(content),
-    signed,
-    capturedAt: state.source?.capturedAt ?? null,
-  };
+  return useTemporaryDirectory(async (directory) => {
+    const outputPath = path.join(directory, 'document');
+    const file = await renderDocument(context, target, state, outputPath);
+    const fileKey = buildUniqueFileKey(target.memo, id);
+    await context.storage.writeFile(fileKey, createReadStream(outputPath));
+    return {
+      id,
+      fileKey,
+      ...file,
+      sizeBytes: (await stat(outputPath)).size,
+      sha256: await computeStreamSha256(createReadStream(outputPath)),
+      signed: state.operations.some(isSignatureOperation),
+      capturedAt: state.source?.capturedAt ?? null,
+    };
+  });
 }
 
 /** A conflict copy has its own first version, so that it outlives an erasure of the original. */

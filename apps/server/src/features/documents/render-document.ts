@@ -1,45 +1,33 @@
-import { ApiError, getKindForMimeType, splitFileName } from '@project-documentation/domain';
+import { writeFile } from 'node:fs/promises';
+import { ApiError, getKindForMimeType, splitFileName, type MemoVersion } from '@project-documentation/domain';
 import type { RequestContext } from '../../request-context';
+import { getCompany } from '../company/get-company';
 import { renderForm } from '../forms/render-form';
 import type { EditTarget } from './load-edit-base';
 import type { DocumentState } from './plan-edit';
 
-interface RenderedFile {
-  content: Uint8Array;
-  fileName: string;
-  mimeType: string;
-}
-
+/** Writes the document with its operations to outputPath. */
 export async function renderDocument(
   context: RequestContext,
   target: EditTarget,
   { source, operations }: DocumentState,
-  timeZone: string,
-): Promise<RenderedFile> {
+  outputPath: string,
+): Promise<Pick<MemoVersion, 'fileName' | 'mimeType'>> {
+  const { storage, taskPool, user } = context;
+  const { timeZone } = await getCompany(context);
   const { title, formTemplateVersionId } = target.memo;
   if (formTemplateVersionId) {
-    const content = await renderForm(context, target, { formTemplateVersionId, operations, timeZone });
-    return { content, fileName: `${title}.pdf`, mimeType: 'application/pdf' };
+    await writeFile(outputPath, await renderForm(context, target, { formTemplateVersionId, operations, timeZone }));
+    return { fileName: `${title}.pdf`, mimeType: 'application/pdf' };
   }
 
   const kind = source && getKindForMimeType(source.mimeType);
   if (!source || (kind !== 'pdf' && kind !== 'photo'))
     throw new ApiError('document_not_editable', 'baseVersionId must name a PDF or a photo');
-  const input = {
-    file: await context.storage.readFile(source.fileKey),
-    operations,
-    timeZone,
-    language: context.user.language,
-  };
-  if (kind === 'pdf')
-    return {
-      content: await context.taskPool.runTask('applyPdfOperations', input),
-      fileName: source.fileName,
-      mimeType: source.mimeType,
-    };
-  return {
-    content: await context.taskPool.runTask('applyPhotoOperations', input),
-    fileName: `${splitFileName(source.fileName).baseName}.jpg`,
-    mimeType: 'image/jpeg',
-  };
+  await storage.useLocalPath(source.fileKey, (inputPath) =>
+    taskPool.runTask('writeEditedFile', { inputPath, outputPath, kind, operations, timeZone, language: user.language }),
+  );
+  return kind === 'pdf'
+    ? { fileName: source.fileName, mimeType: source.mimeType }
+    : { fileName: `${splitFileName(source.fileName).baseName}.jpg`, mimeType: 'image/jpeg' };
 }

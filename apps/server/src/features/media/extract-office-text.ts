@@ -15,5 +15,6 @@ export function extractOfficeText(file: Uint8Array): string {
   const xml = Object.values(parts)
     .map((part) => strFromU8(part))
     .join('');
-  return decodeXML(xml.replace(/<\/w:p>|<\/si>|<w:(tab|br)\/>/g, '\n').replace(/<[^<>]*>/g, ''));
+  const text = xml.replace(/<\/w:p>|<\/si>|<w:(tab|br)\/>/g, '\n').replace(/<[^<>]*>/g, '');
+  return decodeXML(text.slice(0, MAX_FILE_TEXT_LENGTH));
 }

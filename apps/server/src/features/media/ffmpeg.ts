@@ -4,8 +4,13 @@ import { promisify } from 'node:util';
 const TIMEOUT_MS = 120_000;
 const MAX_OUTPUT_BYTES = 50_000_000;
 
+/** Twice an 8K frame. A decoder holds many frames at once. */
+const MAX_FRAME_PIXELS = 70_000_000;
+
 /** Playlist and concat formats are left out, because they make ffmpeg open other files and URLs. */
 const INPUT_RESTRICTIONS = [
+  '-max_pixels',
+  String(MAX_FRAME_PIXELS),
   '-protocol_whitelist',
   'file',
   '-format_whitelist',

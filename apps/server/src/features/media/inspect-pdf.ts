@@ -10,7 +10,7 @@ async function extractText({ engine, document }: OpenPdf): Promise<string> {
   for (let pageIndex = 0; pageIndex < document.pageCount && text.length < MAX_FILE_TEXT_LENGTH; pageIndex++) {
     text += `${(await engine.extractText(document, [pageIndex]).toPromise()) as string}\n`;
   }
-  return text;
+  return text.slice(0, MAX_FILE_TEXT_LENGTH);
 }
 
 /** Opens the file with the library that applies edits, so that the editor can refuse before the user starts. */

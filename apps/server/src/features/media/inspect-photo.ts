@@ -1,7 +1,8 @@
 import readExif from 'exif-reader';
-import type { Services } from '../../services';
+import type { Metadata } from 'sharp';
+import type { FileSource } from './file-source';
 import { toValidCaptureTime, toValidPosition, type MediaInfo } from './media-info';
-import { isHeic, readImageMetadata } from './open-image';
+import { isBaselineJpeg } from './open-image';
 import { PREVIEW_SIZE, renderPhoto, THUMBNAIL_SIZE } from './render-image';
 
 function toDecimalDegrees([degrees = NaN, minutes = 0, seconds = 0]: number[] = [], reference?: string): number {
@@ -26,11 +27,10 @@ function parseExif(exifBytes: Buffer): Pick<MediaInfo, 'position'> & { capturedA
   }
 }
 
-export async function inspectPhoto({ taskPool }: Services, file: Buffer): Promise<MediaInfo> {
-  const metadata = await readImageMetadata(file);
+export async function inspectPhoto(file: FileSource, metadata: Metadata): Promise<MediaInfo> {
   const { capturedAt, position } = metadata.exif ? parseExif(metadata.exif) : {};
   const info = { fields: { ...metadata.autoOrient, capturedAt }, position };
-  if (isHeic(metadata))
-    return { ...info, preview: await taskPool.runTask('renderPhoto', { file, maxSize: PREVIEW_SIZE }) };
-  return { ...info, thumbnail: await renderPhoto({ file, maxSize: THUMBNAIL_SIZE }) };
+  return isBaselineJpeg(metadata)
+    ? { ...info, thumbnail: await renderPhoto({ file, maxSize: THUMBNAIL_SIZE }) }
+    : { ...info, preview: await renderPhoto({ file, maxSize: PREVIEW_SIZE }) };
 }

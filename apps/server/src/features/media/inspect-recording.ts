@@ -1,4 +1,3 @@
-import { LIMITS } from '@project-documentation/domain';
 import { runOnMediaFile } from './ffmpeg';
 import { toValidCaptureTime, toValidPosition, type MediaInfo } from './media-info';
 import { PREVIEW_SIZE } from './render-image';
@@ -28,7 +27,7 @@ export async function inspectRecording(inputPath: string): Promise<MediaInfo> {
   const fields = { capturedAt, durationSeconds: Number(format.duration) || undefined };
 
   const video = streams.find((stream) => stream.codec_type === 'video');
-  if (!video || video.width * video.height > LIMITS.maxPreviewPixels) return { fields, position };
+  if (!video) return { fields, position };
   const isRotated = video.side_data_list?.some(({ rotation = 0 }) => Math.abs(rotation) % 180 === 90);
   const [width, height] = isRotated ? [video.height, video.width] : [video.width, video.height];
 

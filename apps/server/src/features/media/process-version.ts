@@ -1,6 +1,6 @@
 import { getKindForMimeType, normalizeText, type MemoVersion } from '@project-documentation/domain';
 import { eq } from 'drizzle-orm';
-import { memos, memoVersions, type MemoRow } from '../../database/schema';
+import { memos, memoVersions } from '../../database/schema';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Services } from '../../services';
 import { runMemoTransaction } from '../../transactions/memo-transaction';
@@ -9,51 +9,39 @@ import { getWholeMemo } from '../memos/select-memos';
 import { indexFileText, indexMemo } from '../search/search-index';
 import { recordMemoChange } from '../sync/record-changes';
 import { findVersion } from '../versions/version-rows';
-import { MAX_FILE_TEXT_LENGTH } from './extract-office-text';
+import { getCaptureFields } from './capture-fields';
+import { enqueuePreviewJob } from './enqueue-media-jobs';
 import { inspectPhoto } from './inspect-photo';
 import { inspectRecording } from './inspect-recording';
 import type { MediaInfo } from './media-info';
-import { computeThumbhash, renderPhoto, THUMBNAIL_SIZE } from './render-image';
-import { getRenditionKey } from './renditions';
+import { isBaselineJpeg, readImageMetadata } from './open-image';
+import { renderPhoto, THUMBNAIL_SIZE } from './render-image';
+import { saveRenditions } from './save-renditions';
 
-/** The thumbnails of a series of photos come first. A preview that is requested earlier is rendered on demand. */
-const PREVIEW_JOB_OPTIONS = { delaySeconds: 30, priority: 20 };
+const OFFICE_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.';
+
+async function inspectLocalFile({ taskPool }: Services, filePath: string, mimeType: string): Promise<MediaInfo> {
+  const kind = getKindForMimeType(mimeType);
+  if (kind === 'video' || kind === 'audio') return inspectRecording(filePath);
+  const metadata = mimeType === 'image/jpeg' && (await readImageMetadata(filePath));
+  if (metadata && isBaselineJpeg(metadata)) return inspectPhoto(filePath, metadata);
+  return taskPool.runTask('inspectFile', { filePath, kind });
+}
 
 /** An unreadable file yields no information. A storage error is thrown, so that the job is retried. */
-async function inspectFile(services: Services, { id, fileKey, mimeType }: MemoVersion): Promise<MediaInfo> {
-  const { storage, taskPool, logger } = services;
-  async function completeInfo(pendingInfo: Promise<MediaInfo>): Promise<MediaInfo> {
+async function inspectVersion(services: Services, { id, fileKey, mimeType }: MemoVersion): Promise<MediaInfo> {
+  const kind = getKindForMimeType(mimeType);
+  if (kind === 'file' && !mimeType.startsWith(OFFICE_TYPE_PREFIX)) return {};
+  return services.storage.useLocalPath(fileKey, async (filePath): Promise<MediaInfo> => {
     try {
-      const info = await pendingInfo;
-      return info.preview
-        ? { ...info, thumbnail: await renderPhoto({ file: info.preview, maxSize: THUMBNAIL_SIZE }) }
-        : info;
+      const info = await inspectLocalFile(services, filePath, mimeType);
+      if (!info.preview) return info;
+      return { ...info, thumbnail: await renderPhoto({ file: info.preview, maxSize: THUMBNAIL_SIZE }) };
     } catch (error) {
-      logger.info({ error, versionId: id }, 'file could not be decoded');
+      services.logger.info({ error, versionId: id }, 'file could not be decoded');
       return kind === 'photo' ? { fields: { editRestriction: 'damaged' } } : {};
     }
-  }
-
-  const kind = getKindForMimeType(mimeType);
-  if (kind === 'video' || kind === 'audio')
-    return storage.useLocalPath(fileKey, (path) => completeInfo(inspectRecording(path)));
-  if (kind === 'photo') return completeInfo(inspectPhoto(services, await storage.readFile(fileKey)));
-  if (kind === 'pdf') return completeInfo(taskPool.runTask('inspectPdf', await storage.readFile(fileKey)));
-  if (!mimeType.startsWith('application/vnd.openxmlformats-officedocument.')) return {};
-  return completeInfo(
-    taskPool.runTask('extractOfficeText', await storage.readFile(fileKey)).then((text) => ({ text })),
-  );
-}
-
-/** The file's own time wins, unless the device reported the same minute and also knows the UTC offset. */
-function selectCaptureTime(fileTime: string | null | undefined, deviceTime: string | null): string | null {
-  return !fileTime || deviceTime?.startsWith(fileTime.slice(0, 16)) ? deviceTime : fileTime;
-}
-
-/** A memo takes its date and, unless it has one, its position from its first file. */
-function getCaptureFields(memo: MemoRow, capturedAt: string | null, { position }: MediaInfo): Partial<MemoRow> {
-  const captureDate = capturedAt?.slice(0, 10) ?? memo.captureDate;
-  return { ...(captureDate !== memo.captureDate && { captureDate }), ...(memo.lat === null && position) };
+  });
 }
 
 /** Adds the thumbnail, metadata and search text. This is no change by a user, so updatedAt stays. */
@@ -62,33 +50,24 @@ export async function processVersion(services: Services, { versionId }: { versio
   if (version?.previewState !== 'pending') return;
   const { fileKey } = version;
 
-  const info = await inspectFile(services, version);
-  const [user, thumbhash] = await Promise.all([
-    getUserForJob(services.database, version.createdBy),
-    info.thumbnail && computeThumbhash(info.thumbnail),
-    info.thumbnail && services.storage.writeFile(getRenditionKey(fileKey, 'thumbnail'), info.thumbnail),
-    info.preview && services.storage.writeFile(getRenditionKey(fileKey, 'preview'), info.preview),
-  ]);
-  const capturedAt = selectCaptureTime(info.fields?.capturedAt, version.capturedAt);
-  const previewState = info.thumbnail ? 'ready' : 'unavailable';
+  const info = await inspectVersion(services, version);
+  const fields = await saveRenditions(services, version, info);
+  const user = await getUserForJob(services.database, version.createdBy);
 
   await runMemoTransaction({ ...services, user }, version.memoId, async (transaction, memo) => {
     const { database } = transaction;
     if (memo.erased) return enqueueJob(database, 'deleteFiles', { fileKeys: [fileKey], uploadIds: [] });
-    await database
-      .update(memoVersions)
-      .set({ ...info.fields, capturedAt, thumbhash, previewState })
-      .where(eq(memoVersions.id, versionId));
+    await database.update(memoVersions).set(fields).where(eq(memoVersions.id, versionId));
 
-    const captureFields = version.number === 1 ? getCaptureFields(memo, capturedAt, info) : {};
+    const captureFields = version.number === 1 ? getCaptureFields(memo, { ...fields, position: info.position }) : {};
     if (Object.keys(captureFields).length > 0) {
       await database.update(memos).set(captureFields).where(eq(memos.id, memo.id));
       await indexMemo(database, memo, await getWholeMemo(transaction, memo.id));
     }
     if (memo.currentVersionId === versionId && (info.text || version.number > 1)) {
-      await indexFileText(database, memo, normalizeText(info.text?.slice(0, MAX_FILE_TEXT_LENGTH) ?? ''));
+      await indexFileText(database, memo, normalizeText(info.text ?? ''));
     }
-    if (info.thumbnail && !info.preview) await enqueueJob(database, 'renderPreview', { fileKey }, PREVIEW_JOB_OPTIONS);
+    if (info.thumbnail && !info.preview) await enqueuePreviewJob(database, version);
     await recordMemoChange(transaction, memo);
   });
 }

@@ -1,6 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
-import { openImage } from './open-image';
+import type { FileSource } from './file-source';
+import { openImage, readImageMetadata } from './open-image';
 
 export const THUMBNAIL_SIZE = 400;
 export const PREVIEW_SIZE = 1_600;
@@ -21,14 +22,14 @@ export async function renderPhoto({
   maxSize,
   quality,
 }: {
-  file: Uint8Array;
+  file: FileSource;
   maxSize: number;
   quality?: number;
 }): Promise<Uint8Array> {
-  const image = await openImage(file);
-  const { space } = await image.metadata();
+  const metadata = await readImageMetadata(file);
+  const image = await openImage(file, metadata);
   // Keeping an RGB colour profile is about three times as fast as converting the colours.
-  return encodeJpeg(space === 'srgb' ? image.keepIccProfile() : image, maxSize, quality);
+  return encodeJpeg(metadata.space === 'srgb' ? image.keepIccProfile() : image, maxSize, quality);
 }
 
 export async function renderLogo(file: Uint8Array): Promise<Uint8Array> {

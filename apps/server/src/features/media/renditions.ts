@@ -1,6 +1,8 @@
+import { availableParallelism } from 'node:os';
 import type { Readable } from 'node:stream';
+import pLimit from 'p-limit';
 import type { Services } from '../../services';
-import { isHeic, readImageMetadata } from './open-image';
+import { isBaselineJpeg, readImageMetadata } from './open-image';
 import { PREVIEW_SIZE, renderPhoto } from './render-image';
 
 /** Files derived from a version's file. `shared` is the full content without its metadata. */
@@ -9,14 +11,8 @@ type Rendition = (typeof RENDITIONS)[number];
 
 export const getRenditionKey = (fileKey: string, rendition: Rendition): string => `${fileKey}.${rendition}`;
 
-/** sharp works on its own threads, so only HEIC needs a task. */
-export async function resizePhoto(
-  { taskPool }: Services,
-  input: Parameters<typeof renderPhoto>[0],
-): Promise<Uint8Array> {
-  return isHeic(await readImageMetadata(input.file)) ? taskPool.runTask('renderPhoto', input) : renderPhoto(input);
-}
-
+/** Decoding shares its threads with file access and token checks, so many requests for previews must not take them all. */
+const limitConcurrency = pLimit(availableParallelism());
 const pendingWritesByKey = new Map<string, Promise<void>>();
 
 /** Returns the rendition's key. It is rendered on first use, once for all concurrent callers in this process. */
@@ -41,8 +37,12 @@ export async function ensureRendition(
 
 /** For a version whose previewState is `ready`. Only a photo's preview can still be missing then. */
 export function ensurePreview(services: Services, fileKey: string): Promise<string> {
-  return ensureRendition(services, fileKey, 'preview', async () =>
-    resizePhoto(services, { file: await services.storage.readFile(fileKey), maxSize: PREVIEW_SIZE }),
+  return ensureRendition(services, fileKey, 'preview', () =>
+    services.storage.useLocalPath(fileKey, async (file) => {
+      const input = { file, maxSize: PREVIEW_SIZE };
+      if (!isBaselineJpeg(await readImageMetadata(file))) return services.taskPool.runTask('renderPhoto', input);
+      return limitConcurrency(() => renderPhoto(input));
+    }),
   );
 }
 

@@ -24,11 +24,9 @@ export async function createPlanExcerpts(
     (kind !== 'pdf' && kind !== 'photo')
   )
     return new Map();
-  return taskPool.runTask('renderPlanExcerpts', {
-    file: await storage.readFile(version.fileKey),
-    isPdf: kind === 'pdf',
-    markers,
-  });
+  return storage.useLocalPath(version.fileKey, (file) =>
+    taskPool.runTask('renderPlanExcerpts', { file, isPdf: kind === 'pdf', markers }),
+  );
 }
 
 export async function getPlanExcerpt(context: RequestContext, memoId: string): Promise<FileResponse> {

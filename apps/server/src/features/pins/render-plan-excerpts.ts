@@ -2,6 +2,7 @@ import { pinColors } from '@project-documentation/design-tokens';
 import type { Pin } from '@project-documentation/domain';
 import sharp, { type Sharp } from 'sharp';
 import { groupRows } from '../../database/queries';
+import { readFileSource, type FileSource } from '../media/file-source';
 import { openImage } from '../media/open-image';
 import { renderPdfPage, usePdf } from '../media/pdfium';
 
@@ -50,7 +51,7 @@ export async function renderPlanExcerpts({
   isPdf,
   markers,
 }: {
-  file: Uint8Array;
+  file: FileSource;
   isPdf: boolean;
   markers: Marker[];
 }): Promise<Map<string, Uint8Array>> {
@@ -59,7 +60,7 @@ export async function renderPlanExcerpts({
       await cropExcerpts((await openImage(file)).resize(PAGE_PIXELS.min, PAGE_PIXELS.min, { fit: 'inside' }), markers),
     );
 
-  return usePdf(file, async (pdf) => {
+  return usePdf(await readFileSource(file), async (pdf) => {
     const excerpts = [];
     for (const [pageIndex, pageMarkers] of groupRows(markers, (marker) => marker.pageIndex)) {
       const page = pdf.document.pages[pageIndex];

@@ -93,10 +93,15 @@ export async function saveReportAsMemo(
 ): Promise<Memo> {
   const report = await getFinishedReport(context, reportId);
   if (!allowWiderAudience) await requireSameAudience(context, report, folderId);
-  const content = await context.storage.readFile(getReportFileKey(report));
+  const fileKey = getReportFileKey(report);
   return createMemoWithFile(
     context,
     { folderId, title: report.input.title },
-    { fileName: getFileName(report), content },
+    {
+      fileName: getFileName(report),
+      mimeType: MIME_TYPE_BY_FORMAT[report.input.format],
+      sizeBytes: (await context.storage.getFileSize(fileKey)) ?? 0,
+      openContent: () => context.storage.openFile(fileKey),
+    },
   );
 }

@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { getLocalDate, type CreateReportInput } from '@project-documentation/domain';
 import { formatDate } from '@project-documentation/translations';
 import { buildDefectReport, buildDefectSpreadsheet } from './build-defect-report';
@@ -9,16 +10,21 @@ import { createBuiltInWordTemplate } from './word/built-in-template';
 
 const RENDER_TIMEOUT_MS = 15 * 60_000;
 
-const createTimeout = (): AbortSignal => AbortSignal.timeout(RENDER_TIMEOUT_MS);
-
 /** Joins the stored PDFs, so that each day appears exactly as it was signed. */
-async function renderSiteDiary({ context, memos }: ReportSource, outputPath: string): Promise<void> {
+async function renderSiteDiary(
+  { context, memos, temporaryDirectory }: ReportSource,
+  outputPath: string,
+): Promise<void> {
   const versions = memos
     .toSorted((left, right) => String(left.diaryDate).localeCompare(String(right.diaryDate)))
     .flatMap((memo) => memo.versions.slice(-1));
-  const files = [];
-  for (const { fileKey } of versions) files.push(await context.storage.readFile(fileKey));
-  await context.taskPool.runTask('mergePdfs', { files, outputPath }, createTimeout());
+  const inputPaths = [];
+  for (const { id, fileKey } of versions) {
+    const inputPath = path.join(temporaryDirectory, id);
+    await writeFile(inputPath, await context.storage.openFile(fileKey));
+    inputPaths.push(inputPath);
+  }
+  await context.taskPool.runTask('mergePdfs', { inputPaths, outputPath }, RENDER_TIMEOUT_MS);
 }
 
 export async function renderReport(source: ReportSource, input: CreateReportInput, outputPath: string): Promise<void> {
@@ -30,10 +36,10 @@ export async function renderReport(source: ReportSource, input: CreateReportInpu
 
   const report =
     input.type === 'defects' ? await buildDefectReport(source) : await buildMemoReport(source, input.settings);
-  if (input.format !== 'docx') return taskPool.runTask('renderReportPdf', { report, outputPath }, createTimeout());
+  if (input.format !== 'docx') return taskPool.runTask('renderReportPdf', { report, outputPath }, RENDER_TIMEOUT_MS);
 
   const ownTemplate = input.templateId ? (await getReportTemplate(context, input.templateId)).wordFile : null;
   const template = ownTemplate ?? createBuiltInWordTemplate(report.layout);
   const date = formatDate(getLocalDate(context.clock.getCurrentTime(), source.timeZone), source.language, 'long');
-  return taskPool.runTask('renderReportDocx', { report, project, date, template, outputPath }, createTimeout());
+  return taskPool.runTask('renderReportDocx', { report, project, date, template, outputPath }, RENDER_TIMEOUT_MS);
 }

@@ -4,6 +4,7 @@ import {
   buildIdParams,
   createComment,
   createCompany,
+  createDocx,
   createFolder,
   createMemo,
   createPdf,
@@ -13,6 +14,8 @@ import {
   searchTitles,
   updateMemo,
   uploadProcessedMemo,
+  uploadVersion,
+  waitForJobs,
 } from '../../../test';
 
 it.each([
@@ -54,6 +57,39 @@ it("finds a PDF's text in an archived project, with a snippet", async () => {
 
   expect((await admin.request(routes.searchMemos, { query: { query: 'schutz' } })).items).toMatchObject([
     { snippet: 'Brandschutz nach DIN 4102' },
+  ]);
+});
+
+it("finds two words that are far apart in a file's text", async () => {
+  const { admin, folder } = await createCompany();
+  const text = `Brandschutz ${'Position '.repeat(5_000)}Abnahme`;
+  await uploadProcessedMemo(admin, folder, createDocx(text), { title: 'Tender' });
+
+  expect(await searchTitles(admin, 'abnahme brandschutz')).toEqual(['Tender']);
+});
+
+it('does not find the text of a replaced file', async () => {
+  const { admin, folder } = await createCompany();
+  const memo = await uploadProcessedMemo(admin, folder, createDocx(`${'Position '.repeat(5_000)}Abnahme`));
+
+  await uploadVersion(admin, memo, await createPdf());
+  await waitForJobs();
+
+  expect(await searchTitles(admin, 'abnahme')).toEqual([]);
+});
+
+it('returns each match once across pages', async () => {
+  const { admin, folder } = await createCompany();
+  for (const title of ['Gutter 1', 'Gutter 2', 'Gutter 3']) await createMemo(admin, folder, { title });
+  const query = { query: 'gutter', limit: 2 };
+
+  const firstPage = await admin.request(routes.searchMemos, { query });
+  const lastPage = await admin.request(routes.searchMemos, { query: { ...query, cursor: firstPage.nextCursor } });
+
+  expect([...firstPage.items, ...lastPage.items].map(({ title }) => title)).toEqual([
+    'Gutter 3',
+    'Gutter 2',
+    'Gutter 1',
   ]);
 });
 

@@ -7,7 +7,7 @@ import type { FileResponse } from '../../http/send-file';
 import type { Services } from '../../services';
 import { useTemporaryDirectory } from '../../temporary-directory';
 import { runOnMediaFile } from '../media/ffmpeg';
-import { ensureRendition, resizePhoto } from '../media/renditions';
+import { ensureRendition } from '../media/renditions';
 import { findVersion } from '../versions/version-rows';
 import { getSharedMemo, type Share } from './load-share';
 
@@ -40,8 +40,10 @@ async function buildFileWithoutLocation(services: Services, version: MemoVersion
   const kind = getKindForMimeType(mimeType);
   const { baseName } = splitFileName(fileName);
   if (kind === 'photo') {
-    const key = await ensureRendition(services, fileKey, 'shared', async () =>
-      resizePhoto(services, { file: await services.storage.readFile(fileKey), ...SHARED_PHOTO }),
+    const key = await ensureRendition(services, fileKey, 'shared', () =>
+      services.storage.useLocalPath(fileKey, (file) =>
+        services.taskPool.runTask('renderPhoto', { file, ...SHARED_PHOTO }),
+      ),
     );
     return { content: { fileKey: key }, mimeType: 'image/jpeg', fileName: `${baseName}.jpg` };
   }

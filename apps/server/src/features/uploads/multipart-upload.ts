@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import {
   ApiError,
   createValidationError,
@@ -12,6 +13,7 @@ import type { FastifyRequest } from 'fastify';
 import { parseInput } from '../../http/validation';
 import type { RequestContext } from '../../request-context';
 import { createMemoWithFile } from './create-memo-with-file';
+import { detectMimeType } from './file-checks';
 
 const MULTIPART_LIMITS = { files: 1, fields: 10, fieldSize: 100_000, fileSize: LIMITS.maxDirectUploadBytes };
 
@@ -49,5 +51,10 @@ export async function uploadMultipartFile(
   const fileName = parseInput(fileNameSchema, file.fileName);
   const title = truncateText(splitFileName(fileName).baseName, LIMITS.maxTitleLength);
   const input = { folderId, title, ...parseInput(multipartFieldsSchema, Object.fromEntries(fields)) };
-  return createMemoWithFile(context, input, { fileName, content: file.content });
+  return createMemoWithFile(context, input, {
+    fileName,
+    mimeType: await detectMimeType(file.content, fileName),
+    sizeBytes: file.content.length,
+    openContent: () => Readable.from(file.content),
+  });
 }

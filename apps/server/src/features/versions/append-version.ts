@@ -4,32 +4,41 @@ import {
   type Memo,
   type MemoKind,
   type MemoVersion,
+  type Position,
 } from '@project-documentation/domain';
 import { eq, sql } from 'drizzle-orm';
 import { createPlaceholders, getOnlyRow, prepareQuery } from '../../database/queries';
 import { memoVersions, projects } from '../../database/schema';
 import { awaitSteps } from '../../database/transaction';
-import { enqueueJob } from '../../jobs/enqueue-job';
 import type { ProjectTransaction } from '../../transactions/project-transaction';
 import { appendAuditEvent } from '../audit/append-audit-event';
 import { notifyDefectChange } from '../defects/defect-changes';
+import { getCaptureFields } from '../media/capture-fields';
+import { enqueuePreviewJob, enqueueProcessingJob } from '../media/enqueue-media-jobs';
 import type { LocatedMemo } from '../memos/memo-rows';
 import { saveMemoUpdate } from '../memos/save-memo-update';
 import { notifyMentionedUsers } from '../notifications/notify-users';
 import { enqueueWebhookEvent } from '../webhooks/enqueue-webhook-event';
 
+const VERSION_DEFAULTS = {
+  capturedAt: null,
+  signed: false,
+  sourceVersionId: null,
+  operations: [],
+  width: null,
+  height: null,
+  thumbhash: null,
+  previewState: 'pending',
+} satisfies Partial<MemoVersion>;
+
 export type NewVersion = Pick<MemoVersion, 'id' | 'fileKey' | 'fileName' | 'mimeType' | 'sizeBytes' | 'sha256'> &
-  Partial<Pick<MemoVersion, 'capturedAt' | 'signed' | 'sourceVersionId' | 'operations'>>;
-
-const VERSION_DEFAULTS = { capturedAt: null, signed: false, sourceVersionId: null, operations: [] };
-
-/** Thumbnails of a large import wait behind those of photos that were just taken. */
-const IMPORT_JOB_PRIORITY = 10;
+  Partial<Pick<MemoVersion, keyof typeof VERSION_DEFAULTS>> & { position?: Position };
 
 const insertVersion = prepareQuery('insert_version', (database) =>
   database.insert(memoVersions).values({
     ...createPlaceholders('id', 'companyId', 'memoId', 'fileKey', 'fileName', 'mimeType', 'sizeBytes', 'sha256'),
     ...createPlaceholders('capturedAt', 'signed', 'sourceVersionId', 'operations', 'createdBy', 'createdAt'),
+    ...createPlaceholders('width', 'height', 'thumbhash', 'previewState'),
     number: sql`(select count(*) + 1 from memo_versions where memo_id = ${sql.placeholder('memoId')})`,
   }),
 );
@@ -54,6 +63,23 @@ async function announceMemo(transaction: ProjectTransaction, row: LocatedMemo, m
   await notifyDefectChange(transaction, row, null);
 }
 
+async function appendVersionEvents(
+  transaction: ProjectTransaction,
+  memo: LocatedMemo,
+  version: MemoVersion,
+): Promise<void> {
+  const event = {
+    subjectId: version.id,
+    memo,
+    fileHashes: [version.sha256],
+    changes: [{ field: 'number', value: version.number }],
+  };
+  await appendAuditEvent(transaction, { ...event, type: 'version-created', name: version.fileName });
+  for (const { signerName } of version.operations.filter(isSignatureOperation)) {
+    await appendAuditEvent(transaction, { ...event, type: 'version-signed', name: signerName });
+  }
+}
+
 /** Makes a file the memo's current version. The file is already durable, and the caller has checked access. */
 export async function appendVersion(
   transaction: ProjectTransaction,
@@ -74,15 +100,11 @@ export async function appendVersion(
     addStoredBytes(database, { projectId, sizeBytes: input.sizeBytes }),
   ]);
 
-  const firstFileValues = {
-    awaitingUpload: false,
-    captureDate: input.capturedAt?.slice(0, 10) ?? previous.captureDate,
-    importedAt: previous.importedAt && timestamp,
-  };
   const values = {
     currentVersionId: input.id,
     kind: getKindWithFile(previous.kind, input.mimeType),
-    ...(awaitingUpload && firstFileValues),
+    ...(awaitingUpload && { awaitingUpload: false, importedAt: previous.importedAt && timestamp }),
+    ...(previous.currentVersionId === null && getCaptureFields(previous, input)),
   };
   const { row, memo } = await saveMemoUpdate(
     transaction,
@@ -90,26 +112,13 @@ export async function appendVersion(
     values,
     awaitingUpload ? 'memo-created' : 'memo-updated',
   );
-  if (awaitingUpload) await announceMemo(transaction, row, memo);
-
   const version = getOnlyRow(memo.versions.slice(-1));
-  const event = {
-    subjectId: version.id,
-    memo: row,
-    fileHashes: [version.sha256],
-    changes: [{ field: 'number', value: version.number }],
-  };
-  await appendAuditEvent(transaction, { ...event, type: 'version-created', name: version.fileName });
-  for (const { signerName } of version.operations.filter(isSignatureOperation)) {
-    await appendAuditEvent(transaction, { ...event, type: 'version-signed', name: signerName });
-  }
-
-  const needsFfmpeg = ['video', 'audio'].includes(getKindForMimeType(version.mimeType));
-  await enqueueJob(
-    database,
-    needsFfmpeg ? 'processRecording' : 'processFile',
-    { versionId: version.id },
-    { priority: awaitingUpload && row.importedAt ? IMPORT_JOB_PRIORITY : 0 },
-  );
+  await awaitSteps([
+    awaitingUpload && announceMemo(transaction, row, memo),
+    appendVersionEvents(transaction, row, version),
+    version.previewState === 'pending'
+      ? enqueueProcessingJob(database, version, awaitingUpload && row.importedAt !== null)
+      : enqueuePreviewJob(database, version),
+  ]);
   return { row, memo, version };
 }

@@ -30,7 +30,7 @@ async function renderOverlay(input: RenderInput, size: Size): Promise<OverlayOpt
 
 async function openPhoto(file: Uint8Array): Promise<{ image: Sharp; size: Size; heicExif: Buffer | undefined }> {
   const metadata = await readImageMetadata(file);
-  const image = await openImage(file);
+  const image = await openImage(file, metadata);
   return { image, size: (await image.metadata()).autoOrient, heicExif: isHeic(metadata) ? metadata.exif : undefined };
 }
 
