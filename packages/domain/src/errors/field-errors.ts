@@ -19,6 +19,11 @@ function classifyIssue(issue: z.core.$ZodIssue): Classification {
       return { code: issue.input === undefined ? 'required' : 'invalid' };
     case 'invalid_format':
       return { code: issue.format === 'email' ? 'invalid_email' : 'invalid' };
+    case 'invalid_union': {
+      // Only an alternative of the value's own type can find it too big.
+      const sizeIssue = issue.errors.flat().find(({ code }) => code === 'too_big');
+      return sizeIssue ? classifyIssue(sizeIssue) : { code: 'invalid' };
+    }
     case 'custom':
       // A refinement states its own code and limit in `params`.
       return { code: 'invalid', ...(issue.params as Partial<Classification> | undefined) };
