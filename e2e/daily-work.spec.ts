@@ -120,6 +120,29 @@ test('dragging a memo onto a folder moves it', async ({ page, admin, site }) => 
   await expect.poll(() => fetchMemo(admin, memo)).toMatchObject({ folderId: target.id });
 });
 
+test('Undo returns a moved memo to its folder', async ({ page, admin, site }) => {
+  const memo = await createMemo(admin, site.folder);
+  await createFolder(admin, site.project, 'Roof');
+  await page.goto(`${site.folderPath}?memo=${memo.id}`);
+  await chooseMenuItem(page, 'More for Note', 'Move');
+  await clickButton(page, 'Roof');
+  await expect(getMemoCards(page)).toHaveCount(0);
+
+  await clickButton(page, 'Undo');
+
+  await expect(getMemoCards(page)).toHaveCount(1);
+});
+
+test('Select all includes the memos beyond the first page', async ({ page, admin, site }) => {
+  await Promise.all(Array.from({ length: 101 }, () => createMemo(admin, site.folder)));
+  await page.goto(site.folderPath);
+  await page.getByRole('checkbox').first().click();
+
+  await clickButton(page, 'Select all');
+
+  await expect(page.getByText('101 selected')).toBeVisible();
+});
+
 test('the arrow keys step through the viewer', async ({ page, admin, site }) => {
   for (const title of ['Older', 'Newer']) await uploadMemo(admin, site.folder, await createJpeg(), { title });
   await page.goto(site.folderPath);

@@ -1,6 +1,8 @@
 import { mkdir, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { routes } from '@project-documentation/domain';
 import {
+  buildIdParams,
   chooseFiles,
   chooseMenuItem,
   clickButton,
@@ -82,6 +84,19 @@ test("an interrupted upload continues at the server's offset", async ({ page, ad
 
   expect((await pendingRequest).headers()['upload-offset']).toBe('120000');
   await expect.poll(() => fetchMemo(admin, memo)).toMatchObject({ awaitingUpload: false });
+});
+
+test('a file that the server refuses for its content leaves no memo', async ({ page, admin, site }) => {
+  await page.goto(site.folderPath);
+
+  await chooseFiles(page, () => chooseMenuItem(page, 'Add', 'Upload files'), {
+    name: 'setup.dat',
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.concat([Buffer.from('\x7fELF'), Buffer.alloc(100)]),
+  });
+
+  await expect(getStatusBar(page)).toContainText('1 failed');
+  expect((await admin.request(routes.listFolderMemos, buildIdParams(site.folder))).items).toEqual([]);
 });
 
 test('a cancelled upload finishes after Retry', async ({ page, site }) => {

@@ -8,6 +8,7 @@ import {
   clickButton,
   createFolder,
   createJpeg,
+  createMemo,
   createUser,
   downloadFile,
   downloadPdfText,
@@ -26,9 +27,7 @@ test('a PDF report is downloaded, and saving it for more readers asks first', as
   expect(await downloadPdfText(page)).toContain('Ridge tiles');
 
   await clickButton(page, 'Save as memo');
-  await page.getByPlaceholder('Choose a folder').click();
-  await page.getByRole('option', { name: 'Client' }).click();
-  await clickButton(page, 'Choose');
+  await clickButton(page, 'Client');
   await expect(page.getByRole('dialog')).toContainText('Carl Client');
   await clickButton(page, 'Save anyway');
   await expect(getMemoPanel(page).getByRole('link', { name: 'Client' })).toBeVisible();
@@ -68,6 +67,15 @@ test("a folder's ZIP export holds the original file", async ({ page, admin, site
   await chooseMenuItem(page, `More for ${site.folder.name}`, 'ZIP export');
 
   expect(Object.values(unzipSync(await downloadFile(page))).some((content) => photo.equals(content))).toBe(true);
+});
+
+test("the export's index page names a defect's number, status and firm", async ({ page, admin, site }) => {
+  await createMemo(admin, site.folder, { defect: { assignee: { type: 'firm', name: 'Stucco Ltd' } } });
+  await page.goto(site.projectPath);
+
+  await chooseMenuItem(page, 'More for Town hall', 'ZIP export');
+
+  expect(strFromU8(unzipSync(await downloadFile(page))['index.html'])).toContain('Defect 1 · Open · Stucco Ltd');
 });
 
 test('the evidence option adds the checksums', async ({ page, site }) => {

@@ -42,12 +42,14 @@ export async function downloadFile(page: Page) {
   return readFile(await download.path());
 }
 
-export async function downloadPdfText(page: Page) {
-  return (await PDF.load(await downloadFile(page)))
+export async function readPdfText(file: Uint8Array) {
+  return (await PDF.load(file))
     .extractText()
     .map(({ text }) => text)
     .join('\n');
 }
+
+export const downloadPdfText = async (page: Page) => readPdfText(await downloadFile(page));
 
 /** Converts fractions of an element to a position in the viewport. */
 export async function getPosition(element: Locator, [x, y]: number[]) {

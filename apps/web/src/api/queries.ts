@@ -1,11 +1,12 @@
 import { fetchAllPages, isTransientError, type UrlParts } from '@project-documentation/api-client';
 import type { Page, PageQuery, Route, RouteInput, RouteResponse } from '@project-documentation/domain';
-import { QueryClient, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, QueryClient, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { api } from './session';
 
 const MAX_RETRY_COUNT = 2;
-const PAGE_SIZE = 100;
+const FIRST_PAGE_SIZE = 100;
+const MAX_PAGE_SIZE = 500;
 
 /** A query's key is its route's URL pattern followed by its input. */
 export const queryClient = new QueryClient({
@@ -28,6 +29,15 @@ export interface PagedList<Item> {
   refetch: () => unknown;
   /** Undefined after the last page. */
   loadMore: (() => void) | undefined;
+  /** Loads the remaining pages, and returns all items. */
+  loadAll: () => Promise<Item[]>;
+}
+
+interface PagedListOptions {
+  /** The project of all items, if the route does not name it. Events of other projects then cause no reload. */
+  projectId?: string;
+  /** Shows the items of the previous input until those of a new one arrive. */
+  keepsPreviousItems?: boolean;
 }
 
 interface QueryOptions<Data> {
@@ -67,16 +77,35 @@ export function useCompleteList<R extends Route>(
   });
 }
 
-export function usePagedList<R extends Route>(route: R, input: RouteInput<R>): PagedList<PageItem<R>> {
+/** Pages grow, so that a list starts fast and reloading a long one takes few requests. */
+export function usePagedList<R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  { projectId, keepsPreviousItems }: PagedListOptions = {},
+): PagedList<PageItem<R>> {
+  const firstPageQuery: PageQuery = { limit: FIRST_PAGE_SIZE };
   const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
     queryKey: [route.url, input, 'paged'],
-    queryFn: ({ pageParam }) => fetchPage(route, input, { cursor: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn({ pageParam, signal }) {
+      // A reload that a newer one has replaced stops between pages only if its signal is read.
+      signal.throwIfAborted();
+      return fetchPage(route, input, pageParam);
+    },
+    initialPageParam: firstPageQuery,
+    getNextPageParam: ({ nextCursor }, _pages, { limit }) =>
+      nextCursor ? { cursor: nextCursor, limit: Math.min(limit * 2, MAX_PAGE_SIZE) } : null,
+    meta: { projectId },
+    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
   });
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   const loadMore = useCallback(() => {
     if (!isFetching && !error) void fetchNextPage();
   }, [isFetching, error, fetchNextPage]);
-  return { data: items, error, refetch, loadMore: hasNextPage ? loadMore : undefined };
+
+  async function loadAll(): Promise<PageItem<R>[]> {
+    const result = await fetchNextPage({ cancelRefetch: false, throwOnError: true });
+    return result.hasNextPage ? loadAll() : (result.data?.pages.flatMap((page) => page.items) ?? []);
+  }
+
+  return { data: items, error, refetch, loadMore: hasNextPage ? loadMore : undefined, loadAll };
 }

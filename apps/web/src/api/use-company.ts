@@ -18,6 +18,7 @@ export function buildCompanyData(manifest: Manifest, sessionUser: User): Company
     ...manifest.users.map(({ id, displayName }) => [id, displayName] as const),
     ...manifest.groups.map(({ id, name }) => [id, name] as const),
   ]);
+  const projectsById = new Map<string | undefined, Project>(manifest.projects.map((project) => [project.id, project]));
   return {
     ...manifest,
     currentUser: manifest.users.find(({ id }) => id === sessionUser.id) ?? sessionUser,
@@ -26,7 +27,7 @@ export function buildCompanyData(manifest: Manifest, sessionUser: User): Company
     },
     findName: (id) => namesById.get(id),
     getName: (id) => namesById.get(id) ?? commonText.unknownUser,
-    findProject: (projectId) => manifest.projects.find(({ id }) => id === projectId),
+    findProject: (projectId) => projectsById.get(projectId),
   };
 }
 

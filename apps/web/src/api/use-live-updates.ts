@@ -1,30 +1,29 @@
 import { subscribeToEvents } from '@project-documentation/api-client';
 import { useEffect, useState } from 'react';
-import { invalidateQueries, type ChangeScope } from './invalidation';
+import { convertEventToChange, type Change } from './affected-queries';
+import { reloadViews } from './invalidation';
 import { api } from './session';
 
 const MIN_REFRESH_INTERVAL_MS = 200;
 const MAX_REFRESH_INTERVAL_MS = 3_000;
 
 /** Runs one refresh at a time with growing pauses, so that a burst of events, such as an import, causes few requests. */
-function createRefreshScheduler(): (scope: ChangeScope) => Promise<void> {
-  let pendingScope: ChangeScope | null = null;
+function createRefreshScheduler(): (change: Change) => Promise<void> {
+  const pendingChanges: Change[] = [];
   let isRunning = false;
-  return async (scope) => {
-    if (pendingScope !== 'structure') pendingScope = scope;
+  return async (change) => {
+    pendingChanges.push(change);
     if (isRunning) return;
     isRunning = true;
-    for (let intervalMs = MIN_REFRESH_INTERVAL_MS; pendingScope; intervalMs *= 2) {
-      const currentScope = pendingScope;
-      pendingScope = null;
-      await invalidateQueries(currentScope);
+    for (let intervalMs = MIN_REFRESH_INTERVAL_MS; pendingChanges.length > 0; intervalMs *= 2) {
+      await reloadViews(pendingChanges.splice(0));
       await new Promise((resolve) => setTimeout(resolve, Math.min(intervalMs, MAX_REFRESH_INTERVAL_MS)));
     }
     isRunning = false;
   };
 }
 
-/** Reloads the visible data after each server event. */
+/** Reloads the views that a server event affects. */
 export function useLiveUpdates(): { isOffline: boolean } {
   const [isOffline, setIsOffline] = useState(false);
   useEffect(() => {
@@ -32,11 +31,10 @@ export function useLiveUpdates(): { isOffline: boolean } {
     return subscribeToEvents({
       client: api,
       createSocket: (url, protocols) => new WebSocket(url, protocols),
-      onEvent: (event) =>
-        void scheduleRefresh('memoId' in event || event.type === 'user-state-updated' ? 'memos' : 'structure'),
+      onEvent: (event) => void scheduleRefresh(convertEventToChange(event)),
       onConnectionChange(isConnected) {
         setIsOffline(!isConnected);
-        if (isConnected) void scheduleRefresh('structure');
+        if (isConnected) void scheduleRefresh({ scope: 'company' });
       },
     });
   }, []);

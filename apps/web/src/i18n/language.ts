@@ -24,4 +24,7 @@ export function formatCount<Key extends string>(
   });
 }
 
+/** Orders "Flat 2" before "Flat 10". */
+export const compareNames = new Intl.Collator(language, { numeric: true }).compare;
+
 export const formatTimestamp = (timestamp: string): string => formatDateTime(timestamp, language);

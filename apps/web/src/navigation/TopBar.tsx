@@ -13,18 +13,33 @@ import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { signOut } from '../api/session';
 import { useCompany } from '../api/use-company';
+import { isImportRunning, useImportStore } from '../features/import/import-store';
+import { cancelImport } from '../features/import/run-import';
 import { SearchField } from '../features/search/SearchField';
-import { accountText, adminText, commonText } from '../i18n/texts';
+import { accountText, adminText, commonText, desktopText } from '../i18n/texts';
 import { ActionMenu } from '../ui/ActionMenu';
+import { confirmAction } from '../ui/dialogs';
 import { reportFailure } from '../ui/feedback';
 import { NavigationItem } from '../ui/layout';
+
+function requestSignOut(): void {
+  if (!isImportRunning(useImportStore.getState())) return reportFailure(signOut());
+  confirmAction({
+    title: accountText.signOut,
+    message: desktopText.import.signOutMessage,
+    onConfirm() {
+      cancelImport();
+      return signOut();
+    },
+  });
+}
 
 export function TopBar({ isOffline }: { isOffline: boolean }): ReactNode {
   const { company, currentUser } = useCompany();
   const navigate = useNavigate();
   const accountActions = [
     { label: commonText.tabs.profile, icon: UserIcon, onClick: () => void navigate('/profile') },
-    { label: accountText.signOut, icon: LogOutIcon, onClick: () => reportFailure(signOut()) },
+    { label: accountText.signOut, icon: LogOutIcon, onClick: requestSignOut },
   ];
   return (
     <header className="toolbar">

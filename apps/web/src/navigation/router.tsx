@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { CircleAlertIcon, SearchXIcon } from 'lucide-react';
 import type { ComponentType } from 'react';
-import { createBrowserRouter, type RouteObject } from 'react-router';
+import { createBrowserRouter, Link, type RouteObject } from 'react-router';
 import { commonText, desktopText } from '../i18n/texts';
 import { EmptyState, LoadingState } from '../ui/states';
 
@@ -72,7 +72,16 @@ export const router = createBrowserRouter([
         defineLazyRoute('search', () => import('../features/search/SearchPage'), 'SearchPage'),
         defineLazyRoute('profile', () => import('../features/accounts/ProfilePage'), 'ProfilePage'),
         defineLazyRoute('admin', () => import('../features/admin/AdminLayout'), 'AdminLayout', adminPages),
-        { path: '*', element: <EmptyState icon={SearchXIcon} title={desktopText.pageNotFound} /> },
+        {
+          path: '*',
+          element: (
+            <EmptyState icon={SearchXIcon} title={desktopText.pageNotFound}>
+              <Button component={Link} to="/" variant="default">
+                {commonText.tabs.dashboard}
+              </Button>
+            </EmptyState>
+          ),
+        },
       ]),
     ],
   },

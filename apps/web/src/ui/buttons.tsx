@@ -60,17 +60,10 @@ interface OrderButtonsProps {
 export function OrderButtons({ index, count, onMove, onRemove }: OrderButtonsProps): ReactNode {
   return (
     <Group gap={0} wrap="nowrap">
-      <IconButton
-        icon={ArrowUpIcon}
-        label={commonText.moveUp}
-
-        disabled={index === 0}
-        onClick={() => onMove(-1)}
-      />
+      <IconButton icon={ArrowUpIcon} label={commonText.moveUp} disabled={index === 0} onClick={() => onMove(-1)} />
       <IconButton
         icon={ArrowDownIcon}
         label={commonText.moveDown}
-
         disabled={index === count - 1}
         onClick={() => onMove(1)}
       />

@@ -2,9 +2,9 @@ import { Text, TextInput } from '@mantine/core';
 import { modals } from '@mantine/modals';
 import { nameSchema } from '@project-documentation/domain';
 import { formatMessage } from '@project-documentation/translations';
-import type { ReactNode } from 'react';
+import type { ChangeEvent, ReactNode } from 'react';
 import { z } from 'zod';
-import { commonText } from '../i18n/texts';
+import { commonText, desktopText, planText } from '../i18n/texts';
 import { reportFailure } from './feedback';
 import { SchemaForm } from './SchemaForm';
 import type { Tone } from './theme';
@@ -12,7 +12,9 @@ import type { Tone } from './theme';
 /** A form inside the dialog closes it with closeDialog once it is saved. */
 export function openDialog(title: string, children: ReactNode, size: 'md' | 'lg' | 'xl' = 'md'): void {
   // Once something is typed, a stray Escape must not discard it.
-  const disableEscape = (): void => modals.updateModal({ modalId, closeOnEscape: false });
+  function disableEscape({ target }: ChangeEvent<HTMLElement>): void {
+    if (!target.matches('[type=search]')) modals.updateModal({ modalId, closeOnEscape: false });
+  }
   const modalId = modals.open({
     title,
     size,
@@ -67,6 +69,24 @@ export function promptForName(title: string, initialName: string, onSubmit: (nam
       {(form) => <TextInput data-autofocus label={commonText.name} {...form.getInputProps('name')} />}
     </SchemaForm>,
   );
+}
+
+/** Asks before leaving an editor, because a draft with a signature is easily taken for saved. */
+export function confirmLeavingDraft({
+  onSave,
+  onLeave,
+}: {
+  onSave: () => Promise<unknown>;
+  onLeave: () => void;
+}): void {
+  modals.openConfirmModal({
+    title: planText.unsavedTitle,
+    children: <Text>{desktopText.draftMessage}</Text>,
+    labels: { confirm: commonText.save, cancel: desktopText.keepDraft },
+    // Unlike onCancel, this does not run when the user only closes the dialog.
+    cancelProps: { onClick: onLeave },
+    onConfirm: () => reportFailure(onSave()),
+  });
 }
 
 export function confirmDiscarding(onDiscard: () => void): void {

@@ -109,7 +109,7 @@ export function NavigationItem({
 
 export function DataTable({ headings, children }: { headings: string[]; children: ReactNode }): ReactNode {
   return (
-    <Table borderColor="var(--border)" verticalSpacing={8}>
+    <Table borderColor="var(--border)" verticalSpacing={8} styles={{ th: { paddingLeft: 0 }, td: { paddingLeft: 0 } }}>
       <Table.Thead>
         <Table.Tr>
           {headings.map((heading) => (heading ? <Table.Th key={heading}>{heading}</Table.Th> : <td key={heading} />))}

@@ -60,7 +60,7 @@ body {
 }
 .section-title,
 .mantine-Table-thead th,
-.memo-table-header {
+.table-header {
   margin: 0;
   color: var(--textMuted);
   font-size: 11px;
@@ -79,6 +79,9 @@ body {
 }
 .mantine-InputWrapper-label {
   font-weight: 500;
+}
+.hidden-when-empty:empty {
+  display: none;
 }
 .user-text {
   overflow-wrap: anywhere;
@@ -102,6 +105,17 @@ mark {
   color: inherit;
   text-decoration: none;
   white-space: nowrap;
+}
+button.navigation-item {
+  width: 100%;
+  border: 0;
+  background: none;
+  outline-offset: -2px;
+  cursor: pointer;
+}
+button.navigation-item:disabled {
+  opacity: 0.5;
+  pointer-events: none;
 }
 .navigation-item svg,
 .row > svg {
@@ -135,6 +149,31 @@ a.row:hover {
   content-visibility: auto;
   contain-intrinsic-height: auto 48px;
 }
+.table-row {
+  position: relative;
+  display: grid;
+  align-items: center;
+  gap: 12px;
+  height: 52px;
+  padding: 0 16px;
+  border-bottom: 1px solid var(--border);
+}
+.table-header {
+  flex: none;
+  height: 34px;
+}
+.project-table-row {
+  grid-template-columns: minmax(0, 3fr) 130px minmax(0, 2fr) minmax(0, 3fr) 64px;
+}
+/* Extends a link over its whole table row. */
+.row-link::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+.table-row:has(.row-link):hover {
+  background: var(--background);
+}
 [data-drop-active='true'] {
   outline: 2px dashed var(--primary);
   outline-offset: -2px;
@@ -146,6 +185,7 @@ a.row:hover {
   position: relative;
   display: grid;
   flex: none;
+  place-content: center;
   place-items: center;
   overflow: hidden;
   border-radius: 2px;
@@ -154,6 +194,7 @@ a.row:hover {
 }
 .thumbnail img {
   position: absolute;
+  inset: 0;
   width: 100%;
   height: 100%;
   object-fit: cover;
@@ -190,21 +231,12 @@ a.row:hover {
   container-type: inline-size;
 }
 .memo-table-row {
-  display: grid;
-  grid-template-columns: 40px minmax(0, 3fr) minmax(0, 2fr) minmax(0, 1.2fr) 100px;
-  align-items: center;
-  gap: 12px;
-  height: 52px;
-  padding: 0 16px 0 48px;
-  border-bottom: 1px solid var(--border);
-}
-.memo-table-header {
-  flex: none;
-  height: 34px;
+  grid-template-columns: 40px minmax(0, 3fr) minmax(0, 2fr) minmax(0, 1.2fr) 110px;
+  padding-left: 48px;
 }
 @container (width < 720px) {
   .memo-table-row {
-    grid-template-columns: 40px minmax(0, 3fr) minmax(0, 1.2fr) 100px;
+    grid-template-columns: 40px minmax(0, 3fr) minmax(0, 1.2fr) 110px;
   }
   .memo-table-row > :nth-child(3) {
     display: none;
@@ -282,7 +314,9 @@ a.row:hover {
 @media print {
   .toolbar,
   .sidebar,
-  .side-panel {
+  .side-panel,
+  .section,
+  .mantine-Notifications-root {
     display: none;
   }
   .column,

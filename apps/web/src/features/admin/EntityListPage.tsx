@@ -3,7 +3,7 @@ import { idParamsSchema, type Route } from '@project-documentation/domain';
 import { Trash2Icon, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { sendChange } from '../../api/invalidation';
-import { commonText, desktopText } from '../../i18n/texts';
+import { adminText, commonText } from '../../i18n/texts';
 import { AddButton, IconButton } from '../../ui/buttons';
 import { confirmDeletion } from '../../ui/dialogs';
 import { PageLayout, Row } from '../../ui/layout';
@@ -13,6 +13,7 @@ interface EntityListPageProps<Entity> {
   title: string;
   icon: LucideIcon;
   addLabel: string;
+  emptyTitle?: string;
   emptyMessage: string;
   deleteMessage: string;
   entities: Entity[];
@@ -28,6 +29,7 @@ export function EntityListPage<Entity extends { id: string; name: string }>({
   title,
   icon,
   addLabel,
+  emptyTitle = adminText.templates.emptyTitle,
   emptyMessage,
   deleteMessage,
   entities,
@@ -38,7 +40,7 @@ export function EntityListPage<Entity extends { id: string; name: string }>({
 }: EntityListPageProps<Entity>): ReactNode {
   return (
     <PageLayout title={title} actions={<AddButton onClick={() => onEdit()}>{addLabel}</AddButton>}>
-      {entities.length === 0 && <EmptyState icon={icon} title={desktopText.nothingYet} message={emptyMessage} />}
+      {entities.length === 0 && <EmptyState icon={icon} title={emptyTitle} message={emptyMessage} />}
       <div>
         {entities.map((entity) => (
           <Row key={entity.id} icon={icon} title={entity.name} details={describeEntity(entity)}>

@@ -25,7 +25,7 @@ import { sendChange } from '../../api/invalidation';
 import { useApiQuery } from '../../api/queries';
 import { buildFileUrl } from '../../api/session';
 import { useCompany } from '../../api/use-company';
-import { formatTimestamp, language } from '../../i18n/language';
+import { compareNames, formatTimestamp } from '../../i18n/language';
 import { accountText, adminText, commonText, desktopText, projectText } from '../../i18n/texts';
 import { ActionMenu, type MenuAction } from '../../ui/ActionMenu';
 import { AddButton } from '../../ui/buttons';
@@ -164,7 +164,7 @@ export function UsersPage(): ReactNode {
     .users.filter(({ displayName, email }) => matchesSearch([displayName, email], filterText))
     .sort(
       (first, second) =>
-        Number(second.active) - Number(first.active) || first.displayName.localeCompare(second.displayName, language),
+        Number(second.active) - Number(first.active) || compareNames(first.displayName, second.displayName),
     );
   const actions = (
     <>

@@ -12,6 +12,7 @@ import { buildProjectPath, useUrlParameters } from '../../navigation/use-url-par
 import { confirmAction } from '../../ui/dialogs';
 import { PageLayout, Row, Section } from '../../ui/layout';
 import { EmptyState, QueryView } from '../../ui/states';
+import { useProvideMemoOrder } from '../memos/memo-order';
 import { MemoRow } from '../memos/MemoRow';
 import { NoProjectsState } from '../projects/NewProjectButton';
 
@@ -54,6 +55,12 @@ function NewsColumn({ dashboard: { newComments, unreadMemos, unreadCount } }: { 
   const otherComments = newComments.filter(
     ({ comment }) => !mentions.some(({ commentId }) => commentId === comment.id),
   );
+  const memoIds = new Set([
+    ...[...mentions, ...notices].map(({ memoId }) => memoId),
+    ...otherComments.map(({ memo }) => memo.id),
+    ...unreadMemos.map(({ id }) => id),
+  ]);
+  useProvideMemoOrder([...memoIds].map((id) => ({ id })));
   const renderNotification = (item: NotificationItem): ReactNode => (
     <NotificationRow key={item.id} notification={item} />
   );

@@ -21,6 +21,10 @@ export function DefectFields({
   const { users, groups } = useCompany();
   const getAssigneeName = useGetAssigneeName();
   const [searchText, setSearchText] = useState('');
+  // A date input reports every intermediate value, such as the year 0002, so the date is saved when typing ends.
+  const [typedDate, setTypedDate] = useState<string | null>(null);
+  if (typedDate === (dueDate ?? '')) setTypedDate(null);
+  const saveTypedDate = (): unknown => typedDate !== null && onChange({ dueDate: typedDate || null });
   const knownAssignees = [
     ...listMentionCandidates(users, groups).map(({ type, id }) => ({ type, id })),
     ...(useDefects(projectId).data ?? []).map(({ defect }) => defect?.assignee),
@@ -40,6 +44,7 @@ export function DefectFields({
       <Select
         flex={1}
         searchable
+        selectFirstOptionOnChange
         clearable
         readOnly={isReadOnly}
         label={defectText.assignee}
@@ -51,13 +56,14 @@ export function DefectFields({
         onChange={(key) => onChange({ assignee: assigneesByKey.get(key ?? '') ?? null })}
       />
       <TextInput
-        key={dueDate}
         type="date"
         w={140}
         readOnly={isReadOnly}
         label={defectText.dueDate}
-        defaultValue={dueDate ?? ''}
-        onBlur={({ target }) => target.value !== (dueDate ?? '') && onChange({ dueDate: target.value || null })}
+        value={typedDate ?? dueDate ?? ''}
+        onChange={(event) => setTypedDate(event.target.value)}
+        onBlur={saveTypedDate}
+        onKeyDown={(event) => event.key === 'Enter' && saveTypedDate()}
       />
     </Group>
   );

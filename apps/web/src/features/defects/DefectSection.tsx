@@ -1,11 +1,5 @@
 import { Button, Group } from '@mantine/core';
-import {
-  getLevelForStatusChange,
-  hasLevel,
-  routes,
-  type Defect,
-  type DefectStatus,
-} from '@project-documentation/domain';
+import { hasLevel, listNextDefectStatuses, routes, type Defect } from '@project-documentation/domain';
 import { UploadIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useCompleteList } from '../../api/queries';
@@ -22,20 +16,11 @@ import { MemoRow } from '../memos/MemoRow';
 import { DefectBadge } from './DefectBadge';
 import { DefectFields } from './DefectFields';
 
-const NEXT_STATUSES: Record<DefectStatus, DefectStatus[]> = {
-  open: ['resolved'],
-  resolved: ['accepted', 'open'],
-  accepted: ['open'],
-};
-
 export function DefectSection({ memo, defect, projectData, writeLevel }: MemoContext & { defect: Defect }): ReactNode {
   const repairMemos =
     useCompleteList(routes.listProjectMemos, { params: { id: memo.projectId }, query: { repairOfMemoId: memo.id } })
       .data ?? [];
   const canEdit = hasLevel(writeLevel, 'edit');
-  const nextStatuses = NEXT_STATUSES[defect.status].filter((status) =>
-    hasLevel(writeLevel, getLevelForStatusChange(defect.status, status)),
-  );
 
   async function addRepairPhotos(): Promise<void> {
     const files = await pickFiles({ accept: 'image/*', multiple: true });
@@ -53,7 +38,7 @@ export function DefectSection({ memo, defect, projectData, writeLevel }: MemoCon
         onChange={(changes) => reportFailure(updateMemo(memo.id, { defect: changes }))}
       />
       <Group gap={8}>
-        {nextStatuses.map((status) => (
+        {listNextDefectStatuses(defect.status, writeLevel).map((status) => (
           <ActionButton key={status} size="xs" action={() => updateMemo(memo.id, { defect: { status } })}>
             {defectText.statusActions[status]}
           </ActionButton>

@@ -14,7 +14,7 @@ import { PageHeader } from '../../ui/layout';
 import { EmptyState, QueryView } from '../../ui/states';
 import { SelectFilter } from '../../ui/url-filters';
 import { VirtualList } from '../../ui/VirtualList';
-import { NewMemoForm } from '../memos/memo-forms';
+import { NewMemoForm } from '../memos/NewMemoForm';
 import { useProvideMemoOrder } from '../memos/memo-order';
 import { Thumbnail } from '../memos/Thumbnail';
 import { useOpenProject } from '../projects/project-data';

@@ -175,7 +175,6 @@ export function DocumentCanvas({
                 <IconButton
                   icon={ChevronUpIcon}
                   label={editorText.previousPage}
-
                   disabled={pageIndex === 0}
                   onClick={() => runCommand({ type: 'go-to-page', pageIndex: pageIndex - 1 })}
                 />
@@ -194,7 +193,6 @@ export function DocumentCanvas({
                 <IconButton
                   icon={ChevronDownIcon}
                   label={editorText.nextPage}
-
                   disabled={pageIndex === pageCount - 1}
                   onClick={() => runCommand({ type: 'go-to-page', pageIndex: pageIndex + 1 })}
                 />

@@ -24,11 +24,11 @@ import { useRef, useState, type ReactNode } from 'react';
 import { commonText, desktopText, editorText, homeText, planText } from '../../i18n/texts';
 import { useUrlParameters } from '../../navigation/use-url-parameters';
 import { IconButton } from '../../ui/buttons';
-import { confirmDiscarding, openDialog } from '../../ui/dialogs';
-import { showError, showSuccess, showWarning } from '../../ui/feedback';
+import { confirmDiscarding, confirmLeavingDraft, openDialog } from '../../ui/dialogs';
+import { reportFailure, showSuccess, showWarning } from '../../ui/feedback';
 import { FullScreenView } from '../../ui/FullScreenView';
 import type { MemoContext } from '../memos/memo-context';
-import { NewMemoForm } from '../memos/memo-forms';
+import { NewMemoForm } from '../memos/NewMemoForm';
 import { VersionDownloadLink } from '../memos/memo-tabs';
 import { MemoStepButtons } from '../memos/MemoStepButtons';
 import { PinList } from '../pins/PinList';
@@ -68,16 +68,26 @@ export function DocumentViewer({ version, ...context }: MemoContext & { version:
   const hasChanges = listOperationsToSave(draft).length > 0;
   const notice = findNotice(memo, version, canEdit);
 
-  const saving = useMutation({
-    mutationFn: saveDraft,
-    onMutate: () => setTool('pan'),
-    onError: showError,
-    onSuccess({ memoId }) {
-      if (memoId === memo.id) return showSuccess(planText.savedAsVersion);
+  const saving = useMutation({ mutationFn: saveDraft });
+
+  /** Returns the id of the memo that received the version. */
+  async function saveChanges(): Promise<string> {
+    setTool('pan');
+    const { memoId } = await saving.mutateAsync();
+    if (memoId === memo.id) {
+      showSuccess(planText.savedAsVersion);
+    } else {
       showWarning(homeText.dashboard.kinds['conflict-copy']);
       openMemo(memoId);
-    },
-  });
+    }
+    return memoId;
+  }
+
+  function leaveViewer(): void {
+    const onLeave = (): void => openMemo(memo.id);
+    if (hasChanges) confirmLeavingDraft({ onSave: async () => openMemo(await saveChanges()), onLeave });
+    else onLeave();
+  }
 
   function reportDefect(point: DocumentPoint): void {
     setTool('pan');
@@ -116,7 +126,12 @@ export function DocumentViewer({ version, ...context }: MemoContext & { version:
         </Button>
       )}
       {canSign && (
-        <Button variant="filled" disabled={!hasChanges} loading={saving.isPending} onClick={() => saving.mutate()}>
+        <Button
+          variant="filled"
+          disabled={!hasChanges}
+          loading={saving.isPending}
+          onClick={() => reportFailure(saveChanges())}
+        >
           {commonText.save}
         </Button>
       )}
@@ -135,7 +150,7 @@ export function DocumentViewer({ version, ...context }: MemoContext & { version:
   );
 
   return (
-    <FullScreenView title={memo.title} actions={actions} onClose={() => openMemo(memo.id)}>
+    <FullScreenView title={memo.title} actions={actions} onClose={leaveViewer}>
       {(canSign || canPin) && (
         <div className="toolbar">
           {canAnnotate && <EditorToolbar tool={tool} color={color} onToolChange={setTool} onColorChange={setColor} />}

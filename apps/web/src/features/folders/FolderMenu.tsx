@@ -3,6 +3,7 @@ import {
   ArrowDownIcon,
   ArrowUpIcon,
   CornerLeftUpIcon,
+  FileTextIcon,
   FolderInputIcon,
   FolderPlusIcon,
   PencilIcon,
@@ -18,7 +19,7 @@ import { confirmDeletion, promptForName } from '../../ui/dialogs';
 import { reportFailure } from '../../ui/feedback';
 import { useOpenProject } from '../projects/project-data';
 import { listSharingActions } from '../sharing/sharing-actions';
-import { promptForFolder, updateFolder } from './folder-actions';
+import { moveFolder, promptForFolder, updateFolder } from './folder-actions';
 import { pickFolder } from './FolderPicker';
 
 export function FolderMenu({ folder }: { folder: Folder }): ReactNode {
@@ -50,14 +51,15 @@ export function FolderMenu({ folder }: { folder: Folder }): ReactNode {
         pickFolder({
           title: projectText.folder.moveTo,
           projectId: project.id,
-          onSelect: (parent) => updateFolder(id, { parentId: parent.id }),
+          isSelectable: (parent) => hasLevel(parent.level, 'manage') && !parent.pathIds.includes(id),
+          onSelect: (parent) => moveFolder(folder, parent),
         }),
     },
     {
       label: desktopText.moveToTopLevel,
       icon: CornerLeftUpIcon,
       isAvailable: parentId !== null && hasLevel(project.level, 'manage'),
-      onClick: () => changeFolder({ parentId: null }),
+      onClick: () => reportFailure(moveFolder(folder, null)),
     },
     {
       label: commonText.moveUp,
@@ -83,6 +85,11 @@ export function FolderMenu({ folder }: { folder: Folder }): ReactNode {
       name={name}
       actions={[
         ...listSharingActions(project, folder),
+        {
+          label: desktopText.reports.new,
+          icon: FileTextIcon,
+          onClick: () => void navigate(`${buildProjectPath(project.id)}/reports?folderId=${id}`),
+        },
         ...(hasLevel(getWriteLevel(id), 'manage') ? managementActions : []),
       ]}
     />

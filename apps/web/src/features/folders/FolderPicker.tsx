@@ -1,62 +1,76 @@
-import { Button, Select, Stack, type SelectProps } from '@mantine/core';
-import { hasLevel, type AccessLevel, type Folder } from '@project-documentation/domain';
-import { useMemo, useState, type ReactNode } from 'react';
+import { Flex, Select, Stack, Text, TextInput } from '@mantine/core';
+import { hasLevel, matchesSearch, type Folder } from '@project-documentation/domain';
+import { FolderIcon, SearchIcon, SearchXIcon } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
 import { useCompany } from '../../api/use-company';
-import { commonText, projectText } from '../../i18n/texts';
+import { commonText, desktopText, projectText } from '../../i18n/texts';
 import { closeDialog, openDialog } from '../../ui/dialogs';
 import { reportFailure } from '../../ui/feedback';
 import { listEntityOptions } from '../../ui/inputs';
+import { QueryView } from '../../ui/states';
+import { VirtualList } from '../../ui/VirtualList';
 import { useProjectData } from '../projects/project-data';
-import { listTreeRows } from './list-tree-rows';
+import { listTreeRows, TREE_INDENT, TREE_ROW_HEIGHT } from './list-tree-rows';
 
-/** Offers the folders on which the user has `requiredLevel`, by their paths. */
-export function FolderSelect({
-  folders,
-  requiredLevel,
-  ...props
-}: SelectProps & { folders: Folder[]; requiredLevel: AccessLevel }): ReactNode {
-  const options = useMemo(
-    () =>
-      listTreeRows(folders, () => true).flatMap(({ folder }) =>
-        hasLevel(folder.level, requiredLevel) ? { value: folder.id, label: folder.path } : [],
-      ),
-    [folders, requiredLevel],
-  );
-  return (
-    <Select
-      searchable
-      limit={200}
-      allowDeselect={false}
-      label={commonText.folder}
-      nothingFoundMessage={commonText.noMatches}
-      data={options}
-      {...props}
-    />
-  );
-}
+const VISIBLE_ROW_COUNT = 11.5;
 
 interface FolderPickerProps {
   title: string;
   projectId: string;
   allowsOtherProjects?: boolean;
+  /** Defaults to the folders with edit level. */
+  isSelectable?: (folder: Folder) => boolean;
   onSelect: (folder: Folder) => unknown;
 }
 
-function FolderPicker({ projectId: initialProjectId, allowsOtherProjects, onSelect }: FolderPickerProps): ReactNode {
+function FolderPicker({
+  projectId: initialProjectId,
+  allowsOtherProjects,
+  isSelectable = ({ level }) => hasLevel(level, 'edit'),
+  onSelect,
+}: FolderPickerProps): ReactNode {
   const activeProjects = useCompany().projects.filter(({ status }) => status === 'active');
   const [projectId, setProjectId] = useState(initialProjectId);
-  const [folderId, setFolderId] = useState<string | null>(null);
-  const projectData = useProjectData(projectId).data;
-  const folder = projectData?.findFolder(folderId ?? undefined);
+  const [filterText, setFilterText] = useState('');
+  const query = useProjectData(projectId);
+  const folders =
+    query.data &&
+    listTreeRows(query.data.folders, () => true)
+      .map(({ folder }) => folder)
+      .filter((folder) => !filterText || (isSelectable(folder) && matchesSearch([folder.path], filterText)));
 
-  async function submitFolder(): Promise<void> {
+  async function submitFolder(folder: Folder): Promise<void> {
     closeDialog();
-    if (folder) await onSelect(folder);
+    await onSelect(folder);
+  }
+
+  function submitOnlyMatch(): void {
+    if (folders?.[0] && folders.length === 1 && filterText) reportFailure(submitFolder(folders[0]));
+  }
+
+  function renderRow(index: number): ReactNode {
+    const folder = folders?.[index];
+    if (!folder) return null;
+    const depth = filterText ? 0 : folder.pathIds.length - 1;
+    return (
+      <button
+        type="button"
+        className="navigation-item"
+        title={folder.path}
+        disabled={!isSelectable(folder)}
+        onClick={() => reportFailure(submitFolder(folder))}
+      >
+        <FolderIcon size={16} style={{ marginLeft: depth * TREE_INDENT }} />
+        <Text span truncate>
+          {filterText ? folder.path : folder.name}
+        </Text>
+      </button>
+    );
   }
 
   return (
-    <Stack>
-      {allowsOtherProjects && (
+    <Stack gap="sm">
+      {allowsOtherProjects && activeProjects.length > 1 && (
         <Select
           searchable
           limit={200}
@@ -66,21 +80,29 @@ function FolderPicker({ projectId: initialProjectId, allowsOtherProjects, onSele
           onChange={(value) => setProjectId(value ?? projectId)}
         />
       )}
-      <FolderSelect
-        key={projectId}
-        folders={projectData?.folders ?? []}
-        requiredLevel="edit"
-        placeholder={projectText.folder.choose}
-        value={folderId}
-        onChange={setFolderId}
+      <TextInput
+        data-autofocus
+        type="search"
+        aria-label={desktopText.searchFolders}
+        placeholder={desktopText.searchFolders}
+        leftSection={<SearchIcon size={16} />}
+        value={filterText}
+        onChange={(event) => setFilterText(event.target.value)}
+        onKeyDown={(event) => event.key === 'Enter' && submitOnlyMatch()}
       />
-      <Button variant="filled" ml="auto" disabled={!folder} onClick={() => reportFailure(submitFolder())}>
-        {commonText.choose}
-      </Button>
+      <Flex h={VISIBLE_ROW_COUNT * TREE_ROW_HEIGHT}>
+        <QueryView
+          query={{ ...query, data: folders }}
+          empty={{ icon: SearchXIcon, title: filterText ? commonText.noMatches : projectText.folder.noneEditable }}
+        >
+          {({ length }) => <VirtualList rowCount={length} rowHeight={TREE_ROW_HEIGHT} renderRow={renderRow} />}
+        </QueryView>
+      </Flex>
     </Stack>
   );
 }
 
+/** Shows a project's folder tree. One click chooses a folder. */
 export function pickFolder(props: FolderPickerProps): void {
   openDialog(props.title, <FolderPicker {...props} />);
 }

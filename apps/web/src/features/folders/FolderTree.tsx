@@ -10,11 +10,9 @@ import { IconButton } from '../../ui/buttons';
 import { VirtualList } from '../../ui/VirtualList';
 import type { ProjectData } from '../projects/project-data';
 import { promptForFolder } from './folder-actions';
-import { listTreeRows, type TreeRow } from './list-tree-rows';
+import { listTreeRows, TREE_INDENT, TREE_ROW_HEIGHT, type TreeRow } from './list-tree-rows';
 import { startDrag, useFolderDrop } from './use-folder-drop';
 
-const ROW_HEIGHT = 32;
-const INDENT = 14;
 /** A tree of up to this many folders starts with its first level open. */
 const SMALL_TREE_SIZE = 40;
 
@@ -32,7 +30,7 @@ function FolderTreeRow({
   return (
     <div
       className="navigation-item"
-      style={{ margin: '0 8px', gap: 2, paddingLeft: 6 + (folder.pathIds.length - 1) * INDENT }}
+      style={{ margin: '0 8px', gap: 2, paddingLeft: 6 + (folder.pathIds.length - 1) * TREE_INDENT }}
       {...dropProps}
     >
       {hasChildren ? (
@@ -54,13 +52,13 @@ function FolderTreeRow({
         to={buildProjectPath(folder.projectId, folder.id)}
         className="plain-link"
         flex={1}
-        lh={`${ROW_HEIGHT}px`}
+        lh={`${TREE_ROW_HEIGHT}px`}
         fw="inherit"
         pl={2}
         truncate
         title={folder.name}
         draggable={hasLevel(projectData.getWriteLevel(folder.id), 'manage')}
-        onDragStart={(event: DragEvent) => startDrag(event, { folderId: folder.id })}
+        onDragStart={(event: DragEvent) => startDrag(event, { folder })}
       >
         {folder.name}
       </Text>
@@ -113,7 +111,7 @@ export function FolderTree({ projectData }: { projectData: ProjectData }): React
       </Group>
       <VirtualList
         rowCount={rows.length}
-        rowHeight={ROW_HEIGHT}
+        rowHeight={TREE_ROW_HEIGHT}
         revealedIndex={rows.findIndex(({ folder }) => folder === openFolder)}
         renderRow={renderRow}
       />

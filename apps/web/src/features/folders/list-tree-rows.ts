@@ -1,5 +1,8 @@
 import type { Folder } from '@project-documentation/domain';
 
+export const TREE_ROW_HEIGHT = 32;
+export const TREE_INDENT = 14;
+
 export interface TreeRow {
   folder: Folder;
   hasChildren: boolean;

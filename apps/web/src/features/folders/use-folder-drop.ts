@@ -3,16 +3,22 @@ import { useState, type DragEvent } from 'react';
 import { reportFailure } from '../../ui/feedback';
 import { importFiles } from '../import/import-actions';
 import { readDroppedEntries } from '../import/import-entries';
-import { moveMemos } from '../memos/memo-actions';
+import { moveMemos, type MemoLocation } from '../memos/memo-actions';
 import type { ProjectData } from '../projects/project-data';
-import { updateFolder } from './folder-actions';
+import { moveFolder } from './folder-actions';
 
 const DRAG_TYPE = 'application/x-project-documentation';
 
-type DragContent = { memoIds: string[] } | { folderId: string };
+type DragContent = { memos: MemoLocation[] } | { folder: Folder };
 
 export function startDrag(event: DragEvent, content: DragContent): void {
   event.dataTransfer.setData(DRAG_TYPE, JSON.stringify(content));
+}
+
+/** A subfolder's link lies inside the drop area of its parent, which must not receive the same files. */
+function claimEvent(event: DragEvent): void {
+  event.preventDefault();
+  event.stopPropagation();
 }
 
 interface DropProps {
@@ -41,16 +47,19 @@ export function useFolderDrop(
     const json = dataTransfer.getData(DRAG_TYPE);
     if (!json || !folder) return importFiles(projectData, folder, await readDroppedEntries(dataTransfer));
     const content = JSON.parse(json) as DragContent;
-    if ('memoIds' in content) return moveMemos(content.memoIds, folder);
-    if (content.folderId !== folder.id) return updateFolder(content.folderId, { parentId: folder.id });
+    if ('memos' in content) return moveMemos(content.memos, folder);
+    if (content.folder.id !== folder.id) return moveFolder(content.folder, folder);
   }
 
   return {
     'data-drop-active': isActive,
-    onDragOver: (event) => setIsActive(canDrop(event)),
+    onDragOver(event) {
+      claimEvent(event);
+      setIsActive(canDrop(event));
+    },
     onDragLeave: () => setIsActive(false),
     onDrop(event) {
-      event.preventDefault();
+      claimEvent(event);
       setIsActive(false);
       if (canDrop(event)) reportFailure(receiveDrop(event));
     },

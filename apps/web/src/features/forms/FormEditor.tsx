@@ -19,7 +19,7 @@ import { sendChange } from '../../api/invalidation';
 import { useDraft } from '../../api/use-draft';
 import { commonText, formText } from '../../i18n/texts';
 import { ActionButton } from '../../ui/buttons';
-import { confirmDiscarding } from '../../ui/dialogs';
+import { confirmDiscarding, confirmLeavingDraft } from '../../ui/dialogs';
 import { FullScreenView } from '../../ui/FullScreenView';
 import { requestSignature } from '../documents/SignatureDialog';
 import { FormFields } from './FormFields';
@@ -101,6 +101,12 @@ export function FormEditor({
     onClose(version.memoId);
   }
 
+  function leaveForm(): void {
+    const onLeave = (): void => onClose(memo?.id);
+    if (storedDraft && operations.length > 0) confirmLeavingDraft({ onSave: saveForm, onLeave });
+    else onLeave();
+  }
+
   const actions = (
     <>
       {storedDraft && (
@@ -118,7 +124,7 @@ export function FormEditor({
     ...draft.signatures,
   ];
   return (
-    <FullScreenView title={title} actions={actions} onClose={() => onClose(memo?.id)}>
+    <FullScreenView title={title} actions={actions} onClose={leaveForm}>
       {problem && (
         <Alert color="danger" radius={0} flex="none">
           {problem}

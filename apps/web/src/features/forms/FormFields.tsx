@@ -14,7 +14,7 @@ import { SignatureIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { language } from '../../i18n/language';
 import { formText } from '../../i18n/texts';
-import { PhotoInput } from './PhotoInput';
+import { ChosenPhoto, PhotoInput } from './PhotoInput';
 import { RowsInput } from './RowsInput';
 import { ScalarInput } from './ScalarInput';
 
@@ -26,6 +26,24 @@ interface FormFieldsProps {
   projectId?: string;
   onChange: (answers: FormAnswers) => void;
   onSign?: (field: FormField) => void;
+}
+
+function SignedAnswer({ field, answer }: { field: FormField; answer: FormAnswer | undefined }): ReactNode {
+  const photoIds = field.type === 'photo' ? getAnswerValues(answer) : [];
+  return (
+    <div>
+      <Text c="dimmed">{field.label}</Text>
+      {photoIds.length > 0 ? (
+        <Group gap={8} mt={4}>
+          {photoIds.map((memoId) => (
+            <ChosenPhoto key={memoId} memoId={memoId} />
+          ))}
+        </Group>
+      ) : (
+        <Text className="user-text">{describeAnswer(field, answer, language) || '–'}</Text>
+      )}
+    </div>
+  );
 }
 
 function FormFieldInput({
@@ -71,13 +89,7 @@ function FormFieldInput({
       </Input.Wrapper>
     );
   }
-  if (signatures.length > 0)
-    return (
-      <div>
-        <Text c="dimmed">{field.label}</Text>
-        <Text className="user-text">{describeAnswer(field, answer, language) || '–'}</Text>
-      </div>
-    );
+  if (signatures.length > 0) return <SignedAnswer field={field} answer={answer} />;
 
   switch (field.type) {
     case 'rows':

@@ -7,7 +7,7 @@ import { commonText, formText } from '../../i18n/texts';
 import { MemoPicker } from '../memos/MemoPicker';
 import { Thumbnail } from '../memos/Thumbnail';
 
-function ChosenPhoto({ memoId }: { memoId: string }): ReactNode {
+export function ChosenPhoto({ memoId }: { memoId: string }): ReactNode {
   const memo = useApiQuery(routes.getMemo, { params: { id: memoId } }).data;
   return <Thumbnail memo={{ kind: 'photo', currentVersion: memo?.versions.at(-1) ?? null }} width={96} height={72} />;
 }

@@ -22,7 +22,7 @@ export function RowsInput({
         {rows.map((row, index) => (
           <Table.Tr key={index}>
             {field.columns.map((column) => (
-              <Table.Td key={column.id} pl={0} valign="top">
+              <Table.Td key={column.id} valign="top">
                 <ScalarInput
                   isCell
                   field={column}

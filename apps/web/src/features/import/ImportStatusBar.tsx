@@ -9,7 +9,8 @@ import { ActionButton, IconButton } from '../../ui/buttons';
 import { openDialog } from '../../ui/dialogs';
 import { Row } from '../../ui/layout';
 import { VirtualList } from '../../ui/VirtualList';
-import { cancelImport, dismissImport, isImportRunning, useImportStore } from './import-store';
+import { dismissImport, isImportRunning, useImportStore } from './import-store';
+import { cancelImport } from './run-import';
 
 const SUMMARY_ROW_HEIGHT = 54;
 const MAX_VISIBLE_ROWS = 8;

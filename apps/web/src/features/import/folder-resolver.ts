@@ -1,4 +1,4 @@
-import { LIMITS, normalizeText, type Folder } from '@project-documentation/domain';
+import { LIMITS, normalizeText, truncateText, type Folder } from '@project-documentation/domain';
 
 type CreateFolder = (parentId: string | null, name: string) => Promise<Pick<Folder, 'id'>>;
 
@@ -16,7 +16,7 @@ export function createFolderResolver(
   return async (rootId, directoryNames) => {
     let folderId = rootId;
     for (const directoryName of directoryNames) {
-      const name = normalizeText(normalizeText(directoryName).slice(0, LIMITS.maxNameLength));
+      const name = normalizeText(truncateText(normalizeText(directoryName), LIMITS.maxNameLength));
       const key = buildKey(folderId, name);
       const pendingFolder = foldersByKey.get(key) ?? createFolder(folderId, name);
       foldersByKey.set(key, pendingFolder);

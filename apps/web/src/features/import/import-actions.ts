@@ -5,14 +5,14 @@ import { pickFiles } from '../../ui/pick-files';
 import { pickFolder } from '../folders/FolderPicker';
 import type { ProjectData } from '../projects/project-data';
 import { listPickedEntries, type ImportEntry } from './import-entries';
-import { runImport } from './import-store';
+import { runImport } from './run-import';
 
 /** Without a folder, directories become top-level folders, and the user chooses a folder for single files. */
 export function importFiles(
   projectData: ProjectData,
   folder: Folder | undefined,
   entries: ImportEntry[],
-  memoFields: Pick<CreateMemoInput, 'pin' | 'repairOfMemoId'> = {},
+  memoFields: Pick<CreateMemoInput, 'repairOfMemoId'> = {},
 ): void {
   const projectId = projectData.project.id;
   if (entries.length === 0) return;

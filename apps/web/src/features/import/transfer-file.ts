@@ -1,20 +1,8 @@
 import { isTransientError, NetworkError } from '@project-documentation/api-client';
 import { ApiError, routes, type CreateUploadInput, type Problem, type Upload } from '@project-documentation/domain';
-import { createSHA256 } from 'hash-wasm';
 import { api } from '../../api/session';
 
-const HASH_CHUNK_BYTES = 4_000_000;
 const RETRY_DELAYS_MS = [1_000, 3_000, 10_000, 30_000, 60_000];
-
-/** Hashes in chunks, because the browser's own digest needs the whole file in memory. */
-export async function computeSha256(file: Blob, signal: AbortSignal): Promise<string> {
-  const hash = await createSHA256();
-  for (let offset = 0; offset < file.size; offset += HASH_CHUNK_BYTES) {
-    signal.throwIfAborted();
-    hash.update(new Uint8Array(await file.slice(offset, offset + HASH_CHUNK_BYTES).arrayBuffer()));
-  }
-  return hash.digest();
-}
 
 export async function retryTransientErrors<Result>(
   operation: () => Promise<Result>,
@@ -50,7 +38,7 @@ function readFailure(request: XMLHttpRequest): Error {
 export interface TransferControls {
   signal: AbortSignal;
   /** From 0 to 1. */
-  onProgress: (fraction: number) => void;
+  onProgress?: (fraction: number) => void;
 }
 
 /**
@@ -70,7 +58,7 @@ async function sendBytes(
   request.setRequestHeader('Content-Type', 'application/offset+octet-stream');
   request.setRequestHeader('Tus-Resumable', '1.0.0');
   request.setRequestHeader('Upload-Offset', String(offsetBytes));
-  request.upload.onprogress = ({ loaded }) => onProgress((offsetBytes + loaded) / file.size);
+  request.upload.onprogress = ({ loaded }) => onProgress?.((offsetBytes + loaded) / file.size);
 
   const abortRequest = (): void => request.abort();
   signal.addEventListener('abort', abortRequest);

@@ -1,6 +1,7 @@
 import { Alert, Button, Center, MultiSelect, Stack, TextInput } from '@mantine/core';
 import {
   buildInviteLink,
+  buildSignUpUrl,
   createInviteSchema,
   routes,
   type CreatedInvite,
@@ -12,7 +13,7 @@ import { useState, type ReactNode } from 'react';
 import { sendChange } from '../../api/invalidation';
 import { useCompany } from '../../api/use-company';
 import { formatTimestamp, language } from '../../i18n/language';
-import { accountText, adminText, commonText } from '../../i18n/texts';
+import { accountText, adminText, commonText, desktopText } from '../../i18n/texts';
 import { CopyField, EnumSelect, listEntityOptions, markOptional } from '../../ui/inputs';
 import { SchemaForm } from '../../ui/SchemaForm';
 
@@ -37,6 +38,7 @@ export function InviteForm(): ReactNode {
           value={invite.code}
           description={formatMessage(text.instructions, { date: formatTimestamp(invite.expiresAt) })}
         />
+        <CopyField label={desktopText.inviteLink} value={buildSignUpUrl(window.location.origin, invite.code)} />
         {invite.mailState === 'queued' && (
           <Alert color="success">{formatMessage(text.mailQueued, { email: invite.email ?? '' })}</Alert>
         )}

@@ -2,13 +2,14 @@ import { Alert, Button, Group, Stack, Table, Textarea } from '@mantine/core';
 import { LIMITS, routes } from '@project-documentation/domain';
 import { describeErrorCode, formatMessage } from '@project-documentation/translations';
 import { useState, type ReactNode } from 'react';
-import { invalidateQueries } from '../../api/invalidation';
+import { showOwnChange } from '../../api/invalidation';
 import { useCompleteList } from '../../api/queries';
 import { api } from '../../api/session';
 import { useCompany } from '../../api/use-company';
 import { formatCount, language } from '../../i18n/language';
 import { adminText, commonText, defectText, desktopText } from '../../i18n/texts';
 import { ActionButton } from '../../ui/buttons';
+import { closeDialog } from '../../ui/dialogs';
 import { reportFailure, showWarning } from '../../ui/feedback';
 import { DataTable } from '../../ui/layout';
 import { pickFiles } from '../../ui/pick-files';
@@ -41,7 +42,7 @@ export function InviteImport(): ReactNode {
       const { code } = await api.request(routes.createInvite, { body: { email, role, groupIds, language } });
       setCodesByEmail((codes) => new Map(codes).set(email, code));
     }
-    await invalidateQueries('structure');
+    await showOwnChange('company');
   }
 
   function renderRow({ rowNumber, email, role, groupIds, problem }: InviteRow): ReactNode {
@@ -49,7 +50,7 @@ export function InviteImport(): ReactNode {
     return (
       <Table.Tr key={rowNumber}>
         <Table.Td>{rowNumber}</Table.Td>
-        <Table.Td className="user-text" w="36%">
+        <Table.Td className="user-text" w="30%">
           {email}
         </Table.Td>
         {problem ? (
@@ -60,7 +61,9 @@ export function InviteImport(): ReactNode {
           <>
             <Table.Td>{commonText.roles[role]}</Table.Td>
             <Table.Td>{groupIds.map(getName).join(', ')}</Table.Td>
-            <Table.Td>{code ? formatMessage(text.invited, { code }) : text.ready}</Table.Td>
+            <Table.Td style={{ whiteSpace: 'nowrap' }}>
+              {code ? formatMessage(text.invited, { code }) : text.ready}
+            </Table.Td>
           </>
         )}
       </Table.Tr>
@@ -91,9 +94,15 @@ export function InviteImport(): ReactNode {
         <Button variant="default" onClick={() => reportFailure(chooseFile())}>
           {text.chooseFile}
         </Button>
-        <ActionButton variant="filled" disabled={unsentRows.length === 0} action={sendInvites}>
-          {formatCount(text, 'send', unsentRows.length)}
-        </ActionButton>
+        {codesByEmail.size > 0 && unsentRows.length === 0 ? (
+          <Button variant="filled" onClick={closeDialog}>
+            {commonText.done}
+          </Button>
+        ) : (
+          <ActionButton variant="filled" disabled={unsentRows.length === 0} action={sendInvites}>
+            {formatCount(text, 'send', unsentRows.length)}
+          </ActionButton>
+        )}
       </Group>
     </Stack>
   );

@@ -2,18 +2,20 @@ import { Button, Stack, Text } from '@mantine/core';
 import { listUsableFormTemplates, type Folder, type FormTemplate, type MemoKind } from '@project-documentation/domain';
 import { ClipboardPenIcon, FolderUpIcon, UploadIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { useNavigate } from 'react-router';
 import { useCompany } from '../../api/use-company';
 import { language } from '../../i18n/language';
-import { commonText, desktopText, formText } from '../../i18n/texts';
-import { useUrlParameters } from '../../navigation/use-url-parameters';
+import { commonText, desktopText, formText, projectText } from '../../i18n/texts';
+import { buildProjectPath, useUrlParameters } from '../../navigation/use-url-parameters';
 import { ActionMenu, type MenuAction } from '../../ui/ActionMenu';
 import { AddButton } from '../../ui/buttons';
 import { closeDialog, openDialog } from '../../ui/dialogs';
 import { reportFailure } from '../../ui/feedback';
 import { pickFiles } from '../../ui/pick-files';
+import { pickFolder } from '../folders/FolderPicker';
 import { importFiles } from '../import/import-actions';
 import { listPickedEntries } from '../import/import-entries';
-import { NewMemoForm } from '../memos/memo-forms';
+import { NewMemoForm } from '../memos/NewMemoForm';
 import { KIND_ICONS } from '../memos/Thumbnail';
 import { useOpenProject } from '../projects/project-data';
 
@@ -39,7 +41,8 @@ function FormTemplateList({ onSelect }: { onSelect: (template: FormTemplate) => 
 
 export function AddMemoMenu({ folder }: { folder: Folder | undefined }): ReactNode {
   const projectData = useOpenProject();
-  const { openMemo, setParameters } = useUrlParameters();
+  const { openMemo } = useUrlParameters();
+  const navigate = useNavigate();
 
   async function importPickedFiles(webkitdirectory: boolean): Promise<void> {
     const files = await pickFiles({ multiple: true, webkitdirectory });
@@ -59,8 +62,11 @@ export function AddMemoMenu({ folder }: { folder: Folder | undefined }): ReactNo
   }
 
   function startForm({ versions }: FormTemplate): void {
+    const openForm = ({ projectId, id }: Folder): void =>
+      void navigate(`${buildProjectPath(projectId, id)}?newForm=${versions.at(-1)?.id}`);
     closeDialog();
-    setParameters({ newForm: versions.at(-1)?.id });
+    if (folder) openForm(folder);
+    else pickFolder({ title: projectText.folder.choose, projectId: projectData.project.id, onSelect: openForm });
   }
 
   const actions: MenuAction[] = [
@@ -71,7 +77,6 @@ export function AddMemoMenu({ folder }: { folder: Folder | undefined }): ReactNo
     {
       label: commonText.kinds.form,
       icon: KIND_ICONS.form,
-      isAvailable: folder !== undefined,
       onClick: () => openDialog(formText.chooseTemplate, <FormTemplateList onSelect={startForm} />),
     },
   ];

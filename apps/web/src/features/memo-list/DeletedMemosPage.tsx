@@ -36,7 +36,7 @@ export function DeletedMemosPage(): ReactNode {
       >
         {(memos) => (
           <>
-            <SelectionBar selectedCount={ids.length} loadedMemos={memos} onSelectionChange={setSelection}>
+            <SelectionBar selectedCount={ids.length} list={list} onSelectionChange={setSelection}>
               {project.status === 'active' && (
                 <ActionButton size="xs" disabled={ids.length === 0} action={() => restoreMemos(ids)}>
                   {commonText.restore}

@@ -2,7 +2,7 @@ import { Box, Checkbox } from '@mantine/core';
 import { useElementSize } from '@mantine/hooks';
 import type { MemoSummary } from '@project-documentation/domain';
 import { formatMessage } from '@project-documentation/translations';
-import type { MouseEvent, ReactNode } from 'react';
+import type { DragEvent, MouseEvent, ReactNode } from 'react';
 import { Link } from 'react-router';
 import { desktopText } from '../../i18n/texts';
 import { useUrlParameters } from '../../navigation/use-url-parameters';
@@ -37,6 +37,13 @@ export function MemoCollection({
   const imageHeight = Math.round(width / columnCount / IMAGE_ASPECT_RATIO);
   const openIndex = memos.findIndex(({ id }) => id === parameters.memo);
 
+  const selectedIds = new Set(selection.ids);
+
+  function dragMemos(event: DragEvent, memo: MemoSummary): void {
+    const draggedMemos = selectedIds.has(memo.id) ? memos.filter(({ id }) => selectedIds.has(id)) : [memo];
+    startDrag(event, { memos: draggedMemos.map(({ id, projectId, folderId }) => ({ id, projectId, folderId })) });
+  }
+
   function selectMemo(event: MouseEvent, id: string): void {
     // As in a file manager, the open memo is the first of the selection.
     const startsFromOpenMemo =
@@ -60,14 +67,14 @@ export function MemoCollection({
   }
 
   function renderMemo(memo: MemoSummary): ReactNode {
-    const isSelected = selection.ids.includes(memo.id);
+    const isSelected = selectedIds.has(memo.id);
     return (
       <div key={memo.id} className="memo-item" data-selected={isSelected || memo.id === parameters.memo}>
         <Link
           to={buildMemoLink(memo.id)}
-          className={`plain-link ${isTable ? 'memo-table-row' : 'memo-card'}`}
+          className={`plain-link ${isTable ? 'table-row memo-table-row' : 'memo-card'}`}
           onClick={(event) => handleClick(event, memo)}
-          onDragStart={(event) => startDrag(event, { memoIds: isSelected ? selection.ids : [memo.id] })}
+          onDragStart={(event) => dragMemos(event, memo)}
         >
           {isTable ? <MemoTableCells memo={memo} /> : <MemoCardContent memo={memo} imageHeight={imageHeight} />}
         </Link>

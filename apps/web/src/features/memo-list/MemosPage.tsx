@@ -18,9 +18,10 @@ import { FavoriteButton } from '../projects/FavoriteButton';
 import { buildTarget, useOpenProject } from '../projects/project-data';
 import { openShareDialog } from '../sharing/sharing-actions';
 import { AddMemoMenu } from './AddMemoMenu';
+import { BulkActions } from './BulkActions';
 import { MemoCollection } from './MemoCollection';
 import { MemoFilterBar } from './MemoFilterBar';
-import { BulkActions, SelectionBar } from './SelectionBar';
+import { SelectionBar } from './SelectionBar';
 import { useSelection } from './use-selection';
 
 const NewFormView = lazy(async () => ({ default: (await import('../forms/form-views')).NewFormView }));
@@ -30,13 +31,14 @@ const filterSchema = memoListQuerySchema
   .catch({});
 
 function MemoList({ folder, canAdd }: { folder: Folder | undefined; canAdd: boolean }): ReactNode {
-  const { project } = useOpenProject();
+  const { project, folders } = useOpenProject();
   const { parameters } = useUrlParameters();
   const query = filterSchema.parse(parameters);
-  const list = usePagedList(folder ? routes.listFolderMemos : routes.listProjectMemos, {
-    params: { id: (folder ?? project).id },
-    query,
-  });
+  const list = usePagedList(
+    folder ? routes.listFolderMemos : routes.listProjectMemos,
+    { params: { id: (folder ?? project).id }, query },
+    { projectId: project.id },
+  );
   const { selection, selectedMemos, setSelection } = useSelection(list.data);
   useProvideMemoOrder(list.data);
 
@@ -49,6 +51,7 @@ function MemoList({ folder, canAdd }: { folder: Folder | undefined; canAdd: bool
   const layout = parameters.layout ?? lastLayout;
   useEffect(() => setLastLayout(layout), [layout, setLastLayout]);
 
+  const hasSubfolders = folders.some(({ parentId }) => parentId === folder?.id);
   const empty =
     Object.keys(query).length > 0
       ? {
@@ -62,17 +65,13 @@ function MemoList({ folder, canAdd }: { folder: Folder | undefined; canAdd: bool
         }
       : {
           icon: ImagesIcon,
-          title: projectText.folder.emptyTitle,
+          title: hasSubfolders ? desktopText.onlySubfolders : projectText.folder.emptyTitle,
           message: canAdd ? desktopText.import.dropHint : projectText.folder.emptyReadOnly,
         };
   return (
     <>
       {selectedMemos.length > 0 ? (
-        <SelectionBar
-          selectedCount={selectedMemos.length}
-          loadedMemos={list.data ?? []}
-          onSelectionChange={setSelection}
-        >
+        <SelectionBar selectedCount={selectedMemos.length} list={list} onSelectionChange={setSelection}>
           <BulkActions memos={selectedMemos} />
         </SelectionBar>
       ) : (

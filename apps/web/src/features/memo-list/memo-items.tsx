@@ -79,7 +79,7 @@ export function MemoCardContent({ memo, imageHeight }: { memo: MemoSummary; imag
 export function MemoTableHeader(): ReactNode {
   const headings = ['', commonText.title, commonText.tags, memoText.details.author, desktopText.date];
   return (
-    <div className="memo-table-row memo-table-header" aria-hidden>
+    <div className="table-row table-header memo-table-row" aria-hidden>
       {headings.map((heading) => (
         <span key={heading}>{heading}</span>
       ))}

@@ -1,4 +1,4 @@
-import { Button, Group, Space } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import {
   canDeleteMemo,
   canMoveMemo,
@@ -18,22 +18,22 @@ import {
 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useCompany } from '../../api/use-company';
-import { commonText, defectText, desktopText, formText, memoText, projectText } from '../../i18n/texts';
+import { formatTimestamp } from '../../i18n/language';
+import { commonText, defectText, desktopText, formText, memoText } from '../../i18n/texts';
 import { useUrlParameters } from '../../navigation/use-url-parameters';
 import { ActionMenu, type MenuAction } from '../../ui/ActionMenu';
 import { IconButton } from '../../ui/buttons';
 import { closeDialog, openDialog } from '../../ui/dialogs';
 import { reportFailure } from '../../ui/feedback';
-import { pickFolder } from '../folders/FolderPicker';
 import { replaceFile } from '../import/import-actions';
-import { deleteMemos, moveMemos, updateMemo } from './memo-actions';
+import { EditMemoForm } from './EditMemoForm';
+import { deleteMemos, promptForMove, updateMemo } from './memo-actions';
 import { isViewableDocument, type MemoContext } from './memo-context';
-import { EditMemoForm } from './memo-forms';
 import { VersionDownloadLink } from './memo-tabs';
 import { MemoPicker } from './MemoPicker';
 
 export function MemoActions({ memo, writeLevel }: MemoContext): ReactNode {
-  const { currentUser } = useCompany();
+  const { currentUser, getName } = useCompany();
   const { openMemo } = useUrlParameters();
   const version = memo.versions.at(-1);
   const isOwn = memo.createdBy === currentUser.id;
@@ -69,13 +69,7 @@ export function MemoActions({ memo, writeLevel }: MemoContext): ReactNode {
       label: commonText.move,
       icon: FolderInputIcon,
       isAvailable: canMoveMemo(writeLevel, isOwn),
-      onClick: () =>
-        pickFolder({
-          title: projectText.folder.moveTo,
-          projectId: memo.projectId,
-          allowsOtherProjects: true,
-          onSelect: (folder) => moveMemos([memo.id], folder),
-        }),
+      onClick: () => promptForMove(memo.projectId, [memo]),
     },
     {
       label: memoText.actions.replaceFile,
@@ -106,32 +100,38 @@ export function MemoActions({ memo, writeLevel }: MemoContext): ReactNode {
   ];
 
   return (
-    <Group gap={4}>
-      {memo.formTemplateVersionId && canEdit && (
-        <Button size="xs" variant="filled" onClick={() => openMemo(memo.id, { view: 'form' })}>
-          {isSigned ? formText.sign : formText.fill}
-        </Button>
-      )}
-      {version && isViewableDocument(version) && (
-        <Button
-          size="xs"
-          variant="default"
-          leftSection={<ExpandIcon size={14} />}
-          onClick={() => openMemo(memo.id, { view: 'file' })}
-        >
-          {canEdit && !isSigned && !memo.formTemplateVersionId ? desktopText.openEditor : commonText.open}
-        </Button>
-      )}
-      <Space flex={1} />
-      {version && <VersionDownloadLink version={version} />}
-      {canEdit && (
-        <IconButton
-          icon={PencilIcon}
-          label={commonText.edit}
-          onClick={() => openDialog(commonText.edit, <EditMemoForm memo={memo} />, 'lg')}
-        />
-      )}
-      <ActionMenu name={memo.title} actions={actions} />
-    </Group>
+    <>
+      <Group gap={0} wrap="nowrap" mt={-8} mr={-8}>
+        <Text size="xs" c="dimmed" flex={1}>
+          {getName(memo.createdBy)} · {formatTimestamp(memo.createdAt)}
+        </Text>
+        {version && <VersionDownloadLink version={version} />}
+        {canEdit && (
+          <IconButton
+            icon={PencilIcon}
+            label={commonText.edit}
+            onClick={() => openDialog(commonText.edit, <EditMemoForm memo={memo} />, 'lg')}
+          />
+        )}
+        <ActionMenu name={memo.title} actions={actions} />
+      </Group>
+      <Group gap={8} className="hidden-when-empty">
+        {memo.formTemplateVersionId && canEdit && (
+          <Button size="xs" variant="filled" onClick={() => openMemo(memo.id, { view: 'form' })}>
+            {isSigned ? formText.sign : formText.fill}
+          </Button>
+        )}
+        {version && isViewableDocument(version) && (
+          <Button
+            size="xs"
+            variant="default"
+            leftSection={<ExpandIcon size={14} />}
+            onClick={() => openMemo(memo.id, { view: 'file' })}
+          >
+            {canEdit && !isSigned && !memo.formTemplateVersionId ? desktopText.openEditor : commonText.open}
+          </Button>
+        )}
+      </Group>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { Alert, Anchor, Badge, Box, Group, Stack, Tabs, Text, Title } from '@mantine/core';
 import { useDocumentVisibility } from '@mantine/hooks';
-import { getNewestTimestamp, routes, type Memo } from '@project-documentation/domain';
+import { getNewestTimestamp, requiresUpload, routes, type Memo } from '@project-documentation/domain';
 import { SignatureIcon, XIcon } from 'lucide-react';
 import { Fragment, lazy, Suspense, useEffect, type ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -43,6 +43,8 @@ function MemoDetail(context: MemoContext): ReactNode {
         <Title order={2} className="user-text">
           {memo.title}
         </Title>
+        <MemoActions {...context} />
+        {memo.awaitingUpload && requiresUpload(memo) && <Alert color="warning">{desktopText.awaitingUpload}</Alert>}
         {memo.conflictOfMemoId && (
           <Alert color="warning">
             {memoText.conflictCopy}{' '}
@@ -71,7 +73,6 @@ function MemoDetail(context: MemoContext): ReactNode {
             {memoText.signedNotice}
           </Alert>
         )}
-        <MemoActions {...context} />
       </Stack>
       {memo.defect && <DefectSection {...context} defect={memo.defect} />}
       {memo.pin && <PlanExcerpt memo={memo} pin={memo.pin} />}

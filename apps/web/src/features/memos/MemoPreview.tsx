@@ -1,11 +1,13 @@
-import { Alert, Box } from '@mantine/core';
+import { Alert, Box, Stack, Text } from '@mantine/core';
 import { getKindForMimeType, routes, type Memo } from '@project-documentation/domain';
-import { formatMessage } from '@project-documentation/translations';
+import { formatFileSize, formatMessage } from '@project-documentation/translations';
 import { useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { buildFileUrl } from '../../api/session';
+import { language } from '../../i18n/language';
 import { desktopText, memoText } from '../../i18n/texts';
 import { useUrlParameters } from '../../navigation/use-url-parameters';
+import { DownloadButton } from '../../ui/buttons';
 import { isViewableDocument } from './memo-context';
 import { Thumbnail } from './Thumbnail';
 
@@ -31,7 +33,15 @@ export function MemoPreview({ memo }: { memo: Memo }): ReactNode {
     );
   if (kind === 'video') return <video className="preview" poster={previewUrl} {...playerProps} />;
   if (kind === 'audio') return <Box component="audio" w="100%" px="md" mt="md" {...playerProps} />;
-  if (!isViewableDocument(version)) return null;
+  if (!isViewableDocument(version))
+    return (
+      <Stack align="center" gap="sm" p="xl" bg="var(--surfaceMuted)">
+        <Text ta="center" className="user-text">
+          {version.fileName} · {formatFileSize(version.sizeBytes, language)}
+        </Text>
+        <DownloadButton href={buildFileUrl(routes.getVersionFile, version.id, { download: true })} />
+      </Stack>
+    );
   return (
     <Link
       to={buildMemoLink(memo.id, { view: 'file' })}

@@ -23,17 +23,10 @@ export function MemoStepButtons({ handlesArrowKeys }: { handlesArrowKeys: boolea
       <IconButton
         icon={ChevronLeftIcon}
         label={desktopText.previousMemo}
-
         disabled={!showPrevious}
         onClick={showPrevious}
       />
-      <IconButton
-        icon={ChevronRightIcon}
-        label={desktopText.nextMemo}
-
-        disabled={!showNext}
-        onClick={showNext}
-      />
+      <IconButton icon={ChevronRightIcon} label={desktopText.nextMemo} disabled={!showNext} onClick={showNext} />
     </Group>
   );
 }

@@ -1,4 +1,4 @@
-import { routes, type MemoKind, type MemoSummary } from '@project-documentation/domain';
+import { routes, splitFileName, type MemoKind, type MemoSummary } from '@project-documentation/domain';
 import {
   ClipboardPenIcon,
   FileIcon,
@@ -41,6 +41,7 @@ export function Thumbnail({ memo: { kind, currentVersion }, width, height }: Thu
     [thumbhash],
   );
   const KindIcon = KIND_ICONS[kind];
+  const extension = kind === 'file' && currentVersion && splitFileName(currentVersion.fileName).extension;
   return (
     <div
       className="thumbnail"
@@ -55,7 +56,10 @@ export function Thumbnail({ memo: { kind, currentVersion }, width, height }: Thu
           draggable={false}
         />
       ) : (
-        <KindIcon size={Math.min(height / 2, 36)} strokeWidth={1.5} />
+        <>
+          <KindIcon size={Math.min(height / 2, 36)} strokeWidth={1.5} />
+          {extension && <span className="section-title">{extension}</span>}
+        </>
       )}
     </div>
   );

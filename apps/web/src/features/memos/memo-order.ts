@@ -12,13 +12,13 @@ export function useProvideMemoOrder(memos: { id: string }[] | undefined): void {
   }, [memos]);
 }
 
-/** Each function is undefined at its end of the list. */
+/** Each function is undefined at its end of the list. After a memo that has left the list comes the first one. */
 export function useMemoStepping(): Record<'showPrevious' | 'showNext', (() => void) | undefined> {
   const { memos } = useMemoOrderStore();
   const { parameters, openMemo } = useUrlParameters();
   const index = memos.findIndex(({ id }) => id === parameters.memo);
   const createStep = (offset: number): (() => void) | undefined => {
-    const memo = index === -1 ? undefined : memos[index + offset];
+    const memo = memos[index + offset];
     return memo && (() => openMemo(memo.id, parameters.view ? { view: 'file' } : {}));
   };
   return { showPrevious: createStep(-1), showNext: createStep(1) };

@@ -1,6 +1,6 @@
 import { ActionIcon, Badge, Group, Table } from '@mantine/core';
 import { routes, type Memo, type MemoVersion } from '@project-documentation/domain';
-import { formatCaptureTime, formatFileSize, formatMessage } from '@project-documentation/translations';
+import { formatCaptureTime, formatFileSize, formatMessage, formatPosition } from '@project-documentation/translations';
 import { DownloadIcon, ExpandIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { usePagedList } from '../../api/queries';
@@ -17,12 +17,13 @@ import { isViewableDocument, type MemoContext } from './memo-context';
 export function MemoMetadata({ memo }: { memo: Memo }): ReactNode {
   const { getName } = useCompany();
   const version = memo.versions.at(-1);
+  const { lat, lng } = memo;
   const text = memoText.details;
-  const rows = [
+  const rows: [label: string, value: ReactNode][] = [
     [text.author, getName(memo.createdBy)],
     [text.created, formatTimestamp(memo.createdAt)],
     [text.captured, version?.capturedAt && formatCaptureTime(version.capturedAt, language)],
-    [text.position, memo.lat === null ? null : `${memo.lat.toFixed(5)}, ${memo.lng?.toFixed(5)}`],
+    [text.position, lat !== null && lng !== null && formatPosition({ lat, lng })],
     [text.file, version?.fileName],
     [text.size, version && formatFileSize(version.sizeBytes, language)],
     [text.version, version?.number],

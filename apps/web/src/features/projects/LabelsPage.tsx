@@ -8,6 +8,8 @@ import { PageHeader } from '../../ui/layout';
 import { useOpenProject } from './project-data';
 
 const LABELS_PER_SHEET = 8;
+/** A larger project offers no "Select all", and lists this many folders while the user types. */
+const MAX_LISTED_LABELS = 200;
 
 export function LabelsPage(): ReactNode {
   const { company } = useCompany();
@@ -25,9 +27,21 @@ export function LabelsPage(): ReactNode {
       <PageHeader
         title={text.title}
         actions={
-          <Button variant="filled" leftSection={<PrinterIcon size={16} />} onClick={() => window.print()}>
-            {text.print}
-          </Button>
+          <>
+            {labels.length <= MAX_LISTED_LABELS && (
+              <Button variant="default" onClick={() => setSelectedIds(labels.map(({ id }) => id))}>
+                {desktopText.selectAll}
+              </Button>
+            )}
+            <Button
+              variant="filled"
+              leftSection={<PrinterIcon size={16} />}
+              disabled={selectedIds.length === 0}
+              onClick={() => window.print()}
+            >
+              {text.print}
+            </Button>
+          </>
         }
       />
       <div className="toolbar">
@@ -35,7 +49,9 @@ export function LabelsPage(): ReactNode {
           flex={1}
           searchable
           hidePickedOptions
-          limit={200}
+          clearable
+          limit={MAX_LISTED_LABELS}
+          styles={{ pillsList: { maxHeight: 88, overflowY: 'auto' } }}
           label={text.selection}
           description={text.hint}
           data={labels.map(({ id, path }) => ({ value: id, label: path }))}

@@ -1,8 +1,10 @@
+import { Anchor } from '@mantine/core';
 import { isManagerOrAdmin } from '@project-documentation/domain';
 import { FoldersIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 import { useCompany } from '../../api/use-company';
-import { projectText } from '../../i18n/texts';
+import { desktopText, projectText } from '../../i18n/texts';
 import { AddButton } from '../../ui/buttons';
 import { openDialog } from '../../ui/dialogs';
 import { EmptyState } from '../../ui/states';
@@ -27,6 +29,11 @@ export function NoProjectsState(): ReactNode {
   return (
     <EmptyState icon={FoldersIcon} title={text.createFirst} message={text.createFirstMessage}>
       <NewProjectButton />
+      {currentUser.role === 'admin' && (
+        <Anchor component={Link} to="/admin/users" mt={8}>
+          {desktopText.inviteTeam}
+        </Anchor>
+      )}
     </EmptyState>
   );
 }

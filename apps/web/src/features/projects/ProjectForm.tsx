@@ -13,7 +13,7 @@ import { SchemaForm } from '../../ui/SchemaForm';
 
 /** Creates a project, or edits the given one. */
 export function ProjectForm({ project }: { project?: Project }): ReactNode {
-  const { templates } = useCompany();
+  const { templates, services } = useCompany();
   const navigate = useNavigate();
   const text = projectText.project;
   const initialValues = {
@@ -32,7 +32,7 @@ export function ProjectForm({ project }: { project?: Project }): ReactNode {
       ? sendChange(routes.updateProject, { params: { id: project.id }, body })
       : sendChange(routes.createProject, { body: { ...body, templateId } }));
     closeDialog();
-    if (body.address && savedProject.lat === null) showSuccess(text.addressNotFound);
+    if (services.geocoder && body.address && savedProject.lat === null) showSuccess(text.addressNotFound);
     if (!project) await navigate(buildProjectPath(savedProject.id));
   }
 

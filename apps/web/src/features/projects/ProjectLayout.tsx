@@ -1,7 +1,6 @@
 import { Box, Group, Stack, Text } from '@mantine/core';
 import { hasLevel } from '@project-documentation/domain';
 import {
-  ArchiveIcon,
   CalendarDaysIcon,
   FileTextIcon,
   ImagesIcon,
@@ -20,6 +19,7 @@ import { EmptyState, QueryView } from '../../ui/states';
 import { FolderTree } from '../folders/FolderTree';
 import { useProjectData, type ProjectData } from './project-data';
 import { ProjectMenu } from './ProjectMenu';
+import { ProjectNotice } from './ProjectNotice';
 
 function ProjectSidebar({ projectData }: { projectData: ProjectData }): ReactNode {
   const { project, folders } = projectData;
@@ -64,12 +64,7 @@ export function ProjectLayout(): ReactNode {
         <>
           <ProjectSidebar projectData={projectData} />
           <div className="column">
-            {projectData.project.status === 'archived' && (
-              <Box role="status" className="toolbar" mih={0} bg="var(--warningMuted)">
-                <ArchiveIcon size={16} />
-                {projectText.project.archivedNotice}
-              </Box>
-            )}
+            <ProjectNotice projectData={projectData} />
             <Outlet context={projectData} />
           </div>
         </>

@@ -1,33 +1,88 @@
-import { Anchor, Button, Group, SegmentedControl, Table, TextInput } from '@mantine/core';
-import { matchesProject } from '@project-documentation/domain';
-import { SearchXIcon } from 'lucide-react';
+import { Anchor, Group, SegmentedControl, Text, TextInput } from '@mantine/core';
+import { matchesProject, type Project } from '@project-documentation/domain';
+import { ArchiveIcon, SearchXIcon } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useCompany } from '../../api/use-company';
-import { language } from '../../i18n/language';
-import { commonText, projectText } from '../../i18n/texts';
+import { compareNames } from '../../i18n/language';
+import { commonText, desktopText, projectText } from '../../i18n/texts';
 import { buildProjectPath, useUrlParameters } from '../../navigation/use-url-parameters';
 import { listLabelOptions } from '../../ui/inputs';
-import { DataTable, PageLayout } from '../../ui/layout';
+import { PageHeader } from '../../ui/layout';
 import { EmptyState } from '../../ui/states';
+import { VirtualList } from '../../ui/VirtualList';
 import { FavoriteButton } from './FavoriteButton';
 import { NewProjectButton, NoProjectsState } from './NewProjectButton';
 import { buildTarget } from './project-data';
 import { ProjectMenu } from './ProjectMenu';
 
-const ROWS_PER_PAGE = 100;
+const ROW_HEIGHT = 52;
+const HEADINGS = [
+  commonText.name,
+  projectText.project.number,
+  projectText.project.customer,
+  projectText.project.address,
+];
+const text = projectText.list;
+
+function ProjectRow({ project }: { project: Project }): ReactNode {
+  return (
+    <div className="table-row project-table-row">
+      <Anchor
+        component={Link}
+        to={buildProjectPath(project.id)}
+        className="row-link"
+        fw={600}
+        title={project.name}
+        truncate
+      >
+        {project.name}
+      </Anchor>
+      <Text truncate>{project.projectNumber}</Text>
+      <Text truncate>{project.customerName}</Text>
+      <Text truncate>{project.address}</Text>
+      <Group gap={0} wrap="nowrap">
+        <FavoriteButton target={buildTarget(project)} />
+        <ProjectMenu project={project} />
+      </Group>
+    </div>
+  );
+}
+
+function ProjectTable({ status, filterText }: { status: string; filterText: string }): ReactNode {
+  const projects = useCompany()
+    .projects.filter((project) => project.status === status && (!filterText || matchesProject(project, filterText)))
+    .sort((first, second) => compareNames(first.name, second.name));
+  if (projects.length === 0) {
+    if (filterText)
+      return <EmptyState icon={SearchXIcon} title={commonText.noMatches} message={text.noMatchesMessage} />;
+    return status === 'archived' ? (
+      <EmptyState icon={ArchiveIcon} title={text.noArchived} message={desktopText.archiveHint} />
+    ) : (
+      <EmptyState icon={ArchiveIcon} title={desktopText.allArchived} />
+    );
+  }
+  return (
+    <>
+      <div className="table-row table-header project-table-row" aria-hidden>
+        {HEADINGS.map((heading) => (
+          <span key={heading}>{heading}</span>
+        ))}
+      </div>
+      <VirtualList
+        rowCount={projects.length}
+        rowHeight={ROW_HEIGHT}
+        renderRow={(index) => projects[index] && <ProjectRow key={projects[index].id} project={projects[index]} />}
+      />
+    </>
+  );
+}
 
 export function ProjectsPage(): ReactNode {
-  const { projects } = useCompany();
+  const hasProjects = useCompany().projects.length > 0;
   const { parameters, setParameters } = useUrlParameters();
   const [filterText, setFilterText] = useState('');
-  const [rowLimit, setRowLimit] = useState(ROWS_PER_PAGE);
   const { status = 'active' } = parameters;
-  const matches = projects
-    .filter((project) => matchesProject(project, filterText))
-    .filter((project) => project.status === status)
-    .sort((first, second) => first.name.localeCompare(second.name, language));
-  const text = projectText.list;
 
   const actions = (
     <>
@@ -47,50 +102,10 @@ export function ProjectsPage(): ReactNode {
       <NewProjectButton />
     </>
   );
-  if (projects.length === 0)
-    return (
-      <PageLayout title={commonText.tabs.projects} maxWidth="none">
-        <NoProjectsState />
-      </PageLayout>
-    );
   return (
-    <PageLayout title={commonText.tabs.projects} maxWidth="none" actions={actions}>
-      <DataTable
-        headings={[
-          commonText.name,
-          projectText.project.number,
-          projectText.project.customer,
-          projectText.project.address,
-          '',
-        ]}
-      >
-        {matches.slice(0, rowLimit).map((project) => (
-          <Table.Tr key={project.id}>
-            <Table.Td>
-              <Anchor component={Link} to={buildProjectPath(project.id)} fw={600} display="block" py={6}>
-                {project.name}
-              </Anchor>
-            </Table.Td>
-            <Table.Td>{project.projectNumber}</Table.Td>
-            <Table.Td>{project.customerName}</Table.Td>
-            <Table.Td>{project.address}</Table.Td>
-            <Table.Td w={90}>
-              <Group gap={0} wrap="nowrap">
-                <FavoriteButton target={buildTarget(project)} />
-                <ProjectMenu project={project} />
-              </Group>
-            </Table.Td>
-          </Table.Tr>
-        ))}
-      </DataTable>
-      {matches.length === 0 && (
-        <EmptyState icon={SearchXIcon} title={commonText.noMatches} message={filterText && text.noMatchesMessage} />
-      )}
-      {matches.length > rowLimit && (
-        <Button variant="default" mx="auto" onClick={() => setRowLimit(rowLimit + ROWS_PER_PAGE)}>
-          {commonText.showMore}
-        </Button>
-      )}
-    </PageLayout>
+    <div className="column">
+      <PageHeader title={commonText.tabs.projects} actions={hasProjects && actions} />
+      {hasProjects ? <ProjectTable status={status} filterText={filterText} /> : <NoProjectsState />}
+    </div>
   );
 }

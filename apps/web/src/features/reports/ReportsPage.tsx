@@ -1,16 +1,17 @@
 import { Alert, Box, Select, SimpleGrid, TextInput } from '@mantine/core';
 import { createReportSchema, routes, type ReportSettings, type ReportTemplate } from '@project-documentation/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useLocation } from 'react-router';
 import { sendChange } from '../../api/invalidation';
 import { useCompleteList } from '../../api/queries';
 import { formatCount, language } from '../../i18n/language';
 import { commonText, desktopText, projectText } from '../../i18n/texts';
+import { useUrlParameters } from '../../navigation/use-url-parameters';
 import { EnumSelect, listEntityOptions } from '../../ui/inputs';
 import { PageHeader } from '../../ui/layout';
 import { SchemaForm } from '../../ui/SchemaForm';
 import { QueryView } from '../../ui/states';
-import { FolderSelect } from '../folders/FolderPicker';
+import { FolderSelect } from '../folders/FolderSelect';
 import { useOpenProject } from '../projects/project-data';
 import { ReportList } from './ReportList';
 import { DEFAULT_REPORT_SETTINGS, ReportSettingsFields } from './ReportSettingsFields';
@@ -28,14 +29,19 @@ function getTemplateValues(template: ReportTemplate | undefined): {
 }
 
 function NewReportForm({ templates }: { templates: ReportTemplate[] }): ReactNode {
-  const { project, folders } = useOpenProject();
+  const { project, folders, findFolder } = useOpenProject();
+  const { parameters } = useUrlParameters();
   // The memo list passes its selection along with the link to this page.
-  const memoIds = (useLocation().state as string[] | null) ?? undefined;
+  const [memoIds, setMemoIds] = useState((useLocation().state as string[] | null) ?? undefined);
   const text = desktopText.reports;
   return (
     <SchemaForm
       schema={createReportSchema}
-      initialValues={{ ...getTemplateValues(templates[0]), format: 'pdf', folderId: null }}
+      initialValues={{
+        ...getTemplateValues(templates[0]),
+        format: 'pdf',
+        folderId: findFolder(parameters.folderId)?.id ?? null,
+      }}
       toInput={(values) => ({
         ...values,
         type: 'memos',
@@ -49,7 +55,11 @@ function NewReportForm({ templates }: { templates: ReportTemplate[] }): ReactNod
     >
       {(form) => (
         <>
-          {memoIds && <Alert>{formatCount(text, 'selectedMemos', memoIds.length)}</Alert>}
+          {memoIds && (
+            <Alert withCloseButton closeButtonLabel={desktopText.clearSelection} onClose={() => setMemoIds(undefined)}>
+              {formatCount(text, 'selectedMemos', memoIds.length)}
+            </Alert>
+          )}
           <SimpleGrid cols={2}>
             <Select
               allowDeselect={false}

@@ -10,12 +10,14 @@ import { PageLayout, Row, Section } from '../../ui/layout';
 import { RangeText } from '../../ui/RangeText';
 import { EmptyState, LoadMoreButton, QueryView } from '../../ui/states';
 import { SelectFilter } from '../../ui/url-filters';
+import { useProvideMemoOrder } from '../memos/memo-order';
 import { MemoRow } from '../memos/MemoRow';
 
 const MAX_PROJECT_RESULTS = 5;
 
 function MemoResults({ query, projectId }: { query: string; projectId: string | undefined }): ReactNode {
-  const results = usePagedList(routes.searchMemos, { query: { query, projectId } });
+  const results = usePagedList(routes.searchMemos, { query: { query, projectId } }, { keepsPreviousItems: true });
+  useProvideMemoOrder(results.data);
   const terms = parseSearchTerms(query);
   const highlightMatches = (text: string): ReactNode => (
     <RangeText text={text} ranges={findMatchRanges(text, terms)} component="mark" />

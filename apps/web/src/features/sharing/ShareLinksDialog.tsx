@@ -16,9 +16,9 @@ import { sendChange } from '../../api/invalidation';
 import { useCompleteList } from '../../api/queries';
 import { useCompany } from '../../api/use-company';
 import { formatTimestamp } from '../../i18n/language';
-import { accessText } from '../../i18n/texts';
+import { accessText, desktopText } from '../../i18n/texts';
 import { confirmAction } from '../../ui/dialogs';
-import { showWarning } from '../../ui/feedback';
+import { showSuccess, showWarning } from '../../ui/feedback';
 import { getListInputProps } from '../../ui/form-errors';
 import { CopyField, markOptional } from '../../ui/inputs';
 import { Row, Section } from '../../ui/layout';
@@ -64,6 +64,8 @@ export function ShareLinksDialog({ target }: { target: Target }): ReactNode {
   async function createLink(body: CreateShareLinkInput): Promise<void> {
     const link = await sendChange(routes.createShareLink, { body });
     clipboard.copy(link.url);
+    if (link.mailState === 'queued')
+      showSuccess(formatMessage(desktopText.linkMailed, { emails: body.recipientEmails?.join(', ') }));
     if (link.mailState === 'not_configured') showWarning(text.mailNotConfigured);
   }
 

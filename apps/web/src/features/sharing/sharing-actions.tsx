@@ -17,22 +17,19 @@ export function openShareDialog(project: Project, folder?: Folder): void {
   );
 }
 
+export function openAccessDialog(project: Project, folder?: Folder): void {
+  openDialog(
+    formatMessage(accessText.titleFor, { name: (folder ?? project).name }),
+    <AccessDialog target={buildTarget(project, folder)} />,
+    'lg',
+  );
+}
+
 /** The actions that a project and a folder have in common. They also work in an archived project. */
 export function listSharingActions(project: Project, folder?: Folder): MenuAction[] {
-  const { name, level } = folder ?? project;
-  const isAvailable = hasLevel(level, 'manage');
+  const isAvailable = hasLevel((folder ?? project).level, 'manage');
   return [
-    {
-      label: accessText.title,
-      icon: UsersIcon,
-      isAvailable,
-      onClick: () =>
-        openDialog(
-          formatMessage(accessText.titleFor, { name }),
-          <AccessDialog target={buildTarget(project, folder)} />,
-          'lg',
-        ),
-    },
+    { label: accessText.title, icon: UsersIcon, isAvailable, onClick: () => openAccessDialog(project, folder) },
     { label: accessText.share.title, icon: Share2Icon, isAvailable, onClick: () => openShareDialog(project, folder) },
     {
       label: desktopText.export.title,

@@ -13,7 +13,7 @@ import { useCompany } from '../../api/use-company';
 import { formatCount, language } from '../../i18n/language';
 import { defectText } from '../../i18n/texts';
 import { QueryView } from '../../ui/states';
-import { FolderSelect } from '../folders/FolderPicker';
+import { FolderSelect } from '../folders/FolderSelect';
 import { NewFormView } from '../forms/form-views';
 import { useOpenProject } from '../projects/project-data';
 
