@@ -1,7 +1,6 @@
 import { PDF } from '@libpdf/core';
 import {
   chooseMenuItem,
-  chooseOption,
   clickButton,
   createJpeg,
   createMemo,

@@ -17,7 +17,7 @@ export const messageTranslations = defineTranslations({
       introduction: '{{senderName}} invites you to the project file of {{companyName}}. Your invite code is:',
       action: 'Create your account',
       closing:
-        'In the phone app, enter the code and the server address {{publicUrl}}. The code works once and is valid for 14 days.',
+        'Or choose "Sign up" in the phone app, and enter the code and the server address {{publicUrl}}. The code works once and is valid for 14 days.',
     },
     signInCode: {
       subject: 'Your sign-in code',
@@ -46,13 +46,13 @@ export const messageTranslations = defineTranslations({
       introduction: '{{senderName}} lädt Sie in die Projektakte von {{companyName}} ein. Ihr Einladungscode lautet:',
       action: 'Konto anlegen',
       closing:
-        'Geben Sie in der App den Code und die Serveradresse {{publicUrl}} ein. Der Code gilt einmal und 14 Tage lang.',
+        'Oder wählen Sie in der App „Registrieren“ und geben Sie den Code und die Serveradresse {{publicUrl}} ein. Der Code gilt 14 Tage und nur einmal.',
     },
     signInCode: {
       subject: 'Ihr Anmeldecode',
       introduction: 'Mit diesem Code melden Sie sich an oder wählen ein neues Passwort:',
       closing:
-        'Er gilt einmal und 15 Minuten lang. Wenn Sie ihn nicht angefordert haben, können Sie diese E-Mail ignorieren.',
+        'Er gilt 15 Minuten und nur einmal. Wenn Sie ihn nicht angefordert haben, können Sie diese E-Mail ignorieren.',
     },
     shareNotice: {
       subject: '{{companyName}} teilt „{{targetName}}“ mit Ihnen',

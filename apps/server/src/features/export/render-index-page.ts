@@ -3,6 +3,7 @@ import { documentTranslations } from '@project-documentation/translations/genera
 import { html, type Html } from '../../html/html';
 import { renderPage } from '../../html/page';
 import { describeCaptureTime, listChecklistLines, listCommentLines } from '../printing/memo-texts';
+import { describeDefect } from './describe-defect';
 import type { ExportedFolder, ExportedMemo } from './plan-export';
 import type { ExportOverview } from './render-overview';
 
@@ -28,6 +29,7 @@ function renderMemo(overview: ExportOverview, exportedMemo: ExportedMemo): Html 
     describeCaptureTime(memo, overview),
     overview.namesById.get(memo.createdBy),
     memo.tags.join(', '),
+    files[0]?.version.signed && labels.signatureKind,
   ];
   const checklistLines = listChecklistLines(memo, overview);
   return html`<article class="entry">
@@ -35,6 +37,7 @@ function renderMemo(overview: ExportOverview, exportedMemo: ExportedMemo): Html 
     <div>
       <h3>${memo.title}</h3>
       <p class="muted">${details.filter(Boolean).join(' · ')}</p>
+      ${memo.defect && html`<p>${describeDefect(memo.defect, overview)}</p>`}
       ${memo.description && html`<p class="text">${memo.description}</p>`}
       ${
         checklistLines.length > 0 &&

@@ -2,6 +2,7 @@ import { commonTranslations } from '@project-documentation/translations/common';
 import { documentTranslations } from '@project-documentation/translations/generated-documents';
 import { listChecklistLines, listCommentLines, type TextSettings } from '../printing/memo-texts';
 import { renderSpreadsheet, type Spreadsheet } from '../printing/render-spreadsheet';
+import { describeDefect } from './describe-defect';
 import type { ExportedFolder } from './plan-export';
 import { renderIndexPage } from './render-index-page';
 
@@ -27,6 +28,7 @@ function buildMemoTable(overview: ExportOverview): Spreadsheet {
     latitude: 12,
     longitude: 12,
     file: 44,
+    defect: 44,
   };
   return {
     columns: Object.entries(widthsByLabel).map(([label, width]) => ({
@@ -47,6 +49,7 @@ function buildMemoTable(overview: ExportOverview): Spreadsheet {
         memo.lat,
         memo.lng,
         files[0]?.path ?? textPath,
+        memo.defect && describeDefect(memo.defect, overview),
       ]),
     ),
   };

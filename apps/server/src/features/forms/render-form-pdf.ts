@@ -21,6 +21,7 @@ import {
   buildRuledTable,
   buildSignatureLine,
   COLUMN_GAP,
+  CONTENT_WIDTH,
   createPdfDocument,
   getColumnWidth,
   type PrintedDocument,
@@ -106,11 +107,21 @@ function buildField({ answers, imagesByMemoId, language }: FormDocument, field: 
   return buildLabelTable([[field.label, describeAnswer(field, answer, language)]]);
 }
 
+/** The project's data as a title block, so that it is not taken for answers that someone gave. */
+function buildTitleBlock({ summaryRows }: FormDocument): Content {
+  const cells = summaryRows.map(([label, value]) => ({
+    width: getColumnWidth(3),
+    stack: [{ text: label, style: 'caption' }, value],
+  }));
+  const rows = splitIntoBatches(cells, 3).map((columns) => ({ columns, columnGap: COLUMN_GAP, marginBottom: 6 }));
+  return { stack: [buildRuledTable({ widths: [CONTENT_WIDTH], body: [[rows]] })], marginBottom: 14 };
+}
+
 export async function renderFormPdf(form: FormDocument): Promise<Uint8Array> {
   const content: Content[] = [
     buildLetterhead(form.letterhead),
     { text: form.title, style: 'title', margin: [0, 20, 0, 10] },
-    buildLabelTable(form.summaryRows),
+    buildTitleBlock(form),
   ];
   // Consecutive signature fields stand side by side.
   let signatureBlocks: Content[] = [];

@@ -1,5 +1,5 @@
 import { palettes, SYSTEM_FONT_STACK } from '@project-documentation/design-tokens';
-import type { Language } from '@project-documentation/domain';
+import { buildSignUpUrl, type Language } from '@project-documentation/domain';
 import { formatDate, formatMessage } from '@project-documentation/translations';
 import { messageTranslations } from '@project-documentation/translations/outgoing-messages';
 import type { Mail } from '../../adapters/mail-sender';
@@ -21,10 +21,13 @@ function buildMail({ email, language }: Recipient, { texts, values, code, url }:
   const colors = palettes.light;
   const introduction = formatMessage(texts.introduction, values);
   const closing = formatMessage(texts.closing, values);
-  const buttonStyle = `display:inline-block;padding:12px 20px;border-radius:8px;text-decoration:none;background:${colors.primary};color:${colors.onPrimary}`;
+  const buttonStyle = `display:inline-block;padding:12px 20px;border-radius:4px;font-weight:600;text-decoration:none;background:${colors.primary};color:${colors.onPrimary}`;
   const page = html`<!doctype html>
     <html lang="${language}">
       <body style="max-width:560px;padding:16px;font:16px/1.5 ${SYSTEM_FONT_STACK};color:${colors.text}">
+        <p style="padding-bottom:8px;border-bottom:2px solid ${colors.primary};font-weight:600">
+          ${messageTranslations[language].productName}
+        </p>
         <p>${introduction}</p>
         ${code && html`<p style="font-size:26px;font-weight:600;letter-spacing:2px">${code}</p>`}
         ${url && html`<p><a href="${url}" style="${buttonStyle}">${texts.action}</a></p>`}
@@ -48,7 +51,7 @@ export function buildInviteMail(
     texts: messageTranslations[recipient.language].invite,
     values,
     code,
-    url: `${publicUrl}/signup?code=${code}`,
+    url: buildSignUpUrl(publicUrl, code),
   });
 }
 

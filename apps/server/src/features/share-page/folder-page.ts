@@ -1,5 +1,5 @@
-import type { Language, MemoKind, MemoSummary } from '@project-documentation/domain';
-import { formatDate } from '@project-documentation/translations';
+import { splitFileName, type Language, type MemoKind, type MemoSummary } from '@project-documentation/domain';
+import { formatDate, formatFileSize, formatMessage, formatNumber } from '@project-documentation/translations';
 import { commonTranslations } from '@project-documentation/translations/common';
 import { documentTranslations } from '@project-documentation/translations/generated-documents';
 import { parseJsonText } from '../../database/json-text';
@@ -7,6 +7,7 @@ import type { FolderRow } from '../../database/schema';
 import { html, type Html } from '../../html/html';
 import { listChildFolders } from '../folders/folder-rows';
 import { listFolderMemos } from '../memos/list-memos';
+import { getChildContents, type FolderContents } from './folder-contents';
 import type { Share } from './load-share';
 import { renderIcon, renderSharePage, type IconName } from './share-layout';
 
@@ -29,18 +30,46 @@ function renderSection(title: string, className: string, items: Html[]): Html | 
   );
 }
 
-function renderTile({ basePath }: Share, language: Language, { id, kind, title, captureDate }: MemoSummary): Html {
-  return html`<a href="${basePath}/memos/${id}">
-    <img src="${basePath}/memos/${id}/thumbnail" alt="" loading="lazy" />${kind === 'video' && renderIcon('Play')}
-    ${title}<small>${formatDate(captureDate, language)}</small>
+function renderThumbnail({ basePath }: Share, memoId: string): Html {
+  return html`<img src="${basePath}/memos/${memoId}/thumbnail" alt="" loading="lazy" />`;
+}
+
+/** An empty folder is no link, because a template creates many of them. */
+function renderFolderRow(share: Share, language: Language, { id, name }: FolderRow, contents?: FolderContents): Html {
+  const texts = documentTranslations[language].share;
+  if (!contents)
+    return html`<div class="empty-folder">${renderIcon('Folder')}<span>${name}</span>${texts.emptyFolder}</div>`;
+  const { memoCount, coverMemoId } = contents;
+  const details = formatMessage(memoCount === 1 ? texts.entryCount_one : texts.entryCount_other, {
+    count: formatNumber(memoCount, language),
+  });
+  return html`<a href="${share.basePath}/folders/${id}">
+    ${coverMemoId ? renderThumbnail(share, coverMemoId) : renderIcon('Folder')}
+    <span>${name}<small>${details}</small></span>
+    ${renderIcon('ChevronRight')}
   </a>`;
 }
 
-function renderRow({ basePath }: Share, language: Language, { id, kind, title, captureDate }: MemoSummary): Html {
-  const details = `${commonTranslations[language].kinds[kind]} · ${formatDate(captureDate, language)}`;
-  return html`<a href="${basePath}/memos/${id}"
-    >${renderIcon(ICON_BY_KIND[kind] ?? 'FileText')}<span>${title}<small>${details}</small></span></a
-  >`;
+function renderTile(share: Share, language: Language, { id, kind, title, captureDate }: MemoSummary): Html {
+  return html`<a href="${share.basePath}/memos/${id}">
+    ${renderThumbnail(share, id)}${kind === 'video' && renderIcon('Play')} ${title}<small
+      >${formatDate(captureDate, language)}</small
+    >
+  </a>`;
+}
+
+function renderMemoRow(share: Share, language: Language, memo: MemoSummary): Html {
+  const { id, kind, title, captureDate, currentVersion: version } = memo;
+  const extension = kind === 'file' && version && splitFileName(version.fileName).extension.toUpperCase();
+  const details = [
+    extension || commonTranslations[language].kinds[kind],
+    formatDate(captureDate, language),
+    version && formatFileSize(version.sizeBytes, language),
+  ];
+  return html`<a href="${share.basePath}/memos/${id}">
+    ${version?.previewState === 'ready' ? renderThumbnail(share, id) : renderIcon(ICON_BY_KIND[kind] ?? 'FileText')}
+    <span>${title}<small>${details.filter(Boolean).join(' · ')}</small></span>
+  </a>`;
 }
 
 /** A null folder is the top level of a shared project. */
@@ -56,11 +85,11 @@ export async function renderFolderPage(
   const memos = page?.items.texts.map(parseJsonText).filter((memo) => !memo.awaitingUpload) ?? [];
 
   const title = folder?.name ?? share.title;
-  const folderRows = children.map(
-    ({ id, name }) => html`<a href="${share.basePath}/folders/${id}">${renderIcon('Folder')}<span>${name}</span></a>`,
-  );
+  const contentsById =
+    children.length > 0 ? await getChildContents(share.context.database, share.projectId, folder) : null;
+  const folderRows = children.map((child) => renderFolderRow(share, language, child, contentsById?.get(child.id)));
   const content = html`<h1>${title}</h1>
-    ${renderSection(texts.folders, 'rows', folderRows)}
+    ${renderSection(texts.folders, 'rows illustrated', folderRows)}
     ${renderSection(
       texts.photos,
       'gallery',
@@ -68,8 +97,8 @@ export async function renderFolderPage(
     )}
     ${renderSection(
       texts.documents,
-      'rows',
-      memos.filter((memo) => !isInGallery(memo)).map((memo) => renderRow(share, language, memo)),
+      'rows illustrated',
+      memos.filter((memo) => !isInGallery(memo)).map((memo) => renderMemoRow(share, language, memo)),
     )}
     ${children.length + memos.length === 0 && html`<p class="muted">${texts.empty}</p>`}
     ${page?.nextCursor && html`<p class="actions"><a class="button" href="?cursor=${page.nextCursor}">${texts.showMore}</a></p>`}`;

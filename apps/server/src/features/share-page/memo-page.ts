@@ -8,7 +8,7 @@ import { html, type Html, type HtmlValue } from '../../html/html';
 import { listChecklistItems } from '../memos/select-memos';
 import { findVersion } from '../versions/version-rows';
 import { getSharedMemo, type Share } from './load-share';
-import { renderIcon, renderSharePage } from './share-layout';
+import { renderIcon, renderSharePage, type IconName } from './share-layout';
 
 async function findAdjacentMemoId(
   database: Database,
@@ -52,6 +52,13 @@ function renderChecklistItem({ text, done }: ChecklistItem, language: Language):
   </div>`;
 }
 
+/** Without a URL the button stays as a disabled one, so that the other keeps its position from page to page. */
+function renderStepButton(url: string | undefined, label: string, icon: IconName): Html {
+  return url
+    ? html`<a class="button step" href="${url}" aria-label="${label}" title="${label}">${renderIcon(icon)}</a>`
+    : html`<span class="button step">${renderIcon(icon)}</span>`;
+}
+
 export async function renderMemoPage(share: Share, language: Language, memoId: string): Promise<string> {
   const { database } = share.context;
   const texts = documentTranslations[language].share;
@@ -66,17 +73,19 @@ export async function renderMemoPage(share: Share, language: Language, memoId: s
   const getMemoUrl = (id: string): string => `${share.basePath}/memos/${id}`;
   const memoUrl = getMemoUrl(memoId);
   const content = html`${version && renderMedia(memoUrl, memo.title, version)}
-    <h1>${memo.title}</h1>
-    <p class="muted">${formatDate(memo.captureDate, language, 'long')}</p>
-    ${memo.description && html`<p class="text">${memo.description}</p>`}
-    ${checklistItems.length > 0 && html`<div class="rows">${checklistItems.map((item) => renderChecklistItem(item, language))}</div>`}
-    <p class="actions">
+    <div class="bar">
+      <div>
+        <h1>${memo.title}</h1>
+        <p class="muted">${formatDate(memo.captureDate, language, 'long')}</p>
+      </div>
       ${version?.mimeType === 'application/pdf' && html`<a class="button" href="${memoUrl}/file">${texts.open}</a>`}
       ${version && html`<a class="button primary" href="${memoUrl}/download">${renderIcon('Download')}${texts.download}</a>`}
-    </p>
-    <p class="actions">
-      ${newerId && html`<a class="button" rel="prev" href="${getMemoUrl(newerId)}">${renderIcon('ChevronLeft')}${texts.previous}</a>`}
-      ${olderId && html`<a class="button" rel="next" href="${getMemoUrl(olderId)}">${texts.next}${renderIcon('ChevronRight')}</a>`}
-    </p>`;
-  return renderSharePage(share, language, { title: memo.title, parentPathIds: memo.pathIds, content });
+    </div>
+    ${memo.description && html`<p class="text">${memo.description}</p>`}
+    ${checklistItems.length > 0 && html`<div class="rows">${checklistItems.map((item) => renderChecklistItem(item, language))}</div>`}`;
+  const stepButtons = (newerId || olderId) && [
+    renderStepButton(newerId && getMemoUrl(newerId), texts.previous, 'ChevronLeft'),
+    renderStepButton(olderId && getMemoUrl(olderId), texts.next, 'ChevronRight'),
+  ];
+  return renderSharePage(share, language, { title: memo.title, parentPathIds: memo.pathIds, stepButtons, content });
 }

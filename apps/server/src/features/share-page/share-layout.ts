@@ -16,7 +16,7 @@ import {
 } from 'lucide-static';
 import { isAnyOf } from '../../database/queries';
 import { folders } from '../../database/schema';
-import { html, Html } from '../../html/html';
+import { html, Html, type HtmlValue } from '../../html/html';
 import { renderPage } from '../../html/page';
 import type { Share } from './load-share';
 
@@ -58,26 +58,30 @@ async function renderPath(
 export async function renderSharePage(
   share: Share,
   language: Language,
-  page: { title: string; parentPathIds?: string[]; content: Html },
+  page: { title: string; parentPathIds?: string[]; stepButtons?: HtmlValue; content: Html },
 ): Promise<string> {
   const { company, basePath, expiresAt } = share;
   const date = expiresAt && formatDate(getLocalDate(expiresAt, company.timeZone), language, 'long');
+  const path = page.parentPathIds && (await renderPath(share, page.parentPathIds, language));
   return renderPage({
     language,
     title: `${page.title} · ${company.name}`,
     header: html`${company.logoId && html`<img src="${basePath}/logo" alt="" />`}<strong>${company.name}</strong>`,
-    content: html`${page.parentPathIds && (await renderPath(share, page.parentPathIds, language))}${page.content}`,
+    content: html`${path && html`<div class="bar">${path}${page.stepButtons}</div>`}${page.content}`,
     footer: date && formatMessage(documentTranslations[language].share.validUntil, { date }),
   });
 }
 
 export function renderErrorPage(code: ErrorCode, language: Language): string {
-  const title = describeErrorCode(code, language);
+  const texts = documentTranslations[language].share;
+  const title = code === 'not_found' ? texts.notFound : describeErrorCode(code, language);
   const isLinkProblem = ['share_link_expired', 'share_link_revoked', 'not_found'].includes(code);
   return renderPage({
     language,
     title,
-    content: html`<h1>${title}</h1>
-      ${isLinkProblem && html`<p class="muted">${documentTranslations[language].share.askForLink}</p>`}`,
+    content: html`<div class="notice">
+      <h1>${title}</h1>
+      ${isLinkProblem && html`<p class="muted">${texts.askForLink}</p>`}
+    </div>`,
   });
 }

@@ -12,6 +12,7 @@ import {
   createMemo,
   createUser,
   createVideo,
+  deleteMemo,
   getErrorCode,
   GPS_EXIF,
   server,
@@ -126,6 +127,24 @@ describe('the share page', () => {
 
     expect(pages).toContain('Ridge closed');
     expect(pages).not.toMatch(/Confidential|Town hall|Internal remark|48\.123|@example\.com/);
+  });
+
+  it('counts the memos below a subfolder, without deleted and unsent ones', async () => {
+    const { admin, folder, url } = await shareSubfolder();
+    const child = await createFolder(admin, folder, 'South');
+    await createMemo(admin, child);
+    await createMemo(admin, await createFolder(admin, child, 'Dormer'));
+    await createMemo(admin, child, { kind: 'photo' });
+    await deleteMemo(admin, await createMemo(admin, child));
+
+    expect(await fetchText(url)).toContain('South<small>2 entries');
+  });
+
+  it('does not link to an empty subfolder', async () => {
+    const { admin, folder, url } = await shareSubfolder();
+    const child = await createFolder(admin, folder, 'South');
+
+    expect(await fetchText(url)).not.toContain(child.id);
   });
 
   it('answers 404 for a folder, memo or file outside the shared subtree', async () => {
