@@ -1,16 +1,17 @@
-const transformedPackages = [
-  'react-native',
-  '@react-native',
-  'expo',
-  '@expo',
-  '@react-navigation',
-  'standard-navigation',
-  'lucide-react-native',
+/** Flow, or code that needs a plugin of babel-preset-expo. The app's own code also goes through Babel, as in a build. */
+const babelPackages = ['react-native', '@react-native', 'expo', '@expo'];
+
+/** Plain ESM or TypeScript, which esbuild converts several times as fast. */
+const esbuildPackages = [
   '@noble',
-  // ESM-only dependencies of msw.
+  '@react-navigation',
+  'lucide-react-native',
+  'react-native-(gesture-handler|reanimated|screens|svg|worklets)',
+  'standard-navigation',
+  // Dependencies of msw.
+  '@open-draft',
   'rettime',
   'until-async',
-  '@open-draft',
 ];
 
 function createProject(platform) {
@@ -24,11 +25,15 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/jest-setup.js'],
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: {
+      [`/node_modules/(${esbuildPackages.join('|')})/.+\\.m?[jt]sx?$`]: '<rootDir>/test/setup/esbuild-transformer.js',
+    },
     transformIgnorePatterns: [
-      `/node_modules/(?!(${transformedPackages.join('|')}))`,
+      `/node_modules/(?!(${[...babelPackages, ...esbuildPackages].join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
+    // Looking up a global in Jest's sandbox is slow.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Object'],
   };
 }
 
