@@ -7,9 +7,15 @@ export interface Push {
   payload: PushPayload;
 }
 
+interface PushRefusal {
+  reason: string;
+  /** Set when the service allows another attempt. */
+  retryAfterSeconds?: number;
+}
+
 export interface PushSender {
-  /** Throws when a retry may succeed. */
-  sendPush(push: Push): Promise<'sent' | 'invalid-token'>;
+  /** Throws when the service was not reached, or an immediate retry may succeed. */
+  sendPush(push: Push): Promise<'sent' | 'invalid-token' | PushRefusal>;
 }
 
 /** A platform without settings has no sender. */

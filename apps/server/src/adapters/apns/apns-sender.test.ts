@@ -80,8 +80,24 @@ it.each([
 });
 
 it.each([
-  [400, 'BadTopic'],
-  [null, undefined],
-])('throws for the answer %s %s', async (status, reason) => {
-  await expect((await createSender(status, reason)).sender.sendPush(PUSH)).rejects.toThrow('APNs refused');
+  [400, 'DeviceTokenNotForTopic', undefined],
+  [429, 'TooManyRequests', 60],
+  [500, 'InternalServerError', 900],
+  [503, 'ServiceUnavailable', 900],
+])('after %i %s reports the retry delay %s', async (status, reason, retryAfterSeconds) => {
+  const outcome = await (await createSender(status, reason)).sender.sendPush(PUSH);
+
+  expect(outcome).toEqual({ reason: expect.stringContaining(String(status)), retryAfterSeconds });
+});
+
+it('does not repeat a refused request by itself', async () => {
+  const { sender, requests } = await createSender(503, 'ServiceUnavailable');
+
+  await sender.sendPush(PUSH);
+
+  expect(requests).toHaveLength(1);
+});
+
+it('throws when APNs hangs', async () => {
+  await expect((await createSender(null)).sender.sendPush(PUSH)).rejects.toThrow('APNs did not answer');
 });

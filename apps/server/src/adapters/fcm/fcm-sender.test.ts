@@ -13,10 +13,10 @@ const PUSH = {
 const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
 /** A local OAuth and FCM v1 server. A null status never answers a message. */
-async function createSender(status, details = []) {
+async function createSender(status, details = [], headers = {}) {
   const { url, requests } = await startLocalHttpServer((request, response) => {
     if (request.url === '/token') response.end(JSON.stringify({ access_token: 'oauth-token', expires_in: 3599 }));
-    else if (status) response.writeHead(status).end(JSON.stringify({ error: { code: status, details } }));
+    else if (status) response.writeHead(status, headers).end(JSON.stringify({ error: { code: status, details } }));
   });
   const account = {
     project_id: 'app',
@@ -74,9 +74,18 @@ it.each([
 });
 
 it.each([
-  [503, [{ errorCode: 'UNAVAILABLE' }]],
-  [400, [{ errorCode: 'INVALID_ARGUMENT' }, { fieldViolations: [{ field: 'message.data' }] }]],
-  [null, []],
-])('throws for the answer %s %j', async (status, details) => {
-  await expect((await createSender(status, details)).sender.sendPush(PUSH)).rejects.toThrow(/FCM refused|timeout/);
+  [503, { 'retry-after': '120' }, 120],
+  [429, {}, 60],
+])('after status %i with the headers %j allows a retry in %i seconds', async (status, headers, retryAfterSeconds) => {
+  expect(await (await createSender(status, [], headers)).sender.sendPush(PUSH)).toMatchObject({ retryAfterSeconds });
+});
+
+it('allows no retry of a malformed message', async () => {
+  const details = [{ errorCode: 'INVALID_ARGUMENT' }, { fieldViolations: [{ field: 'message.data' }] }];
+
+  expect(await (await createSender(400, details)).sender.sendPush(PUSH)).toEqual({ reason: 'FCM status 400' });
+});
+
+it('throws when FCM hangs', async () => {
+  await expect((await createSender(null)).sender.sendPush(PUSH)).rejects.toThrow('timeout');
 });

@@ -30,6 +30,11 @@ function isInvalidToken(responseBody: unknown): boolean {
   );
 }
 
+/** FCM's quota is per minute, so that is the delay when the answer names none. */
+function getRetryAfterSeconds({ status, headers }: Response): number | undefined {
+  return status === 429 || status >= 500 ? Number(headers.get('retry-after')) || 60 : undefined;
+}
+
 export async function createFcmSender(
   serviceAccountJson: string,
   { baseUrl = FCM_URL, timeoutMs = 15_000 } = {},
@@ -74,8 +79,11 @@ export async function createFcmSender(
       const responseBody: unknown = await response.json().catch(() => null);
       if (response.ok) return 'sent';
       if (isInvalidToken(responseBody)) return 'invalid-token';
-      if (response.status === 401) cachedToken = undefined;
-      throw new Error(`FCM refused the push with status ${response.status}`);
+      if (response.status === 401) {
+        cachedToken = undefined;
+        throw new Error('FCM refused the access token');
+      }
+      return { reason: `FCM status ${response.status}`, retryAfterSeconds: getRetryAfterSeconds(response) };
     },
   };
 }

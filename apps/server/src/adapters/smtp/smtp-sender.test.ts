@@ -1,11 +1,11 @@
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { createSmtpSender } from './smtp-sender';
 
 const MAIL = { to: 'erika@example.com', subject: 'Invite', text: 'Text', html: '<p>Text</p>' };
 
-async function createSender(handlers = {}, queryString = '') {
+async function createSender(handlers = {}, queryString = '', credentials = '') {
   const messages = [];
   async function receiveMessage(stream, { envelope }, done) {
     messages.push({ recipients: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
@@ -24,11 +24,20 @@ async function createSender(handlers = {}, queryString = '') {
   return {
     messages,
     sender: createSmtpSender(
-      `smtp://127.0.0.1:${server.server.address().port}${queryString}`,
+      `smtp://${credentials}127.0.0.1:${server.server.address().port}${queryString}`,
       'Acme <mail@example.com>',
     ),
   };
 }
+
+it('sends no password over a connection without TLS', async () => {
+  const onAuth = vi.fn((_auth, _session, done) => done(null, { user: 'acme' }));
+  const { sender } = await createSender({ allowInsecureAuth: true, onAuth }, '', 'acme:secret@');
+
+  await expect(sender.sendMail(MAIL)).rejects.toThrow('STARTTLS');
+
+  expect(onAuth).not.toHaveBeenCalled();
+});
 
 it('keeps a line break in the subject from adding a header', async () => {
   const { sender, messages } = await createSender();

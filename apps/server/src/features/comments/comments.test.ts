@@ -124,6 +124,17 @@ describe('a push', () => {
     expect(await listPushes()).toHaveLength(1);
   });
 
+  it('is sent again when the push service asks for a later attempt', async () => {
+    const { admin, member, memo } = await createThread();
+    const listPushes = await enablePush(member);
+    spyOnSender().mockResolvedValueOnce({ reason: 'TooManyRequests', retryAfterSeconds: 60 });
+    await createComment(admin, memo, '@Site check');
+
+    await runDelayedJobs('sendPush');
+
+    expect(await listPushes()).toHaveLength(1);
+  });
+
   it('is not sent again to a token that was invalid', async () => {
     const { admin, member, memo } = await createThread();
     const listPushes = await enablePush(member);

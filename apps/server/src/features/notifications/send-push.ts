@@ -3,18 +3,25 @@ import { messageTranslations } from '@project-documentation/translations/outgoin
 import { eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { companies, deviceSessions, memos, notifications, projects, users } from '../../database/schema';
+import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Services } from '../../services';
 import { filterReaderIds } from '../access/list-readers';
 import { removePushToken } from '../accounts/device-sessions';
 import { getMemoRow } from '../memos/memo-rows';
 
+const MAX_REFUSAL_COUNT = 4;
+
+interface PushJob {
+  notificationId: string;
+  deviceSessionId: string;
+  /** How often the push service has asked for a later attempt. */
+  refusalCount?: number;
+}
+
 const actors = alias(users, 'actors');
 
 /** Sends one notification to one device. The text never includes the comment or the memo's title. */
-export async function sendPush(
-  { database, pushSenders }: Services,
-  job: { notificationId: string; deviceSessionId: string },
-): Promise<void> {
+export async function sendPush({ database, pushSenders, logger }: Services, job: PushJob): Promise<void> {
   const [row] = await database
     .select({
       notification: notifications,
@@ -47,5 +54,12 @@ export async function sendPush(
     }),
     payload: { memoId, commentId, ...(!row.omitNames && row.names) },
   });
-  if (outcome === 'invalid-token') await removePushToken(database, row.session.pushToken);
+  if (outcome === undefined || outcome === 'sent') return;
+  if (outcome === 'invalid-token') return removePushToken(database, row.session.pushToken);
+
+  logger.warn({ reason: outcome.reason }, 'a push was refused');
+  const refusalCount = (job.refusalCount ?? 0) + 1;
+  if (outcome.retryAfterSeconds === undefined || refusalCount === MAX_REFUSAL_COUNT) return;
+  const delaySeconds = outcome.retryAfterSeconds * 2 ** (refusalCount - 1);
+  await enqueueJob(database, 'sendPush', { ...job, refusalCount }, { delaySeconds });
 }
