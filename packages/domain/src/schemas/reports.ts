@@ -60,6 +60,10 @@ export const createReportSchema = z.discriminatedUnion('type', [
     format: z.enum(['pdf', 'xlsx']),
     assignee: assigneeSchema.optional(),
     statuses: z.array(defectStatusSchema).max(3).optional(),
+    isOverdue: z
+      .boolean()
+      .optional()
+      .describe("Only open defects that were due before today in the company's time zone."),
   }),
   z.object({
     type: z.literal('site-diary'),

@@ -30,4 +30,6 @@ export function buildSessionResponse(
 
 export function clearSessionCookies(reply: FastifyReply): void {
   for (const { name, path } of [REFRESH_COOKIE, DOWNLOAD_COOKIE]) reply.clearCookie(name, { path });
+  // The browser's cache holds thumbnails, which the next user of the computer must not see.
+  reply.header('clear-site-data', '"cache"');
 }

@@ -6,6 +6,7 @@ import {
   createFolder,
   createJpeg,
   createUser,
+  fetchMemo,
   getErrorCode,
   getRefusal,
   searchTitles,
@@ -120,4 +121,13 @@ describe('a digital form', () => {
       /Inspection.*Remark Dry/,
     );
   });
+});
+
+it('moves a daily site report to the day that its date field is changed to', async () => {
+  const { admin, folder } = await createCompany();
+  const { memo } = await createForm(admin, folder, [{ id: 'date', type: 'date', label: 'Date' }], '2026-03-04');
+
+  await sendEdit(admin, memo, buildAnswers({ date: '2026-03-05' }));
+
+  expect(await fetchMemo(admin, memo)).toMatchObject({ diaryDate: '2026-03-05' });
 });

@@ -1,4 +1,10 @@
-import { getAnswerValues, getFormAnswers, listVisibleFields, type EditOperation } from '@project-documentation/domain';
+import {
+  getAnswerValues,
+  getDiaryDateAfterEdit,
+  getFormAnswers,
+  listVisibleFields,
+  type EditOperation,
+} from '@project-documentation/domain';
 import { formatDate } from '@project-documentation/translations';
 import { documentTranslations } from '@project-documentation/translations/generated-documents';
 import { and, desc, eq, lte } from 'drizzle-orm';
@@ -52,7 +58,10 @@ export async function renderForm(
   const { labels } = documentTranslations[language];
   const answers = getFormAnswers(operations);
   const fields = listVisibleFields(template.fields, answers);
-  const dateRow: LabelRow = [labels.date, formatDate(memo.diaryDate ?? memo.captureDate, language)];
+  const dateRow: LabelRow = [
+    labels.date,
+    formatDate(getDiaryDateAfterEdit(memo.diaryDate, operations) ?? memo.captureDate, language),
+  ];
   const photoMemoIds = fields.flatMap((field) => (field.type === 'photo' ? getAnswerValues(answers[field.id]) : []));
 
   return useTemporaryDirectory(async (directory) =>

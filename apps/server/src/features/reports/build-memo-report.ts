@@ -1,5 +1,5 @@
 import { getLocalDate, type Memo, type ReportSettings } from '@project-documentation/domain';
-import { formatDate } from '@project-documentation/translations';
+import { formatDate, formatPosition } from '@project-documentation/translations';
 import { documentTranslations } from '@project-documentation/translations/generated-documents';
 import pMap from 'p-map';
 import { groupRows } from '../../database/queries';
@@ -67,12 +67,13 @@ async function buildEntry(
     IMAGE_SIZE_BY_LAYOUT[layout],
   );
   await source.advanceProgress();
+  const { lat, lng } = memo;
   const details = [
     fields.includes('date') && describeCaptureTime(memo, source),
     fields.includes('author') && source.namesById.get(memo.createdBy),
     fields.includes('folder') && source.pathsByFolderId.get(memo.folderId),
     fields.includes('tags') && memo.tags.join(', '),
-    fields.includes('position') && memo.lat !== null && `${memo.lat.toFixed(5)}, ${memo.lng?.toFixed(5)}`,
+    fields.includes('position') && lat !== null && lng !== null && formatPosition({ lat, lng }),
   ];
   return {
     number: index + 1,

@@ -1,17 +1,30 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, LIMITS, type Assignee, type CreateReportInput, type Report } from '@project-documentation/domain';
+import {
+  ApiError,
+  getLocalDate,
+  LIMITS,
+  type Assignee,
+  type CreateReportInput,
+  type Report,
+} from '@project-documentation/domain';
 import { and, between, eq, gte, inArray, isNotNull, lte, not, or, sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow, isAnyOf } from '../../database/queries';
 import { memos, reports } from '../../database/schema';
 import { requireWithinLimit } from '../../errors';
 import { enqueueJob } from '../../jobs/enqueue-job';
-import type { RequestContext, UserScope } from '../../request-context';
+import type { RequestContext } from '../../request-context';
 import { runProjectTransaction } from '../../transactions/project-transaction';
 import { isReadableMemo } from '../access/readable-conditions';
+import { getCompany } from '../company/get-company';
 import { getFolder } from '../folders/list-folders';
 import { getVisibleProjectAccess } from '../projects/list-projects';
 import { toReport } from './report-rows';
 import { getReportTemplate } from './report-templates';
+
+/** The SQL form of the domain's isDefectOverdue. */
+function isOverdueDefect(currentDate: string): SQL {
+  return sql`${memos.defect} ->> 'status' = 'open' and ${memos.defect} ->> 'dueDate' < ${currentDate}`;
+}
 
 function hasAssignee(assignee: Assignee): SQL {
   return assignee.type === 'firm'
@@ -19,7 +32,7 @@ function hasAssignee(assignee: Assignee): SQL {
     : sql`${memos.defect} -> 'assignee' ->> 'id' = ${assignee.id}`;
 }
 
-function buildSelection(input: CreateReportInput): SQL | undefined {
+function buildSelection(input: CreateReportInput, currentDate: string): SQL | undefined {
   if (input.type === 'site-diary')
     return and(
       between(memos.diaryDate, input.fromDate, input.toDate),
@@ -31,6 +44,7 @@ function buildSelection(input: CreateReportInput): SQL | undefined {
       isNotNull(memos.defect),
       input.assignee && hasAssignee(input.assignee),
       input.statuses?.length ? inArray(sql`${memos.defect} ->> 'status'`, input.statuses) : undefined,
+      input.isOverdue ? isOverdueDefect(currentDate) : undefined,
     );
   }
   const { kinds, tags, authorIds, fromDate, toDate } = input.settings.filter;
@@ -48,14 +62,16 @@ function buildSelection(input: CreateReportInput): SQL | undefined {
 }
 
 async function selectSourceIds(
-  { database, user }: UserScope,
+  context: RequestContext,
   input: CreateReportInput,
 ): Promise<{ memoIds: string[]; relatedMemoIds: string[] }> {
+  const { database, user, clock } = context;
+  const currentDate = getLocalDate(clock.getCurrentTime(), (await getCompany(context)).timeZone);
   const isAvailable = and(eq(memos.projectId, input.projectId), isReadableMemo(user), not(memos.awaitingUpload));
   const rows = await database
     .select({ id: memos.id, pin: memos.pin })
     .from(memos)
-    .where(and(isAvailable, buildSelection(input)))
+    .where(and(isAvailable, buildSelection(input, currentDate)))
     .limit(LIMITS.maxMemosPerReport + 1);
   if (rows.length === 0) throw new ApiError('report_empty', 'no readable memo matches the selection');
   requireWithinLimit('memo count', rows.length, LIMITS.maxMemosPerReport);

@@ -213,6 +213,17 @@ describe('a defect report', () => {
     expect(text).not.toContain('Leak');
   });
 
+  it('can be limited to overdue defects', async () => {
+    const { admin, project, folder } = await createCompany();
+    await createMemo(admin, folder, { title: 'Late', defect: { dueDate: '2020-01-01' } });
+    await createMemo(admin, folder, { title: 'Upcoming', defect: { dueDate: '2999-01-01' } });
+    const input = { type: 'defects', format: 'xlsx', projectId: project.id, title: 'Defects', isOverdue: true };
+
+    const { file } = await generateReport(admin, input);
+
+    expect(extractOfficeText(file).match(/Late|Upcoming/g)).toEqual(['Late']);
+  });
+
   it('holds no formula as a spreadsheet', async () => {
     const file = await generateDefectReport('xlsx');
 

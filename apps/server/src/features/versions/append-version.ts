@@ -1,4 +1,5 @@
 import {
+  getDiaryDateAfterEdit,
   getKindForMimeType,
   isSignatureOperation,
   type Memo,
@@ -103,6 +104,7 @@ export async function appendVersion(
   const values = {
     currentVersionId: input.id,
     kind: getKindWithFile(previous.kind, input.mimeType),
+    diaryDate: getDiaryDateAfterEdit(previous.diaryDate, input.operations ?? []),
     ...(awaitingUpload && { awaitingUpload: false, importedAt: previous.importedAt && timestamp }),
     ...(previous.currentVersionId === null && getCaptureFields(previous, input)),
   };
