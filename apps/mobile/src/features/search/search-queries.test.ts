@@ -52,6 +52,16 @@ describe('searchDevice', () => {
     expect(await searchTitles('rinne')).toEqual(['Rinne gereinigt', 'Dachrinne Nord', 'Fallrohr']);
   });
 
+  it('ranks an old title first among many newer matches', async () => {
+    const otherAdmin = await createTestAdmin();
+    const folder = await createTestFolder(otherAdmin);
+    await createTestMemo(otherAdmin, folder, { title: 'Rinne' });
+    for (let index = 0; index < 12; index++) await createTestMemo(otherAdmin, folder, { title: 'Dachrinne' });
+    const { account } = await startPhone(otherAdmin);
+
+    expect(await searchDevice(account.database, 'rinne', undefined, 1)).toMatchObject([{ card: { title: 'Rinne' } }]);
+  });
+
   it('keeps to the given project', async () => {
     expect(await searchTitles('termin', otherFolder.projectId)).toEqual(['Kamin']);
   });

@@ -12,27 +12,6 @@ export interface SearchHit {
   snippet: string | null;
 }
 
-/** Ranking every match of a common word would block the database for a second at 100,000 memos. */
-const CANDIDATES_PER_HIT = 10;
-
-/** The most recently stored memos that match an FTS5 expression. */
-async function listCandidateIds(
-  reader: Reader,
-  expression: string,
-  projectId: string | undefined,
-  limit: number,
-): Promise<string[]> {
-  const isInProject = projectId ? eq(memos.projectId, projectId) : undefined;
-  const rows = await reader
-    .select({ id: memos.id })
-    .from(memoSearch)
-    .crossJoin(memos)
-    .where(and(sql`${memoSearch} MATCH ${expression}`, eq(memoRowId, memoSearch.rowid), isInProject))
-    .orderBy(desc(memoSearch.rowid))
-    .limit(limit * CANDIDATES_PER_HIT);
-  return rows.map(({ id }) => id);
-}
-
 /** Searches the memos on the device. Matches in the title rank first, and among those the ones at a word's start. */
 export async function searchDevice(
   reader: Reader,
@@ -45,32 +24,31 @@ export async function searchDevice(
 
   // Terms hold only letters, digits and spaces, so quoting makes each a literal FTS5 phrase.
   const expression = terms.map((term) => `"${term}"`).join(' AND ');
-  const candidateIds = [
-    ...(await listCandidateIds(reader, `title: (${expression})`, projectId, limit)),
-    ...(await listCandidateIds(reader, expression, projectId, limit)),
-  ];
   const titleScore = sql.join(
     terms
       .flatMap((term) => [term, ` ${term.trimStart()}`])
       .map((text) => sql`(instr(${memos.searchTitle}, ${text}) > 0)`),
     sql` + `,
   );
-  const rows = await reader
-    .select({ id: memos.id, card: memos.card })
-    .from(memos)
-    .where(isOneOf(memos.id, candidateIds))
-    .orderBy(desc(titleScore), desc(memos.createdAt))
+  const isInProject = projectId ? eq(memos.projectId, projectId) : undefined;
+  // Every match is ranked, so this statement reads no large column.
+  const matches = await reader
+    .select({ id: memos.id })
+    .from(memoSearch)
+    .crossJoin(memos)
+    .where(and(sql`${memoSearch} MATCH ${expression}`, eq(memoRowId, memoSearch.rowid), isInProject))
+    .orderBy(desc(titleScore), desc(memos.createdAt), memos.id)
     .limit(limit);
 
-  const wholeMemos = await listMemos(
-    reader,
-    isOneOf(
-      memos.id,
-      rows.map(({ id }) => id),
-    ),
-  );
+  const memoIds = matches.map(({ id }) => id);
+  const rows = await reader.select({ id: memos.id, card: memos.card }).from(memos).where(isOneOf(memos.id, memoIds));
+  const wholeMemos = await listMemos(reader, isOneOf(memos.id, memoIds));
+  const cardsById = new Map(rows.map(({ id, card }) => [id, card]));
   const snippetsById = new Map(wholeMemos.map((memo) => [memo.id, buildSnippet(listSearchableTexts(memo), terms)]));
-  return rows.map((row) => ({ ...row, snippet: snippetsById.get(row.id) ?? null }));
+  return memoIds.flatMap((id) => {
+    const card = cardsById.get(id);
+    return card ? { id, card, snippet: snippetsById.get(id) ?? null } : [];
+  });
 }
 
 function toSearchHit({ snippet, ...summary }: SearchResult): SearchHit {
