@@ -3,7 +3,7 @@ import { respondWithProblem } from '../../test/faulty-transport';
 import { createPhoneScenario, goOffline, recordFile } from '../../test/phone-scenario';
 import { createTestFile, createTestPdf, createTestPhoto } from '../../test/test-files';
 import { startPhone } from '../../test/test-phone';
-import { fetchMemo } from '../../test/test-server';
+import { createTestMemo, fetchMemo } from '../../test/test-server';
 import { setAvailableOffline } from './offline-downloads';
 
 /** The admin uploads the files, and the member's phone syncs their memos. */
@@ -98,6 +98,16 @@ describe('available offline', () => {
 
     const variants = fileSystem.listPaths().map((path) => path.split('-').at(-1));
     expect(variants.sort()).toEqual(['file.pdf', 'preview.jpg', 'preview.jpg', 'thumbnail.jpg', 'thumbnail.jpg']);
+  });
+
+  it('downloads the excerpt of the plan around each pin', async () => {
+    const scenario = await createDownloadScenario([createTestPdf()]);
+    const { admin, phone, folder, versions } = scenario;
+    await createTestMemo(admin, folder, { pin: { planMemoId: versions[0].memoId, pageIndex: 0, x: 0.5, y: 0.5 } });
+
+    await setAvailableOffline(phone.account, folder.projectId, true);
+
+    await expect.poll(() => getProgress(scenario)).toMatchObject({ state: 'complete', fileCount: 4 });
   });
 
   it('stops before it takes the space that captures need', async () => {

@@ -8,6 +8,7 @@ import type { AccountContext } from '../runtime/account-context';
 import type { SyncLoop } from '../sync/sync-loop';
 import { getCachePath, type FileCache, type FileVariant, type VersionReference } from './file-cache';
 import { DeviceFullError, requireFreeSpace } from './free-space';
+import { getPlanExcerptReference } from './plan-excerpt';
 
 const CONCURRENT_DOWNLOAD_COUNT = 4;
 
@@ -67,6 +68,16 @@ function listOfflineFiles({
     : previews;
 }
 
+/** A plan without a preview cannot be rendered, so it has no excerpts either. */
+function listPlanExcerpts(cards: MemoCard[]): OfflineFile[] {
+  const cardsById = new Map(cards.map((card) => [card.id, card]));
+  return cards.flatMap((card) => {
+    const plan = card.pin && cardsById.get(card.pin.planMemoId);
+    const version = plan?.previewVersionId ? getPlanExcerptReference(card, plan) : null;
+    return version ? { version, variant: 'planExcerpt' } : [];
+  });
+}
+
 export function createOfflineDownloads(
   context: AccountContext,
   sync: SyncLoop,
@@ -90,14 +101,15 @@ export function createOfflineDownloads(
 
   async function downloadProject(projectId: string): Promise<OfflineProgress['state']> {
     const isInProject = eq(memos.projectId, projectId);
-    const cards = await database.select({ card: memos.card }).from(memos).where(isInProject);
+    const cardRows = await database.select({ card: memos.card }).from(memos).where(isInProject);
+    const cards = cardRows.map(({ card }) => card);
     const storedRows = await database
       .select({ path: cachedFiles.path, sizeBytes: cachedFiles.sizeBytes })
       .from(memos)
       .innerJoin(cachedFiles, eq(cachedFiles.memoId, memos.id))
       .where(isInProject);
     const storedPaths = new Set(storedRows.map(({ path }) => path));
-    const files = cards.flatMap(({ card }) => listOfflineFiles(card));
+    const files = [...cards.flatMap(listOfflineFiles), ...listPlanExcerpts(cards)];
     const missingFiles = files.filter(
       ({ version, variant }) => !storedPaths.has(getCachePath(userId, version, variant)),
     );

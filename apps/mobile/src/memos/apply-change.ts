@@ -1,6 +1,7 @@
 import {
   applyChecklistChanges,
   applyDefectChanges,
+  getDiaryDateAfterEdit,
   getKindForMimeType,
   getLocalDate,
   isSignatureOperation,
@@ -146,7 +147,9 @@ function applyEdit(memo: DisplayedMemo, change: ChangeOfType<'createEdit'>, cont
     signed: change.operations.some(isSignatureOperation) || previousVersion?.signed === true,
     sourceVersionId: findSourceVersion(memo.versions)?.id ?? null,
   };
-  return appendVersion(memo, fields, context);
+  const changedMemo = appendVersion(memo, fields, context);
+  if (changedMemo === memo) return memo;
+  return { ...changedMemo, diaryDate: getDiaryDateAfterEdit(memo.diaryDate, change.operations) };
 }
 
 function appendVersion(memo: DisplayedMemo, fields: Partial<MemoVersion>, context: EntryContext): DisplayedMemo {

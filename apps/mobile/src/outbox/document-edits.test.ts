@@ -1,4 +1,5 @@
 import { listVersionOperations, routes } from '@project-documentation/domain';
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import {
   createPhoneScenario,
@@ -162,6 +163,17 @@ describe('document edits', () => {
     expect(await Promise.all(copies.map(async ({ id }) => listContents(await fetchMemo(admin, id))))).toEqual([
       ['Customer', 'Contractor'],
     ]);
+  });
+
+  it('moves a daily site report to its answered date while offline', async () => {
+    const { folder, phone } = await createPhoneScenario();
+    await goOffline(phone);
+    const report = { kind: 'form', title: 'Report', diaryDate: '2026-03-02', formTemplateVersionId: randomUUID() };
+    const formId = await createMemo(phone.account, { ...report, folderId: folder.id });
+
+    await editDocument(phone, formId, { type: 'formAnswer', fieldId: 'date', value: '2026-03-01' });
+
+    expect((await getMemo(phone.account.database, formId)).diaryDate).toBe('2026-03-01');
   });
 
   it("holds a form's answers until its photo is uploaded", async () => {
