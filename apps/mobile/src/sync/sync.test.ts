@@ -36,7 +36,24 @@ describe('pulling', () => {
     await expect.poll(() => listTitles(phone)).toEqual(['Ridge']);
   });
 
-  it('stores what others wrote while the WebSocket was down', async () => {
+  it('stores what others wrote while only the WebSocket was down', async () => {
+    const { admin, folder, phone } = await createPhoneScenario();
+    const { createSocket } = phone.device;
+    let isRefused = true;
+    phone.device.createSocket = (url, protocols) => {
+      if (isRefused) throw new Error('Connection refused');
+      return createSocket(url, protocols);
+    };
+    await phone.restart();
+    await phone.sync();
+    await createTestMemo(admin, folder, { title: 'Ridge' });
+
+    isRefused = false;
+
+    await expect.poll(() => listTitles(phone)).toEqual(['Ridge']);
+  });
+
+  it('stores what others wrote while the phone was offline', async () => {
     const { admin, folder, phone } = await createPhoneScenario();
     await goOffline(phone);
     await createTestMemo(admin, folder, { title: 'Ridge' });

@@ -45,27 +45,32 @@ describe('transfer', () => {
     ]);
   });
 
-  it("continues from the server's offset after the connection dropped at 60%", async () => {
-    const { folder, phone, transport } = await createPhoneScenario();
+  it.each(['android', 'ios'])('sends only the rest of a video after a drop at 60%% on %s', async (platform) => {
+    const { folder, phone, transport } = await createPhoneScenario({ platform });
     transport.addFault(TRANSFER, dropConnectionAt(0.6), 1);
+    const memoId = await recordFile(phone, folder, createTestFile('roof.mp4', 100_000, 'video/mp4'));
+    await expect.poll(() => getUploadJob(phone, memoId)).toMatchObject({ attempts: 1 });
 
-    const memoId = await recordFile(phone, folder, createTestFile('data.txt', 100_000));
     await passRetryDelays(phone, [RETRY_DELAYS_MS[0]]);
 
+    await expect.poll(() => getUploadJob(phone, memoId)).toMatchObject({ state: 'done' });
     expect(phone.device.mediaStore.requests.map(({ offsetBytes }) => offsetBytes)).toEqual([0, 60_000]);
-    expect((await getUploadJob(phone, memoId)).state).toBe('done');
   });
 
-  it('keeps the job and its file when a 204 arrives but the server has no bytes', async () => {
-    const { folder, phone, transport } = await createPhoneScenario();
-    transport.addFault(TRANSFER, async () => new Response(null, { status: 204 }));
+  it.each([0, 999])(
+    'keeps the job and its file when a 204 arrives but the server has %i of 1,000 bytes',
+    async (bytesSent) => {
+      const { folder, phone, transport } = await createPhoneScenario();
+      transport.addFault(TRANSFER, (url, init) => fetch(url, { ...init, body: init.body.slice(0, bytesSent) }), 1);
+      transport.addFault(TRANSFER, async () => new Response(null, { status: 204 }));
 
-    const memoId = await recordFile(phone, folder);
-    await phone.sync();
+      const memoId = await recordFile(phone, folder);
+      await phone.sync();
 
-    expect(await getUploadJob(phone, memoId)).toMatchObject({ state: 'queued', attempts: 1 });
-    expect(phone.device.fileSystem.listPaths()).toHaveLength(1);
-  });
+      expect(await getUploadJob(phone, memoId)).toMatchObject({ state: 'queued', attempts: 1, bytesSent });
+      expect(phone.device.fileSystem.listPaths()).toHaveLength(1);
+    },
+  );
 
   it('continues with a new token, without a delay, when the token expires between chunks', async () => {
     const { folder, phone, transport } = await createPhoneScenario();

@@ -19,7 +19,7 @@ import {
   waitForServerState,
   waitForTextRemoval,
 } from '../screen-actions';
-import { createTestFile, createTestPdf } from '../test-files';
+import { createTestFile, createTestPdf, createTestPhoto } from '../test-files';
 import { startPhone } from '../test-phone';
 import { createTestMemo, fetchFolderMemos } from '../test-server';
 
@@ -297,6 +297,20 @@ describe('import', () => {
 
     await screen.findByText(/setup.exe: Programs and scripts cannot be stored.\s+empty.txt: This file is empty/);
     await waitForMemos([{ kind: 'pdf', title: 'Ground floor' }]);
+  });
+
+  it('adds the photo that was picked while Android had ended the app', async () => {
+    const { phone, device, waitForMemos } = await openFolder();
+    const pickMedia = jest.spyOn(device.filePicker, 'pickMedia').mockReturnValue(new Promise(() => undefined));
+    device.permissions.promptAnswer = 'denied';
+    await pressButtons('Camera', 'Import files');
+    await waitFor(() => expect(pickMedia).toHaveBeenCalled());
+
+    await killApp(phone);
+    device.filePicker.undeliveredMedia = [createSourceFile(phone, createTestPhoto('Ridge.png'))];
+    await renderApp(null, device);
+
+    await waitForMemos([{ kind: 'photo', title: 'Ridge' }]);
   });
 
   it('saves a file and a text that another app shared', async () => {
