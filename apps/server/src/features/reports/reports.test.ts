@@ -1,5 +1,6 @@
 import { routes } from '@project-documentation/domain';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import {
   buildIdParams,
@@ -159,6 +160,16 @@ describe('a Word report', () => {
     const { file } = await generateReport(admin, { ...buildMemoReportInput(project, { layout }), format: 'docx' });
 
     expect(extractOfficeText(file)).toContain('<w:br/> & {title}\n');
+  });
+
+  it('holds the photo', async () => {
+    const { admin, project, folder } = await createCompany();
+    await uploadMemo(admin, folder, await createJpeg());
+
+    const { file } = await generateReport(admin, { ...buildMemoReportInput(project), format: 'docx' });
+
+    const [image] = Object.values(unzipSync(file, { filter: ({ name }) => name.startsWith('word/media/') }));
+    expect(await sharp(image).metadata()).toMatchObject({ format: 'jpeg', width: 670 });
   });
 
   it("uses the company's own file", async () => {

@@ -1,8 +1,8 @@
-import { readFile, writeFile } from 'node:fs/promises';
 import type { Project } from '@project-documentation/domain';
 import { TemplateHandler, type ImageContent, type TemplateData } from 'easy-template-x';
 import type { PrintImage } from '../../printing/print-images';
 import type { ReportDocument, ReportEntry } from '../report-document';
+import { createImagePlaceholder, writeWithImages } from './image-placeholders';
 
 /** Width and height in pixels at 96 per inch. */
 type Box = [number, number];
@@ -21,24 +21,24 @@ const PHOTO_BOX_BY_LAYOUT: Record<ReportDocument['layout'], Box> = {
 const toXmlText = (text: string | null | undefined): string =>
   (text ?? '').replace(/(?![\t\n])[\p{Cc}\uFFFE\uFFFF]/gu, '');
 
-async function buildImage(image: PrintImage | undefined, [maxWidth, maxHeight]: Box): Promise<ImageContent | ''> {
+function buildImage(image: PrintImage | undefined, [maxWidth, maxHeight]: Box): ImageContent | '' {
   if (!image) return '';
   const scale = Math.min(maxWidth / image.width, maxHeight / image.height);
   const format = image.path.endsWith('.png') ? 'image/png' : 'image/jpeg';
   return {
     _type: 'image',
-    source: await readFile(image.path),
+    source: createImagePlaceholder(image),
     format,
     width: Math.ceil(image.width * scale),
     height: Math.ceil(image.height * scale),
   };
 }
 
-async function buildMemoData(entry: ReportEntry, photoBox: Box): Promise<TemplateData> {
+function buildMemoData(entry: ReportEntry, photoBox: Box): TemplateData {
   return {
     number: String(entry.number),
     memoTitle: toXmlText(entry.title),
-    photo: await buildImage(entry.images[0], photoBox),
+    photo: buildImage(entry.images[0], photoBox),
     details: toXmlText(entry.details),
     description: toXmlText(entry.description),
     text: toXmlText(
@@ -58,16 +58,14 @@ interface WordReport {
 }
 
 export async function renderReportDocx({ report, project, date, template, outputPath }: WordReport): Promise<void> {
-  const sections: TemplateData[] = [];
-  for (const { title, entries } of report.sections) {
-    const memos = [];
-    for (const entry of entries) memos.push(await buildMemoData(entry, PHOTO_BOX_BY_LAYOUT[report.layout]));
-    sections.push({ sectionTitle: toXmlText(title), memos });
-  }
+  const sections = report.sections.map(({ title, entries }) => ({
+    sectionTitle: toXmlText(title),
+    memos: entries.map((entry) => buildMemoData(entry, PHOTO_BOX_BY_LAYOUT[report.layout])),
+  }));
   const data = {
     title: toXmlText(report.title),
     date,
-    logo: await buildImage(report.letterhead?.logo, LOGO_BOX),
+    logo: buildImage(report.letterhead?.logo, LOGO_BOX),
     companyName: toXmlText(report.letterhead?.companyName),
     letterheadText: toXmlText(report.letterhead?.text),
     projectName: toXmlText(project.name),
@@ -79,5 +77,7 @@ export async function renderReportDocx({ report, project, date, template, output
     sections,
     signatureLines: report.signatureLines.map((caption) => ({ caption: toXmlText(caption) })),
   };
-  await writeFile(outputPath, await new TemplateHandler().process(Buffer.from(template), data));
+  const photos = report.sections.flatMap(({ entries }) => entries.flatMap((entry) => entry.images));
+  const document = await new TemplateHandler().process(Buffer.from(template), data);
+  await writeWithImages(document, photos.concat(report.letterhead?.logo ?? []), outputPath);
 }
