@@ -25,6 +25,7 @@ export * from './rules/access-levels';
 export * from './rules/app-links';
 export * from './rules/checklist';
 export * from './rules/checklist-editing';
+export * from './rules/defect-filter';
 export * from './rules/defect-transitions';
 export * from './rules/defects';
 export * from './rules/diary-date';

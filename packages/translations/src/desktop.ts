@@ -43,6 +43,7 @@ export const desktopTranslations = defineTranslations({
     onlySubfolders: 'No memos directly in this folder',
     openEditor: 'View, mark or sign',
     openRepairedDefect: 'Open the repaired defect',
+    pageFailed: 'Check your connection, and try again.',
     pageNotFound: 'This page does not exist',
     payload: 'Show the request body',
     pickPoint: 'Click the point on the plan.',
@@ -102,6 +103,7 @@ export const desktopTranslations = defineTranslations({
       problems: {
         invalidEmail:
           '"{{value}}" is not an e-mail address. Put it in the first column, or under the heading "E-mail".',
+        missingEmail: 'This row has no e-mail address.',
         unknownRole: 'There is no role "{{value}}".',
         unknownGroup: 'There is no group "{{value}}". Create it first.',
         duplicate: 'This address is also in an earlier row.',
@@ -205,6 +207,7 @@ export const desktopTranslations = defineTranslations({
     onlySubfolders: 'Keine Memos direkt in diesem Ordner',
     openEditor: 'Ansehen und markieren',
     openRepairedDefect: 'Behobenen Mangel öffnen',
+    pageFailed: 'Prüfen Sie Ihre Verbindung und versuchen Sie es erneut.',
     pageNotFound: 'Diese Seite gibt es nicht',
     payload: 'Inhalt der Anfrage anzeigen',
     pickPoint: 'Klicken Sie auf die Stelle im Plan.',
@@ -267,6 +270,7 @@ export const desktopTranslations = defineTranslations({
       problems: {
         invalidEmail:
           '„{{value}}“ ist keine E-Mail-Adresse. Sie gehört in die erste Spalte oder unter die Überschrift „E-Mail“.',
+        missingEmail: 'In dieser Zeile fehlt die E-Mail-Adresse.',
         unknownRole: 'Die Rolle „{{value}}“ gibt es nicht.',
         unknownGroup: 'Die Gruppe „{{value}}“ gibt es nicht. Legen Sie sie zuerst an.',
         duplicate: 'Diese Adresse steht schon in einer früheren Zeile.',

@@ -1,3 +1,4 @@
+import { useNetwork } from '@mantine/hooks';
 import { subscribeToEvents } from '@project-documentation/api-client';
 import { useEffect, useState } from 'react';
 import { convertEventToChange, type Change } from './affected-queries';
@@ -25,7 +26,9 @@ function createRefreshScheduler(): (change: Change) => Promise<void> {
 
 /** Reloads the views that a server event affects. */
 export function useLiveUpdates(): { isOffline: boolean } {
-  const [isOffline, setIsOffline] = useState(false);
+  const [isDisconnected, setIsDisconnected] = useState(false);
+  // The socket notices a lost network only after its idle timeout.
+  const { online } = useNetwork();
   useEffect(() => {
     const scheduleRefresh = createRefreshScheduler();
     return subscribeToEvents({
@@ -33,10 +36,10 @@ export function useLiveUpdates(): { isOffline: boolean } {
       createSocket: (url, protocols) => new WebSocket(url, protocols),
       onEvent: (event) => void scheduleRefresh(convertEventToChange(event)),
       onConnectionChange(isConnected) {
-        setIsOffline(!isConnected);
+        setIsDisconnected(!isConnected);
         if (isConnected) void scheduleRefresh({ scope: 'company' });
       },
     });
   }, []);
-  return { isOffline };
+  return { isOffline: isDisconnected || !online };
 }

@@ -42,12 +42,12 @@ export function TopBar({ isOffline }: { isOffline: boolean }): ReactNode {
     { label: accountText.signOut, icon: LogOutIcon, onClick: requestSignOut },
   ];
   return (
-    <header className="toolbar">
+    <header className="toolbar" style={{ flexWrap: 'nowrap' }}>
       <img src="/icon.svg" alt="" width={28} height={28} />
       <Text fw={650} maw={240} mr="md" truncate>
         {company.name}
       </Text>
-      <Group component="nav" aria-label={commonText.appName} gap={4} flex={1} wrap="nowrap">
+      <Group component="nav" aria-label={commonText.appName} gap={4} flex="1 0 auto" wrap="nowrap">
         <NavigationItem to="/" end icon={LayoutDashboardIcon} label={commonText.tabs.dashboard} />
         <NavigationItem to="/projects" icon={FoldersIcon} label={commonText.tabs.projects} />
         {isManagerOrAdmin(currentUser.role) && (
@@ -61,7 +61,14 @@ export function TopBar({ isOffline }: { isOffline: boolean }): ReactNode {
       )}
       <SearchField />
       <ActionMenu actions={accountActions}>
-        <Button variant="subtle" color="neutral" maw={200} px={8} rightSection={<ChevronDownIcon size={14} />}>
+        <Button
+          variant="subtle"
+          color="neutral"
+          flex="none"
+          maw={200}
+          px={8}
+          rightSection={<ChevronDownIcon size={14} />}
+        >
           {currentUser.displayName}
         </Button>
       </ActionMenu>

@@ -45,43 +45,49 @@ const adminPages = [
   defineLazyRoute('audit-log', () => import('../features/admin/AuditLogPage'), 'AuditLogPage'),
 ];
 
-export const router = createBrowserRouter([
+const signedInPages = [
+  defineLazyRoute('', () => import('../features/dashboard/DashboardPage'), 'DashboardPage'),
+  defineLazyRoute('projects', () => import('../features/projects/ProjectsPage'), 'ProjectsPage'),
+  defineLazyRoute(
+    'projects/:projectId',
+    () => import('../features/projects/ProjectLayout'),
+    'ProjectLayout',
+    projectPages,
+  ),
+  defineLazyRoute('search', () => import('../features/search/SearchPage'), 'SearchPage'),
+  defineLazyRoute('profile', () => import('../features/accounts/ProfilePage'), 'ProfilePage'),
+  defineLazyRoute('admin', () => import('../features/admin/AdminLayout'), 'AdminLayout', adminPages),
   {
-    HydrateFallback: LoadingState,
-    // After a deployment the previous build's chunks are gone, and loading the page again fetches the new ones.
-    errorElement: (
-      <EmptyState icon={CircleAlertIcon} title={commonText.loadingFailed}>
-        <Button variant="default" onClick={() => window.location.reload()}>
-          {commonText.retry}
+    path: '*',
+    element: (
+      <EmptyState icon={SearchXIcon} title={desktopText.pageNotFound}>
+        <Button component={Link} to="/" variant="default">
+          {commonText.tabs.dashboard}
         </Button>
       </EmptyState>
     ),
+  },
+];
+
+// A page's code is missing without a connection and after a deployment. Loading the page again fetches it.
+const errorElement = (
+  <EmptyState icon={CircleAlertIcon} title={commonText.loadingFailed} message={desktopText.pageFailed}>
+    <Button variant="default" onClick={() => window.location.reload()}>
+      {commonText.retry}
+    </Button>
+  </EmptyState>
+);
+
+export const router = createBrowserRouter([
+  {
+    HydrateFallback: LoadingState,
+    errorElement,
     children: [
       defineLazyRoute('login', () => import('../features/accounts/SignInPage'), 'SignInPage'),
       defineLazyRoute('signup', () => import('../features/accounts/SignUpPage'), 'SignUpPage'),
       defineLazyRoute('sign-in-code', () => import('../features/accounts/SignInCodePage'), 'SignInCodePage'),
       defineLazyRoute(undefined, () => import('./SignedInLayout'), 'SignedInLayout', [
-        defineLazyRoute('', () => import('../features/dashboard/DashboardPage'), 'DashboardPage'),
-        defineLazyRoute('projects', () => import('../features/projects/ProjectsPage'), 'ProjectsPage'),
-        defineLazyRoute(
-          'projects/:projectId',
-          () => import('../features/projects/ProjectLayout'),
-          'ProjectLayout',
-          projectPages,
-        ),
-        defineLazyRoute('search', () => import('../features/search/SearchPage'), 'SearchPage'),
-        defineLazyRoute('profile', () => import('../features/accounts/ProfilePage'), 'ProfilePage'),
-        defineLazyRoute('admin', () => import('../features/admin/AdminLayout'), 'AdminLayout', adminPages),
-        {
-          path: '*',
-          element: (
-            <EmptyState icon={SearchXIcon} title={desktopText.pageNotFound}>
-              <Button component={Link} to="/" variant="default">
-                {commonText.tabs.dashboard}
-              </Button>
-            </EmptyState>
-          ),
-        },
+        { errorElement, children: signedInPages },
       ]),
     ],
   },

@@ -26,11 +26,7 @@ export function PageHeader({ title, actions, children }: TitledProps): ReactNode
   );
 }
 
-export function PageLayout({
-  children,
-  maxWidth = 1100,
-  ...headerProps
-}: TitledProps & { maxWidth?: number | string }): ReactNode {
+export function PageLayout({ children, maxWidth, ...headerProps }: TitledProps & { maxWidth?: number }): ReactNode {
   return (
     <div className="column">
       <PageHeader {...headerProps} />
@@ -55,16 +51,28 @@ export function Section({ title, actions, children, isRuled }: TitledProps & { i
   );
 }
 
+/** Renders nothing without rows. */
+export function RowSection({ title, rows }: { title: string; rows: ReactNode[] }): ReactNode {
+  return (
+    rows.length > 0 && (
+      <Section title={title}>
+        <div>{rows}</div>
+      </Section>
+    )
+  );
+}
+
 interface RowProps {
   icon?: LucideIcon;
   title: ReactNode;
+  excerpt?: ReactNode;
   details?: (string | null | undefined | false)[];
   /** Makes the row a link. */
   to?: string;
   children?: ReactNode;
 }
 
-export function Row({ icon: Icon, title, details = [], to, children }: RowProps): ReactNode {
+export function Row({ icon: Icon, title, excerpt, details = [], to, children }: RowProps): ReactNode {
   const content = (
     <>
       {Icon && <Icon size={18} color="var(--textMuted)" />}
@@ -72,6 +80,7 @@ export function Row({ icon: Icon, title, details = [], to, children }: RowProps)
         <Text fw={550} truncate>
           {title}
         </Text>
+        {excerpt && <Text lineClamp={2}>{excerpt}</Text>}
         <Text size="xs" c="dimmed" className="user-text">
           {details.filter(Boolean).join(' · ')}
         </Text>

@@ -10,6 +10,10 @@ body {
   border-color: var(--borderStrong);
 }
 
+.mantine-Pagination-control[data-active] {
+  color: var(--onPrimary);
+}
+
 /* Layout */
 .column {
   display: flex;
@@ -53,6 +57,12 @@ body {
   flex-direction: column;
   width: clamp(380px, 28vw, 540px);
   border-left: 1px solid var(--border);
+}
+/* A narrow window has no room for three columns. */
+@media (width < 1200px) {
+  main:has(+ .side-panel) .sidebar {
+    display: none;
+  }
 }
 .section {
   padding: 14px 16px;
@@ -163,7 +173,7 @@ a.row:hover {
   height: 34px;
 }
 .project-table-row {
-  grid-template-columns: minmax(0, 3fr) 130px minmax(0, 2fr) minmax(0, 3fr) 64px;
+  grid-template-columns: minmax(0, 4fr) 130px minmax(0, 2fr) minmax(0, 3fr) 64px;
 }
 /* Extends a link over its whole table row. */
 .row-link::after {
@@ -226,6 +236,10 @@ a.row:hover {
 }
 .memo-item:not(:hover, :focus-within) .memo-card + .memo-checkbox:not(:has(:checked)) {
   opacity: 0;
+}
+.memo-tiles {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(180px, 1fr));
 }
 .memo-table {
   container-type: inline-size;

@@ -41,8 +41,9 @@ export const theme = createTheme({
     Badge: { defaultProps: { variant: 'light', radius: 'sm', tt: 'none', fw: 600, fz: 12, lts: 0, flex: 'none' } },
     Modal: {
       defaultProps: { closeButtonProps: { 'aria-label': commonText.close } },
-      styles: { title: { fontWeight: 650, fontSize: 17 } },
+      styles: { title: { fontWeight: 650, fontSize: 17 }, content: { outline: '1px solid var(--border)' } },
     },
+    Notification: { styles: { description: { color: 'var(--text)' } } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'description', 'error'] } },
     InputClearButton: { defaultProps: { 'aria-label': commonText.clear } },
     Checkbox: { defaultProps: { iconColor: 'var(--onPrimary)' } },

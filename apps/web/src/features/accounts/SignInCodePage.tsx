@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { api, saveSession } from '../../api/session';
 import { accountText, commonText } from '../../i18n/texts';
 import { ActionButton } from '../../ui/buttons';
+import { showSuccess } from '../../ui/feedback';
 import { markOptional } from '../../ui/inputs';
 import { SchemaForm } from '../../ui/SchemaForm';
 import { BROWSER_DEVICE, SignedOutLayout } from './SignedOutLayout';
@@ -36,14 +37,18 @@ function CodeForm({ email }: { email: string }): ReactNode {
 
 export function SignInCodePage(): ReactNode {
   const [email, setEmail] = useState('');
+
+  async function requestNewCode(): Promise<void> {
+    await api.request(routes.requestSignInCode, { body: { email } });
+    showSuccess(formatMessage(accountText.codeSent, { email }));
+  }
+
   return (
     <SignedOutLayout title={accountText.codeTitle} links={{ '/login': commonText.back }}>
       {email ? (
         <>
           <CodeForm email={email} />
-          <ActionButton action={() => api.request(routes.requestSignInCode, { body: { email } })}>
-            {accountText.sendNewCode}
-          </ActionButton>
+          <ActionButton action={requestNewCode}>{accountText.sendNewCode}</ActionButton>
         </>
       ) : (
         <SchemaForm

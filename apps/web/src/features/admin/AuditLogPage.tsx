@@ -1,3 +1,4 @@
+import { Group } from '@mantine/core';
 import { auditQuerySchema, routes } from '@project-documentation/domain';
 import type { ReactNode } from 'react';
 import { usePagedList } from '../../api/queries';
@@ -14,16 +15,14 @@ const filterSchema = auditQuerySchema.omit({ cursor: true, limit: true }).catch(
 export function AuditLogPage(): ReactNode {
   const { projects, users } = useCompany();
   const list = usePagedList(routes.listAuditEvents, { query: filterSchema.parse(useUrlParameters().parameters) });
-  const filters = (
-    <>
-      <SelectFilter name="type" label={adminText.webhooks.events} data={listLabelOptions(historyText.types)} />
-      <SelectFilter name="projectId" label={commonText.project} data={listEntityOptions(projects)} />
-      <SelectFilter name="actorId" label={adminText.users.title} data={listEntityOptions(users)} />
-      <DateRangeFilter />
-    </>
-  );
   return (
-    <PageLayout title={desktopText.auditLog} actions={filters}>
+    <PageLayout title={desktopText.auditLog}>
+      <Group gap={8}>
+        <SelectFilter name="type" label={adminText.webhooks.events} data={listLabelOptions(historyText.types)} />
+        <SelectFilter name="projectId" label={commonText.project} data={listEntityOptions(projects)} />
+        <SelectFilter name="actorId" label={adminText.users.title} data={listEntityOptions(users)} />
+        <DateRangeFilter />
+      </Group>
       <AuditEventList list={list} />
     </PageLayout>
   );

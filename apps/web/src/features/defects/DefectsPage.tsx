@@ -1,47 +1,45 @@
-import { Box, Flex, Text } from '@mantine/core';
-import { defectStatusSchema, hasLevel } from '@project-documentation/domain';
-import { formatDate, formatMessage } from '@project-documentation/translations';
+import { DEFECT_FILTERS, hasLevel, matchesDefectFilter } from '@project-documentation/domain';
 import { SearchXIcon, TriangleAlertIcon } from 'lucide-react';
 import { useMemo, type ReactNode } from 'react';
-import { Link } from 'react-router';
-import { language } from '../../i18n/language';
+import { useCompany } from '../../api/use-company';
 import { commonText, defectText, desktopText } from '../../i18n/texts';
 import { useUrlParameters } from '../../navigation/use-url-parameters';
 import { ActionButton, AddButton } from '../../ui/buttons';
 import { openDialog } from '../../ui/dialogs';
-import { listLabelOptions } from '../../ui/inputs';
 import { PageHeader } from '../../ui/layout';
 import { EmptyState, QueryView } from '../../ui/states';
 import { SelectFilter } from '../../ui/url-filters';
 import { VirtualList } from '../../ui/VirtualList';
 import { NewMemoForm } from '../memos/NewMemoForm';
 import { useProvideMemoOrder } from '../memos/memo-order';
-import { Thumbnail } from '../memos/Thumbnail';
 import { useOpenProject } from '../projects/project-data';
 import { useStartReport } from '../reports/use-start-report';
 import { getAssigneeKey, indexAssignees, useDefects, useGetAssigneeName } from './defect-hooks';
-import { DefectBadge } from './DefectBadge';
+import { DEFECT_ROW_HEIGHT, DefectRow } from './DefectRow';
 
-const ROW_HEIGHT = 65;
+const STATUS_LABELS = { ...defectText.statuses, overdue: defectText.overdue };
+const STATUS_OPTIONS = DEFECT_FILTERS.map((value) => ({ value, label: STATUS_LABELS[value] }));
 
 export function DefectsPage(): ReactNode {
+  const { currentDate } = useCompany();
   const projectData = useOpenProject();
-  const { project, folders, findFolder, getWriteLevel } = projectData;
-  const { parameters, buildMemoLink, openMemo } = useUrlParameters();
+  const { project, folders, getWriteLevel } = projectData;
+  const { parameters, openMemo } = useUrlParameters();
   const getAssigneeName = useGetAssigneeName();
   const startReport = useStartReport();
   const query = useDefects(project.id);
-  const status = defectStatusSchema.safeParse(parameters.status).data;
+  const status = DEFECT_FILTERS.find((value) => value === parameters.status);
   const assigneeKey = parameters.assignee;
   const assigneesByKey = indexAssignees(query.data?.map(({ defect }) => defect?.assignee) ?? []);
   const memos = useMemo(
     () =>
       (query.data ?? []).filter(
         ({ defect }) =>
-          (!status || defect?.status === status) &&
-          (!assigneeKey || (defect?.assignee && getAssigneeKey(defect.assignee) === assigneeKey)),
+          defect &&
+          (!status || matchesDefectFilter(defect, status, currentDate)) &&
+          (!assigneeKey || (defect.assignee && getAssigneeKey(defect.assignee) === assigneeKey)),
       ),
-    [query.data, status, assigneeKey],
+    [query.data, status, assigneeKey, currentDate],
   );
   useProvideMemoOrder(memos);
 
@@ -54,41 +52,13 @@ export function DefectsPage(): ReactNode {
       title,
       format,
       assignee,
-      statuses: status && [status],
+      ...(status === 'overdue' ? { isOverdue: true } : { statuses: status && [status] }),
     });
   }
 
   function renderRow(index: number): ReactNode {
     const memo = memos[index];
-    if (!memo?.defect) return null;
-    const { assignee, dueDate } = memo.defect;
-    return (
-      <Link
-        className="row"
-        style={{ paddingInline: 16 }}
-        to={buildMemoLink(memo.id)}
-        aria-current={memo.id === parameters.memo}
-      >
-        <Thumbnail memo={memo} width={64} height={48} />
-        <Box flex={3} miw={0}>
-          <Text fw={550} truncate>
-            {memo.title}
-          </Text>
-          <Text size="xs" c="dimmed" truncate>
-            {findFolder(memo.folderId)?.path}
-          </Text>
-        </Box>
-        <Box flex={2} miw={0}>
-          <Text truncate>{getAssigneeName(assignee) || defectText.unassigned}</Text>
-          <Text size="xs" c="dimmed">
-            {dueDate && formatMessage(defectText.due, { date: formatDate(dueDate, language) })}
-          </Text>
-        </Box>
-        <Flex w={130} justify="end">
-          <DefectBadge defect={memo.defect} />
-        </Flex>
-      </Link>
-    );
+    return memo?.defect && <DefectRow memo={memo} defect={memo.defect} />;
   }
 
   const canAdd = folders.some(({ id }) => hasLevel(getWriteLevel(id), 'edit'));
@@ -112,7 +82,7 @@ export function DefectsPage(): ReactNode {
         }
       />
       <div className="toolbar">
-        <SelectFilter name="status" label={defectText.status} data={listLabelOptions(defectText.statuses)} />
+        <SelectFilter name="status" label={defectText.status} data={STATUS_OPTIONS} />
         <SelectFilter
           name="assignee"
           label={defectText.assignee}
@@ -135,7 +105,7 @@ export function DefectsPage(): ReactNode {
           ) : (
             <VirtualList
               rowCount={memos.length}
-              rowHeight={ROW_HEIGHT}
+              rowHeight={DEFECT_ROW_HEIGHT}
               revealedIndex={memos.findIndex(({ id }) => id === parameters.memo)}
               renderRow={renderRow}
             />

@@ -1,7 +1,7 @@
 import { Flex, Select, Stack, Text, TextInput } from '@mantine/core';
 import { hasLevel, matchesSearch, type Folder } from '@project-documentation/domain';
 import { FolderIcon, SearchIcon, SearchXIcon } from 'lucide-react';
-import { useState, type ReactNode } from 'react';
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
 import { useCompany } from '../../api/use-company';
 import { commonText, desktopText, projectText } from '../../i18n/texts';
 import { closeDialog, openDialog } from '../../ui/dialogs';
@@ -44,7 +44,9 @@ function FolderPicker({
     await onSelect(folder);
   }
 
-  function submitOnlyMatch(): void {
+  function submitOnlyMatch(event: KeyboardEvent): void {
+    // The same Enter would otherwise press the button that gets the focus back.
+    event.preventDefault();
     if (folders?.[0] && folders.length === 1 && filterText) reportFailure(submitFolder(folders[0]));
   }
 
@@ -88,7 +90,7 @@ function FolderPicker({
         leftSection={<SearchIcon size={16} />}
         value={filterText}
         onChange={(event) => setFilterText(event.target.value)}
-        onKeyDown={(event) => event.key === 'Enter' && submitOnlyMatch()}
+        onKeyDown={(event) => event.key === 'Enter' && submitOnlyMatch(event)}
       />
       <Flex h={VISIBLE_ROW_COUNT * TREE_ROW_HEIGHT}>
         <QueryView

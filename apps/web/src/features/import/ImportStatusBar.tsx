@@ -1,5 +1,4 @@
 import { Badge, Box, Button, Flex, Group, Progress, Text } from '@mantine/core';
-import { useWindowEvent } from '@mantine/hooks';
 import { formatMessage } from '@project-documentation/translations';
 import { CircleAlertIcon, SkipForwardIcon, UploadIcon, XIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -42,7 +41,6 @@ export function ImportStatusBar(): ReactNode {
   const isRunning = isImportRunning(state);
   const failureCount = skippedEntries.filter(({ isFailure }) => isFailure).length;
   const text = desktopText.import;
-  useWindowEvent('beforeunload', (event) => isRunning && event.preventDefault());
   if (totalCount === 0) return null;
 
   return (

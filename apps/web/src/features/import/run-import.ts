@@ -66,7 +66,11 @@ export async function runImport(
   addPendingEntries(entries.length);
 
   const sortedEntries = entries.toSorted((first, second) => compareNames(getEntryPath(first), getEntryPath(second)));
+  const requestConfirmation = (event: BeforeUnloadEvent): void => event.preventDefault();
+  window.addEventListener('beforeunload', requestConfirmation, { signal });
   const results = await Promise.all(sortedEntries.map((entry) => runLimited(processEntry, entry, importEntry, signal)));
+  window.removeEventListener('beforeunload', requestConfirmation);
+
   const retryableEntries = sortedEntries.filter((_entry, index) => results[index]?.canRetry);
   if (retryableEntries.length > 0)
     updateProgress(({ retryActions }) => retryActions.push(() => runImport(retryableEntries, createImporter)));

@@ -8,7 +8,7 @@ import { useCompany } from '../../api/use-company';
 import { formatTimestamp } from '../../i18n/language';
 import { adminText, commonText } from '../../i18n/texts';
 import { ActionButton } from '../../ui/buttons';
-import { Row, Section } from '../../ui/layout';
+import { Row, RowSection } from '../../ui/layout';
 import { QueryView } from '../../ui/states';
 
 export function InviteList(): ReactNode {
@@ -33,13 +33,7 @@ export function InviteList(): ReactNode {
   );
   return (
     <QueryView query={query}>
-      {(invites) =>
-        invites.length > 0 && (
-          <Section title={text.title}>
-            <div>{invites.map(renderInvite)}</div>
-          </Section>
-        )
-      }
+      {(invites) => <RowSection title={text.title} rows={invites.map(renderInvite)} />}
     </QueryView>
   );
 }

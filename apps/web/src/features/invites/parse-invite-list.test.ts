@@ -13,6 +13,7 @@ it.each([
   ['comma-separated', 'email,role,groups\neva@firm.de,manager,"Büro, Site"'],
   ['German Excel', '\uFEFFName;E-Mail-Adresse;Rolle;Gruppen\r\nRoth, Eva;Eva@Firm.de ;Manager;Büro, Site\r\n;;;\r\n'],
   ['pasted without headings', 'eva@firm.de\tmanager\tbüro\tSite'],
+  ['pasted with names before the address', 'Roth\tEva\teva@firm.de\tmanager\tBüro, Site'],
   [
     'a title above reordered columns',
     'sep=;\nMitarbeiter 2026\n\nGruppe 1;Gruppe 2;Rolle;Mail\nBu\u0308ro;Site;MANAGER;Eva Roth <eva@firm.de>',
@@ -31,6 +32,8 @@ it('makes an address without a role a member', () => {
 
 it.each([
   ['max(at)firm.de', 'invalidEmail', 'max(at)firm.de'],
+  [';member', 'missingEmail', ''],
+  ['Admin;max@firm.de', 'invalidEmail', 'Admin'],
   ['max@firm.de;Chef', 'unknownRole', 'Chef'],
   ['max@firm.de;;Lager', 'unknownGroup', 'Lager'],
   ['max@firm.de;;B\uFFFDro', 'encoding', 'B\uFFFDro'],

@@ -19,7 +19,15 @@ export interface InviteRow {
   groupIds: string[];
   /** `value` is the cell that caused it. */
   problem?: {
-    code: 'invalidEmail' | 'unknownRole' | 'unknownGroup' | 'duplicate' | 'existing' | 'encoding' | 'quotes';
+    code:
+      | 'missingEmail'
+      | 'invalidEmail'
+      | 'unknownRole'
+      | 'unknownGroup'
+      | 'duplicate'
+      | 'existing'
+      | 'encoding'
+      | 'quotes';
     value: string;
   };
 }
@@ -66,37 +74,54 @@ function parseEmail(cell: string): string | undefined {
   return emailSchema.safeParse(cell.replace(/^[^<]*<([^>]*)>$/, '$1').replace(/^mailto:/i, '')).data;
 }
 
+const findRole = (name: string): Role | undefined => ROLES_BY_NAME.get(normalizeSearchText(name));
+
+function findGroupId(groups: InviteContext['groups'], name: string): string | undefined {
+  return groups.find((group) => group.name.toLowerCase() === name.toLowerCase())?.id;
+}
+
+/** Cells before the address hold the person's name. If one names a role or a group, the order is unknown. */
+function listDefaultColumns(cells: string[], groups: InviteContext['groups']): (Column | undefined)[] {
+  const leadingCells = cells.slice(
+    0,
+    Math.max(
+      0,
+      cells.findIndex((cell) => cell.includes('@')),
+    ),
+  );
+  const nameCells = leadingCells.some((cell) => findRole(cell) ?? findGroupId(groups, cell)) ? [] : leadingCells;
+  return [...nameCells.map(() => undefined), 'email', 'role', ...cells.map(() => 'groups' as const)];
+}
+
 function parseRow(
   cells: string[],
   columns: (Column | undefined)[],
   groups: InviteContext['groups'],
 ): Omit<InviteRow, 'rowNumber'> {
   const listCells = (column: Column): string[] => cells.filter((cell, index) => cell && columns[index] === column);
-  const findGroupId = (name: string): string | undefined =>
-    groups.find((group) => group.name.toLowerCase() === name.toLowerCase())?.id;
 
   const [emailCell = ''] = listCells('email');
   const [roleName = 'member'] = listCells('role');
   const groupNames = listCells('groups').flatMap((cell) =>
-    findGroupId(cell) ? cell : cell.split(/\s*[,;\n]\s*/).filter(Boolean),
+    findGroupId(groups, cell) ? cell : cell.split(/\s*[,;\n]\s*/).filter(Boolean),
   );
   const email = parseEmail(emailCell);
-  const role = ROLES_BY_NAME.get(normalizeSearchText(roleName));
+  const role = findRole(roleName);
   const row = {
     email: email ?? emailCell,
     role: role ?? 'member',
-    groupIds: [...new Set(groupNames.flatMap((name) => findGroupId(name) ?? []))],
+    groupIds: [...new Set(groupNames.flatMap((name) => findGroupId(groups, name) ?? []))],
   };
 
   const undecodedCell = [emailCell, roleName, ...groupNames].find((cell) => cell.includes('\uFFFD'));
-  const unknownGroupName = groupNames.find((name) => !findGroupId(name));
+  const unknownGroupName = groupNames.find((name) => !findGroupId(groups, name));
   if (undecodedCell) return { ...row, problem: { code: 'encoding', value: undecodedCell } };
-  if (!email) return { ...row, problem: { code: 'invalidEmail', value: emailCell } };
+  if (!email) return { ...row, problem: { code: emailCell ? 'invalidEmail' : 'missingEmail', value: emailCell } };
   if (!role) return { ...row, problem: { code: 'unknownRole', value: roleName } };
   return unknownGroupName ? { ...row, problem: { code: 'unknownGroup', value: unknownGroupName } } : row;
 }
 
-/** Reads CSV or pasted spreadsheet rows. Without headings, the columns are the address, the role and the groups. */
+/** Reads CSV or pasted spreadsheet rows. Without headings, the address is followed by the role and the groups. */
 export function parseInviteList(input: string, { groups, existingEmails }: InviteContext): InviteRow[] {
   const text = input.replace(/\r\n?/g, '\n');
   const { data, errors } = Papa.parse<string[]>(text, { delimiter: findDelimiter(text) });
@@ -108,7 +133,7 @@ export function parseInviteList(input: string, { groups, existingEmails }: Invit
     .findLastIndex((cells) => cells.map(findColumn).includes('email'));
   const headings = table[headingIndex];
   const listColumns = (cells: string[]): (Column | undefined)[] =>
-    headings?.map(findColumn) ?? ['email', 'role', ...cells.map(() => 'groups' as const)];
+    headings?.map(findColumn) ?? listDefaultColumns(cells, groups);
 
   const seenEmails = new Set<string>();
   return table.flatMap((cells, index): InviteRow | [] => {

@@ -52,6 +52,7 @@ function MemoList({ folder, canAdd }: { folder: Folder | undefined; canAdd: bool
   useEffect(() => setLastLayout(layout), [layout, setLastLayout]);
 
   const hasSubfolders = folders.some(({ parentId }) => parentId === folder?.id);
+  const readOnlyMessage = project.status === 'active' ? projectText.folder.emptyReadOnly : undefined;
   const empty =
     Object.keys(query).length > 0
       ? {
@@ -66,7 +67,7 @@ function MemoList({ folder, canAdd }: { folder: Folder | undefined; canAdd: bool
       : {
           icon: ImagesIcon,
           title: hasSubfolders ? desktopText.onlySubfolders : projectText.folder.emptyTitle,
-          message: canAdd ? desktopText.import.dropHint : projectText.folder.emptyReadOnly,
+          message: canAdd ? desktopText.import.dropHint : readOnlyMessage,
         };
   return (
     <>

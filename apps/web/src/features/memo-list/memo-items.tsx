@@ -50,7 +50,14 @@ function MemoBadges({ memo }: { memo: MemoSummary }): ReactNode {
   );
 }
 
-export function MemoCardContent({ memo, imageHeight }: { memo: MemoSummary; imageHeight: number }): ReactNode {
+interface MemoCardContentProps {
+  memo: MemoSummary;
+  imageHeight: number;
+  /** Defaults to the date with the tags or the author. */
+  caption?: string;
+}
+
+export function MemoCardContent({ memo, imageHeight, caption }: MemoCardContentProps): ReactNode {
   const { getName } = useCompany();
   return (
     <>
@@ -70,7 +77,7 @@ export function MemoCardContent({ memo, imageHeight }: { memo: MemoSummary; imag
       </Box>
       <MemoTitle memo={memo} />
       <Text size="xs" c="dimmed" truncate>
-        {formatDate(memo.captureDate, language)} · {memo.tags.join(', ') || getName(memo.createdBy)}
+        {caption ?? `${formatDate(memo.captureDate, language)} · ${memo.tags.join(', ') || getName(memo.createdBy)}`}
       </Text>
     </>
   );

@@ -1,4 +1,4 @@
-import { Checkbox, Group, TextInput } from '@mantine/core';
+import { Checkbox, Group, Pagination, TextInput } from '@mantine/core';
 import {
   checklistChangesSchema,
   hasLevel,
@@ -24,9 +24,37 @@ import { Section } from '../../ui/layout';
 import { SchemaForm } from '../../ui/SchemaForm';
 import type { MemoContext } from './memo-context';
 
+const ITEMS_PER_PAGE = 100;
+
+/** Holds the typed text itself, so that typing does not render the items again. */
+function NewItemInput({ onAdd }: { onAdd: (text: string) => Promise<unknown> }): ReactNode {
+  const [text, setText] = useState('');
+
+  function addItem(): void {
+    if (!text.trim()) return;
+    setText('');
+    onAdd(text).catch((error: unknown) => {
+      setText(text);
+      showError(error);
+    });
+  }
+
+  return (
+    <TextInput
+      aria-label={memoText.checklist.addItem}
+      placeholder={memoText.checklist.addItem}
+      maxLength={LIMITS.maxChecklistItemLength}
+      value={text}
+      onChange={(event) => setText(event.target.value)}
+      onBlur={addItem}
+      onKeyDown={(event) => event.key === 'Enter' && addItem()}
+    />
+  );
+}
+
 export function ChecklistSection({ memo, writeLevel }: MemoContext): ReactNode {
   const { getName } = useCompany();
-  const [newText, setNewText] = useState('');
+  const [requestedPage, setPage] = useState(1);
   const items = memo.checklistItems;
   const canEdit = hasLevel(writeLevel, 'edit');
   const saveChanges = (body: ChecklistChanges): Promise<Memo> =>
@@ -34,10 +62,13 @@ export function ChecklistSection({ memo, writeLevel }: MemoContext): ReactNode {
   const { mutate, isPending, variables } = useMutation({ mutationFn: saveChanges, onError: showError });
   const pendingItem = isPending ? variables.updatedItems?.[0] : undefined;
 
-  function addItem(): void {
-    if (!newText.trim()) return;
-    setNewText('');
-    mutate({ addedItems: [{ text: newText }] }, { onError: () => setNewText(newText) });
+  const pageCount = Math.max(1, Math.ceil(items.length / ITEMS_PER_PAGE));
+  const page = Math.min(requestedPage, pageCount);
+  const firstIndex = (page - 1) * ITEMS_PER_PAGE;
+
+  async function addItem(text: string): Promise<void> {
+    const { checklistItems } = await saveChanges({ addedItems: [{ text }] });
+    setPage(Math.ceil(checklistItems.length / ITEMS_PER_PAGE));
   }
 
   function editItem({ id, text }: ChecklistItem): void {
@@ -84,7 +115,7 @@ export function ChecklistSection({ memo, writeLevel }: MemoContext): ReactNode {
         total: items.length,
       })}
     >
-      {items.map((item, index) => (
+      {items.slice(firstIndex, firstIndex + ITEMS_PER_PAGE).map((item, index) => (
         <Group key={item.id} wrap="nowrap" gap={4}>
           <Checkbox
             flex={1}
@@ -95,20 +126,11 @@ export function ChecklistSection({ memo, writeLevel }: MemoContext): ReactNode {
             checked={pendingItem?.id === item.id ? pendingItem.done : item.done}
             onChange={(event) => canEdit && mutate({ updatedItems: [{ id: item.id, done: event.target.checked }] })}
           />
-          {canEdit && <ActionMenu name={item.text} actions={listItemActions(item, index)} />}
+          {canEdit && <ActionMenu name={item.text} actions={listItemActions(item, firstIndex + index)} />}
         </Group>
       ))}
-      {canEdit && (
-        <TextInput
-          aria-label={memoText.checklist.addItem}
-          placeholder={memoText.checklist.addItem}
-          maxLength={LIMITS.maxChecklistItemLength}
-          value={newText}
-          onChange={(event) => setNewText(event.target.value)}
-          onBlur={addItem}
-          onKeyDown={(event) => event.key === 'Enter' && addItem()}
-        />
-      )}
+      <Pagination hideWithOnePage withControls={false} size="sm" total={pageCount} value={page} onChange={setPage} />
+      {canEdit && <NewItemInput onAdd={addItem} />}
     </Section>
   );
 }

@@ -25,6 +25,7 @@ import { ActionMenu, type MenuAction } from '../../ui/ActionMenu';
 import { IconButton } from '../../ui/buttons';
 import { closeDialog, openDialog } from '../../ui/dialogs';
 import { reportFailure } from '../../ui/feedback';
+import { hasUnsignedField } from '../forms/has-unsigned-field';
 import { replaceFile } from '../import/import-actions';
 import { EditMemoForm } from './EditMemoForm';
 import { deleteMemos, promptForMove, updateMemo } from './memo-actions';
@@ -33,7 +34,7 @@ import { VersionDownloadLink } from './memo-tabs';
 import { MemoPicker } from './MemoPicker';
 
 export function MemoActions({ memo, writeLevel }: MemoContext): ReactNode {
-  const { currentUser, getName } = useCompany();
+  const { currentUser, formTemplates, getName } = useCompany();
   const { openMemo } = useUrlParameters();
   const version = memo.versions.at(-1);
   const isOwn = memo.createdBy === currentUser.id;
@@ -116,7 +117,7 @@ export function MemoActions({ memo, writeLevel }: MemoContext): ReactNode {
         <ActionMenu name={memo.title} actions={actions} />
       </Group>
       <Group gap={8} className="hidden-when-empty">
-        {memo.formTemplateVersionId && canEdit && (
+        {memo.formTemplateVersionId && canEdit && (!isSigned || hasUnsignedField(memo, formTemplates)) && (
           <Button size="xs" variant="filled" onClick={() => openMemo(memo.id, { view: 'form' })}>
             {isSigned ? formText.sign : formText.fill}
           </Button>

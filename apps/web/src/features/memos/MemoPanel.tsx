@@ -3,7 +3,7 @@ import { useDocumentVisibility } from '@mantine/hooks';
 import { getNewestTimestamp, requiresUpload, routes, type Memo } from '@project-documentation/domain';
 import { SignatureIcon, XIcon } from 'lucide-react';
 import { Fragment, lazy, Suspense, useEffect, type ReactNode } from 'react';
-import { Link } from 'react-router';
+import { Link, useParams } from 'react-router';
 import { sendChange } from '../../api/invalidation';
 import { useApiQuery } from '../../api/queries';
 import { commonText, desktopText, memoText } from '../../i18n/texts';
@@ -117,6 +117,8 @@ export function MemoPanel({ memoId }: { memoId: string }): ReactNode {
   const projectQuery = useProjectData(query.data?.projectId);
   const folder = projectQuery.data?.findFolder(query.data?.folderId);
 
+  const isInOpenProject = useParams().projectId === query.data?.projectId;
+
   function renderMemo(memo: Memo, projectData: ProjectData): ReactNode {
     const context = { memo, projectData, writeLevel: projectData.getWriteLevel(memo.folderId) };
     return (
@@ -135,6 +137,11 @@ export function MemoPanel({ memoId }: { memoId: string }): ReactNode {
     <>
       <Box className="toolbar" pr={8}>
         <Box flex={1} miw={0}>
+          {!isInOpenProject && (
+            <Text size="xs" c="dimmed" lh={1.2} truncate>
+              {projectQuery.data?.project.name}
+            </Text>
+          )}
           {folder && (
             <Anchor
               component={Link}

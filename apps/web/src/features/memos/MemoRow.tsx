@@ -14,13 +14,17 @@ export function MemoRow({
   memo,
   title = memo.title,
   excerpt,
+  details,
 }: {
   memo: MemoSummary;
   title?: ReactNode;
   excerpt?: ReactNode;
+  /** Follows the project's name. Defaults to the memo's author and date. */
+  details?: string[];
 }): ReactNode {
   const { findProject, getName } = useCompany();
   const { parameters, buildMemoLink } = useUrlParameters();
+  const shownDetails = details ?? [getName(memo.createdBy), formatDate(memo.captureDate, language)];
   return (
     <Link className="row" to={buildMemoLink(memo.id)} aria-current={parameters.memo === memo.id}>
       <Thumbnail memo={memo} width={64} height={48} />
@@ -30,9 +34,7 @@ export function MemoRow({
         </Text>
         {excerpt && <Text lineClamp={2}>{excerpt}</Text>}
         <Text size="xs" c="dimmed" truncate>
-          {[findProject(memo.projectId)?.name, getName(memo.createdBy), formatDate(memo.captureDate, language)].join(
-            ' · ',
-          )}
+          {[findProject(memo.projectId)?.name, ...shownDetails].join(' · ')}
         </Text>
       </Box>
       {memo.defect && <DefectBadge defect={memo.defect} />}

@@ -73,14 +73,22 @@ export function VersionList({ memo }: { memo: Memo }): ReactNode {
     return (
       <Row
         key={version.id}
-        title={name}
+        title={
+          <>
+            {name}{' '}
+            {version.signed && (
+              <Badge component="span" color="success">
+                {memoText.signed}
+              </Badge>
+            )}
+          </>
+        }
         details={[
           getName(version.createdBy),
           formatTimestamp(version.createdAt),
           formatFileSize(version.sizeBytes, language),
         ]}
       >
-        {version.signed && <Badge color="success">{memoText.signed}</Badge>}
         <Group gap={0} wrap="nowrap">
           {isViewableDocument(version) && (
             <IconButton

@@ -67,7 +67,7 @@ export function LabelsPage(): ReactNode {
               <div key={id} className="label">
                 <QRCodeSVG value={qrCode} level="Q" marginSize={2} title={path} />
                 <Stack gap={4}>
-                  <Text fz={19} fw={700} lh={1.2} lineClamp={4}>
+                  <Text fz={17} fw={700} lh={1.2} lineClamp={4}>
                     {name}
                   </Text>
                   {parentId && (

@@ -93,14 +93,22 @@ function NewReportForm({ templates }: { templates: ReportTemplate[] }): ReactNod
 
 export function ReportsPage(): ReactNode {
   const query = useCompleteList(routes.listReportTemplates, {});
+  // Beside a report that was saved as a memo, only a wide window has room for the form.
+  const hasOpenMemo = Boolean(useUrlParameters().parameters.memo);
   return (
     <div className="column">
       <PageHeader title={desktopText.reports.title} />
       <div className="columns">
-        <Box className="scroll-area" p="md" pb={0} maw={900}>
+        <Box
+          className="scroll-area"
+          flex={2}
+          p="md"
+          pb={0}
+          display={hasOpenMemo ? { base: 'none', xl: 'block' } : undefined}
+        >
           <QueryView query={query}>{(templates) => <NewReportForm templates={templates} />}</QueryView>
         </Box>
-        <Box className="scroll-area side-panel" flex="none" w={330} p="md">
+        <Box className="scroll-area side-panel" flex={1} miw={240} p="md">
           <ReportList />
         </Box>
       </div>

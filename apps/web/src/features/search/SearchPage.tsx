@@ -1,4 +1,11 @@
-import { findMatchRanges, matchesProject, parseSearchTerms, routes } from '@project-documentation/domain';
+import {
+  findMatchRanges,
+  matchesProject,
+  parseSearchTerms,
+  routes,
+  splitFileName,
+  type SearchResult,
+} from '@project-documentation/domain';
 import { FoldersIcon, SearchIcon, SearchXIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { usePagedList } from '../../api/queries';
@@ -22,6 +29,9 @@ function MemoResults({ query, projectId }: { query: string; projectId: string | 
   const highlightMatches = (text: string): ReactNode => (
     <RangeText text={text} ranges={findMatchRanges(text, terms)} component="mark" />
   );
+  // The snippet of most uploads is their file name, which only repeats the title.
+  const renderSnippet = ({ snippet, title }: SearchResult): ReactNode =>
+    snippet && splitFileName(snippet).baseName !== title && highlightMatches(snippet);
   return (
     <Section title={desktopText.memos}>
       <QueryView
@@ -31,12 +41,7 @@ function MemoResults({ query, projectId }: { query: string; projectId: string | 
         {(memos) => (
           <div>
             {memos.map((memo) => (
-              <MemoRow
-                key={memo.id}
-                memo={memo}
-                title={highlightMatches(memo.title)}
-                excerpt={memo.snippet && highlightMatches(memo.snippet)}
-              />
+              <MemoRow key={memo.id} memo={memo} title={highlightMatches(memo.title)} excerpt={renderSnippet(memo)} />
             ))}
           </div>
         )}

@@ -75,7 +75,7 @@ export function SiteDiaryPage(): ReactNode {
     </>
   );
   return (
-    <PageLayout title={text.title} actions={actions} maxWidth="none">
+    <PageLayout title={text.title} actions={actions}>
       <Group gap={4}>
         <IconButton
           icon={ChevronLeftIcon}

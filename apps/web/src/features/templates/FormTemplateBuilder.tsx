@@ -47,7 +47,6 @@ export function FormTemplateBuilder({
 
   const actions = (
     <>
-      {template && <Text c="dimmed">{formText.templates.versionHint}</Text>}
       {draft && (
         <Button variant="default" onClick={() => confirmDiscarding(clearDraft)}>
           {commonText.discard}
@@ -70,6 +69,7 @@ export function FormTemplateBuilder({
           <TextInput
             mb="md"
             label={commonText.name}
+            description={template && formText.templates.versionHint}
             value={name}
             error={errors.name}
             onChange={(event) => setDraft({ name: event.target.value, fields })}

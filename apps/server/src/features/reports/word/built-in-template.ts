@@ -29,7 +29,7 @@ const STYLES = {
   Label: { color: colors.textMuted, paragraph: '<w:spacing w:after="60"/>' },
   Company: { size: 26, isBold: true, paragraph: '<w:spacing w:after="40"/>' },
   AlignedRight: { paragraph: '<w:spacing w:after="80"/><w:jc w:val="right"/>' },
-  Photo: { paragraph: '<w:keepNext/><w:spacing w:after="80"/>' },
+  Photo: { paragraph: '<w:keepNext/><w:spacing w:before="200" w:after="80"/>' },
   Title: { size: 52, isBold: true, paragraph: '<w:spacing w:before="1800" w:after="400"/>' },
   Heading1: {
     name: 'heading 1',
