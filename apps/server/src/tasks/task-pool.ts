@@ -2,28 +2,37 @@ import type { ChildProcess } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 import { ApiError } from '@project-documentation/domain';
 import pLimit from 'p-limit';
+import { createKeyedLimiter } from '../keyed-limiter';
 import { sendTask, startTaskProcess, type TaskProcessSettings } from './task-process';
 import type { TaskFunction, TaskName, TaskRequest, TaskResponse } from './task-definitions';
 
 const DEFAULT_TIMEOUT_MS = 120_000;
 const IDLE_TIMEOUT_MS = 60_000;
-/** Jobs occupy at most one process per core plus two for reports, which leaves two for requests. */
-const MAX_PROCESS_COUNT = availableParallelism() + 4;
+/** Jobs occupy at most one process per core plus two for reports, which leaves four for requests. */
+const MAX_PROCESS_COUNT = availableParallelism() + 6;
+const MAX_PROCESSES_PER_COMPANY = 2;
 /** WebAssembly memory never shrinks, so a process that has grown past this size is not reused. */
 const MAX_IDLE_RSS_BYTES = 400_000_000;
+
+interface TaskOptions {
+  timeoutMs?: number;
+  /** Pass it for a task that a request starts, so that one company's requests cannot occupy every process. */
+  companyId?: string;
+}
 
 export interface TaskPool {
   /** Runs a task in a child process. A crash, the timeout or the memory limit ends that process only. */
   runTask<Name extends TaskName>(
     name: Name,
     input: Parameters<TaskFunction<Name>>[0],
-    timeoutMs?: number,
+    options?: TaskOptions,
   ): Promise<Awaited<ReturnType<TaskFunction<Name>>>>;
   close(): void;
 }
 
 export function createTaskPool(settings: TaskProcessSettings): TaskPool {
   const limitConcurrency = pLimit(MAX_PROCESS_COUNT);
+  const limitPerCompany = createKeyedLimiter(MAX_PROCESSES_PER_COMPANY);
   const children = new Set<ChildProcess>();
   const timersByIdleChild = new Map<ChildProcess, NodeJS.Timeout>();
 
@@ -54,8 +63,9 @@ export function createTaskPool(settings: TaskProcessSettings): TaskPool {
   }
 
   return {
-    async runTask(name, input, timeoutMs = DEFAULT_TIMEOUT_MS): Promise<never> {
-      const { result, refusal, error } = await limitConcurrency(() => runInChild({ name, input }, timeoutMs));
+    async runTask(name, input, { timeoutMs = DEFAULT_TIMEOUT_MS, companyId } = {}): Promise<never> {
+      const startTask = (): Promise<TaskResponse> => limitConcurrency(() => runInChild({ name, input }, timeoutMs));
+      const { result, refusal, error } = await (companyId ? limitPerCompany(companyId, startTask) : startTask());
       if (refusal) throw new ApiError(refusal.code, refusal.detail, refusal);
       if (error) throw error;
       return result as never;

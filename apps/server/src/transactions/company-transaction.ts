@@ -9,7 +9,7 @@ export function runCompanyTransaction<Result>(
   context: RequestContext,
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return runWriteTransaction(context, async (transaction) => {
+  return runWriteTransaction(context, context.user.companyId, async (transaction) => {
     const { database, user } = transaction;
     await database
       .select({ id: companies.id })

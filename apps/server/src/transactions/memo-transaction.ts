@@ -19,7 +19,7 @@ export async function runMemoTransaction<Result>(
   operation: (transaction: ProjectTransaction, memo: LocatedMemo) => Promise<Result>,
 ): Promise<Result> {
   const projectId = await getMemoProjectId(context.database, memoId);
-  return runWriteTransaction(context, async (unlockedTransaction) => {
+  return runWriteTransaction(context, projectId, async (unlockedTransaction) => {
     const [transaction, memo] = await awaitSteps([
       lockProject(unlockedTransaction, projectId),
       getMemoRow(unlockedTransaction.database, memoId),

@@ -35,7 +35,7 @@ export function runProjectTransaction<Result>(
   projectId: string,
   operation: (transaction: ProjectTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return runWriteTransaction(context, async (unlockedTransaction) => {
+  return runWriteTransaction(context, projectId, async (unlockedTransaction) => {
     const transaction = await lockProject(unlockedTransaction, projectId);
     return runOnce(transaction, context.idempotency, () => operation(transaction));
   });

@@ -5,7 +5,14 @@ import type { Database } from '../database/database';
 import { createPlaceholders, prepareQuery } from '../database/queries';
 import { idempotencyKeys } from '../database/schema';
 import { runTransaction } from '../database/transaction';
+import { createKeyedLimiter } from '../keyed-limiter';
 import type { AuthenticatedUser, RequestContext } from '../request-context';
+
+/**
+ * One transaction holds a row's lock, and the next waits for it in PostgreSQL. The others wait here. Otherwise a burst
+ * of writes to one project would take every connection, and stall all other companies.
+ */
+const limitPerLockedRow = createKeyedLimiter(2);
 
 /** It offers neither storage nor senders, because no file or network I/O may happen while a lock is held. */
 export interface Transaction {
@@ -50,18 +57,28 @@ export async function runOnce<Result>(
   return result;
 }
 
+/** lockedRowId is the id of the first row that the operation locks. */
 export async function runWriteTransaction<Result>(
   context: RequestContext,
+  lockedRowId: string,
   operation: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const messages: ClusterMessage[] = [];
   const timestamp = context.clock.getCurrentTime().toISOString();
-  const result = await runTransaction(context.database, (database) =>
-    operation({ database, user: context.user, timestamp, messages }),
+  const result = await limitPerLockedRow(lockedRowId, () =>
+    runTransaction(context.database, (database) => operation({ database, user: context.user, timestamp, messages })),
   );
   // The write is committed. A lost message only delays other devices until their next pull.
   await publishMessages(context.database, messages).catch((error: unknown) => {
     context.logger.warn({ error }, 'publishing cluster messages failed');
   });
   return result;
+}
+
+/** For writes to one user's own state. */
+export function runUserTransaction<Result>(
+  context: RequestContext,
+  operation: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return runWriteTransaction(context, context.user.id, operation);
 }

@@ -3,7 +3,7 @@ import { and, desc, eq, ne, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/database';
 import { deviceSessions } from '../../database/schema';
 import type { CallerContext, RequestContext } from '../../request-context';
-import { runWriteTransaction, type Transaction } from '../../transactions/write-transaction';
+import { runUserTransaction, type Transaction } from '../../transactions/write-transaction';
 import { requireCompanyRow, requireSelfOrAdmin } from '../access/require-access';
 import { appendAuditEvent } from '../audit/append-audit-event';
 import { publishCredentialChange } from '../events/publish-events';
@@ -28,7 +28,7 @@ export async function listDeviceSessions(context: CallerContext, userId: string)
 }
 
 export function revokeDeviceSession(context: RequestContext, sessionId: string): Promise<void> {
-  return runWriteTransaction(context, async (transaction) => {
+  return runUserTransaction(context, async (transaction) => {
     const { database, user } = transaction;
     const hasId = eq(deviceSessions.id, sessionId);
     const session = requireCompanyRow(

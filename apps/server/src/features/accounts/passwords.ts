@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { getOnlyRow } from '../../database/queries';
 import { users } from '../../database/schema';
 import type { CallerContext, RequestContext } from '../../request-context';
-import { runWriteTransaction } from '../../transactions/write-transaction';
+import { runUserTransaction } from '../../transactions/write-transaction';
 import { appendAuditEvent } from '../audit/append-audit-event';
 import { countAttempt, resetAttempts } from './attempt-limits';
 import { revokeUserSessions } from './device-sessions';
@@ -37,7 +37,7 @@ export async function replacePassword(
   retainedSessionId?: string,
 ): Promise<void> {
   const passwordHash = await hashPassword(password);
-  await runWriteTransaction(context, async (transaction) => {
+  await runUserTransaction(context, async (transaction) => {
     const userId = context.user.id;
     await transaction.database.update(users).set({ passwordHash }).where(eq(users.id, userId));
     await revokeUserSessions(transaction, userId, retainedSessionId);

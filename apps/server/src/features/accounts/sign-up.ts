@@ -4,7 +4,7 @@ import { users } from '../../database/schema';
 import type { AuthenticatedUser } from '../../request-context';
 import type { Services } from '../../services';
 import { runCompanyTransaction } from '../../transactions/company-transaction';
-import { runWriteTransaction, type Transaction } from '../../transactions/write-transaction';
+import { runUserTransaction, type Transaction } from '../../transactions/write-transaction';
 import { appendAuditEvent } from '../audit/append-audit-event';
 import { insertCompany } from '../company/insert-company';
 import { getOpenInvite, redeemInvite } from '../invites/redeem-invite';
@@ -33,7 +33,7 @@ async function createCompanyAdmin(
     throw new ApiError('signup_closed', 'sign-up requires an inviteCode on this server');
   const user = buildUser(input, randomUUID(), 'admin');
   const passwordHash = await hashPassword(input.password);
-  await runWriteTransaction({ ...services, user }, async (transaction) => {
+  await runUserTransaction({ ...services, user }, async (transaction) => {
     await insertCompany(transaction, companyName);
     await insertUser(transaction, input.email, passwordHash);
   });

@@ -26,9 +26,11 @@ export async function updateCompany(context: RequestContext, input: UpdateCompan
   return runCompanyTransaction(context, (transaction) => applyCompanyChanges(transaction, input));
 }
 
-async function convertLogo({ taskPool }: RequestContext, imageBase64: string): Promise<Buffer> {
+async function convertLogo({ taskPool, user }: RequestContext, imageBase64: string): Promise<Buffer> {
   try {
-    return Buffer.from(await taskPool.runTask('renderLogo', Buffer.from(imageBase64, 'base64')));
+    return Buffer.from(
+      await taskPool.runTask('renderLogo', Buffer.from(imageBase64, 'base64'), { companyId: user.companyId }),
+    );
   } catch {
     throw new ApiError('invalid_image', 'imageBase64 is not a readable raster image');
   }

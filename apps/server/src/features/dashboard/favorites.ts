@@ -3,7 +3,7 @@ import { and, eq, not } from 'drizzle-orm';
 import { isAnyOf } from '../../database/queries';
 import { favorites, folders, projects } from '../../database/schema';
 import type { RequestContext, UserScope } from '../../request-context';
-import { runWriteTransaction } from '../../transactions/write-transaction';
+import { runUserTransaction } from '../../transactions/write-transaction';
 import { listProjectAccess } from '../access/project-access';
 import { isInReadableFolder } from '../access/readable-conditions';
 import { publishUserStateChange } from '../events/publish-events';
@@ -43,7 +43,7 @@ export async function listFavorites({
 export async function addFavorite(context: RequestContext, target: Target): Promise<void> {
   if (target.targetType === 'project') await getVisibleProjectAccess(context, target.targetId);
   else await getFolder(context, target.targetId);
-  await runWriteTransaction(context, async (transaction) => {
+  await runUserTransaction(context, async (transaction) => {
     await transaction.database
       .insert(favorites)
       .values({ userId: context.user.id, ...target })
@@ -53,7 +53,7 @@ export async function addFavorite(context: RequestContext, target: Target): Prom
 }
 
 export function removeFavorite(context: RequestContext, { targetId }: Target): Promise<void> {
-  return runWriteTransaction(context, async (transaction) => {
+  return runUserTransaction(context, async (transaction) => {
     await transaction.database
       .delete(favorites)
       .where(and(eq(favorites.userId, context.user.id), eq(favorites.targetId, targetId)));

@@ -25,7 +25,11 @@ export async function renderDocument(
   if (!source || (kind !== 'pdf' && kind !== 'photo'))
     throw new ApiError('document_not_editable', 'baseVersionId must name a PDF or a photo');
   await storage.useLocalPath(source.fileKey, (inputPath) =>
-    taskPool.runTask('writeEditedFile', { inputPath, outputPath, kind, operations, timeZone, language: user.language }),
+    taskPool.runTask(
+      'writeEditedFile',
+      { inputPath, outputPath, kind, operations, timeZone, language: user.language },
+      { companyId: user.companyId },
+    ),
   );
   return kind === 'pdf'
     ? { fileName: source.fileName, mimeType: source.mimeType }

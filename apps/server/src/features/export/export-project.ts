@@ -104,12 +104,16 @@ export async function exportProject(
 
   const { name: companyName, timeZone } = await getCompany(context);
   const settings = { language: context.user.language, timeZone, namesById: await getPrincipalNames(context) };
-  const { indexPage, memoTable } = await context.taskPool.runTask('renderExportOverview', {
-    ...settings,
-    title,
-    companyName,
-    folders,
-  });
+  const { indexPage, memoTable } = await context.taskPool.runTask(
+    'renderExportOverview',
+    {
+      ...settings,
+      title,
+      companyName,
+      folders,
+    },
+    { companyId: context.user.companyId },
+  );
   const entries: ZipEntry[] = [
     { path: INDEX_PATH, content: Buffer.from(indexPage) },
     { path: TABLE_PATH, content: Buffer.from(memoTable) },

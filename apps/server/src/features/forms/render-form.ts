@@ -65,25 +65,29 @@ export async function renderForm(
   const photoMemoIds = fields.flatMap((field) => (field.type === 'photo' ? getAnswerValues(answers[field.id]) : []));
 
   return useTemporaryDirectory(async (directory) =>
-    context.taskPool.runTask('renderFormPdf', {
-      language,
-      timeZone,
-      title: template.name,
-      letterhead: await getLetterhead(context, directory),
-      summaryRows: [
-        ...listProjectRows(access.project, language),
-        ...(fields.some(({ type }) => type === 'date') ? [] : [dateRow]),
-        [labels.createdBy, author.displayName],
-      ],
-      fields,
-      answers,
-      signatures: operations.filter((operation) => operation.type === 'formSignature'),
-      imagesByMemoId: await writePhotos(
-        context,
-        directory,
-        photoMemoIds,
-        versions.find(({ signed }) => signed)?.createdAt,
-      ),
-    }),
+    context.taskPool.runTask(
+      'renderFormPdf',
+      {
+        language,
+        timeZone,
+        title: template.name,
+        letterhead: await getLetterhead(context, directory),
+        summaryRows: [
+          ...listProjectRows(access.project, language),
+          ...(fields.some(({ type }) => type === 'date') ? [] : [dateRow]),
+          [labels.createdBy, author.displayName],
+        ],
+        fields,
+        answers,
+        signatures: operations.filter((operation) => operation.type === 'formSignature'),
+        imagesByMemoId: await writePhotos(
+          context,
+          directory,
+          photoMemoIds,
+          versions.find(({ signed }) => signed)?.createdAt,
+        ),
+      },
+      { companyId: context.user.companyId },
+    ),
   );
 }

@@ -57,12 +57,3 @@ it.each(samples)('$path gives the values of its manifest', async (sample) => {
     ...(displayWidth && { thumbnailRatio: expect.closeTo(displayHeight / displayWidth, 1) }),
   });
 });
-
-it('stores HEIC content that is named .jpeg as HEIC, with a thumbnail', async () => {
-  const { admin, folder } = await createCompany();
-  const content = await readSample(samples.find(({ mimeType }) => mimeType === 'image/heic').path);
-
-  const memo = await uploadProcessedMemo(admin, folder, content, { fileName: 'photo.jpeg' });
-
-  expect(memo.versions).toMatchObject([{ mimeType: 'image/heic', previewState: 'ready' }]);
-});

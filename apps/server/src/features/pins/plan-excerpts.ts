@@ -2,13 +2,12 @@ import { getKindForMimeType, type Memo } from '@project-documentation/domain';
 import { requireRow } from '../../errors';
 import type { FileResponse } from '../../http/send-file';
 import type { RequestContext } from '../../request-context';
-import type { Services } from '../../services';
 import { getMemo } from '../memos/get-memo';
 import type { Marker } from './render-plan-excerpts';
 
 /** Returns an excerpt of the plan's current version for each of the memos that is pinned to it, by memo id. */
 export async function createPlanExcerpts(
-  { storage, taskPool }: Services,
+  { storage, taskPool, user }: RequestContext,
   plan: Memo,
   memos: Memo[],
 ): Promise<Map<string, Uint8Array>> {
@@ -25,7 +24,7 @@ export async function createPlanExcerpts(
   )
     return new Map();
   return storage.useLocalPath(version.fileKey, (file) =>
-    taskPool.runTask('renderPlanExcerpts', { file, isPdf: kind === 'pdf', markers }),
+    taskPool.runTask('renderPlanExcerpts', { file, isPdf: kind === 'pdf', markers }, { companyId: user.companyId }),
   );
 }
 

@@ -3,7 +3,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { createPlaceholders, isAnyOf, prepareQuery, splitIntoBatches } from '../../database/queries';
 import { memos, readMarks, users } from '../../database/schema';
 import type { RequestContext, UserScope } from '../../request-context';
-import { runWriteTransaction, type Transaction } from '../../transactions/write-transaction';
+import { runUserTransaction, type Transaction } from '../../transactions/write-transaction';
 import { isReadableMemo } from '../access/readable-conditions';
 import { publishUserStateChange } from '../events/publish-events';
 import { resolveDeviceTime } from '../memos/device-time';
@@ -91,7 +91,7 @@ async function markMemosAsRead(
     return { memoId, lastReadAt: readAt, commentsReadAt: readAt };
   });
   for (const batch of splitIntoBatches(marks, MARKS_PER_TRANSACTION)) {
-    await runWriteTransaction(context, (transaction) => advanceReadMarks(transaction, batch));
+    await runUserTransaction(context, (transaction) => advanceReadMarks(transaction, batch));
   }
 }
 

@@ -8,7 +8,7 @@ import type { ReportSource } from './report-document';
 import { getReportTemplate } from './report-templates';
 import { createBuiltInWordTemplate } from './word/built-in-template';
 
-const RENDER_TIMEOUT_MS = 15 * 60_000;
+const RENDER_OPTIONS = { timeoutMs: 15 * 60_000 };
 
 /** Joins the stored PDFs, so that each day appears exactly as it was signed. */
 async function renderSiteDiary(
@@ -24,7 +24,7 @@ async function renderSiteDiary(
     await writeFile(inputPath, await context.storage.openFile(fileKey));
     inputPaths.push(inputPath);
   }
-  await context.taskPool.runTask('mergePdfs', { inputPaths, outputPath }, RENDER_TIMEOUT_MS);
+  await context.taskPool.runTask('mergePdfs', { inputPaths, outputPath }, RENDER_OPTIONS);
 }
 
 export async function renderReport(source: ReportSource, input: CreateReportInput, outputPath: string): Promise<void> {
@@ -36,10 +36,10 @@ export async function renderReport(source: ReportSource, input: CreateReportInpu
 
   const report =
     input.type === 'defects' ? await buildDefectReport(source) : await buildMemoReport(source, input.settings);
-  if (input.format !== 'docx') return taskPool.runTask('renderReportPdf', { report, outputPath }, RENDER_TIMEOUT_MS);
+  if (input.format !== 'docx') return taskPool.runTask('renderReportPdf', { report, outputPath }, RENDER_OPTIONS);
 
   const ownTemplate = input.templateId ? (await getReportTemplate(context, input.templateId)).wordFile : null;
   const template = ownTemplate ?? createBuiltInWordTemplate(report.layout);
   const date = formatDate(getLocalDate(context.clock.getCurrentTime(), source.timeZone), source.language, 'long');
-  return taskPool.runTask('renderReportDocx', { report, project, date, template, outputPath }, RENDER_TIMEOUT_MS);
+  return taskPool.runTask('renderReportDocx', { report, project, date, template, outputPath }, RENDER_OPTIONS);
 }

@@ -78,7 +78,12 @@ export async function setWordFile(
   requireManagerOrAdmin(context.user);
   await getReportTemplate(context, templateId);
   const content =
-    file && Buffer.from(await context.taskPool.runTask('validateWordTemplate', Buffer.from(file.fileBase64, 'base64')));
+    file &&
+    Buffer.from(
+      await context.taskPool.runTask('validateWordTemplate', Buffer.from(file.fileBase64, 'base64'), {
+        companyId: context.user.companyId,
+      }),
+    );
   return updateReportTemplate(context, templateId, { wordFile: content, wordFileName: file?.fileName ?? null });
 }
 

@@ -4,6 +4,7 @@ import type { Readable } from 'node:stream';
 import { ApiError, getKindForMimeType, splitFileName, type MemoVersion } from '@project-documentation/domain';
 import { requireRow } from '../../errors';
 import type { FileResponse } from '../../http/send-file';
+import type { RequestContext } from '../../request-context';
 import type { Services } from '../../services';
 import { useTemporaryDirectory } from '../../temporary-directory';
 import { runOnMediaFile } from '../media/ffmpeg';
@@ -35,14 +36,14 @@ function remuxRecording({ storage }: Services, fileKey: string, format: 'mp4' | 
   );
 }
 
-async function buildFileWithoutLocation(services: Services, version: MemoVersion): Promise<FileResponse> {
+async function buildFileWithoutLocation(context: RequestContext, version: MemoVersion): Promise<FileResponse> {
   const { fileKey, mimeType, fileName } = version;
   const kind = getKindForMimeType(mimeType);
   const { baseName } = splitFileName(fileName);
   if (kind === 'photo') {
-    const key = await ensureRendition(services, fileKey, 'shared', () =>
-      services.storage.useLocalPath(fileKey, (file) =>
-        services.taskPool.runTask('renderPhoto', { file, ...SHARED_PHOTO }),
+    const key = await ensureRendition(context, fileKey, 'shared', () =>
+      context.storage.useLocalPath(fileKey, (file) =>
+        context.taskPool.runTask('renderPhoto', { file, ...SHARED_PHOTO }, { companyId: context.user.companyId }),
       ),
     );
     return { content: { fileKey: key }, mimeType: 'image/jpeg', fileName: `${baseName}.jpg` };
@@ -51,8 +52,8 @@ async function buildFileWithoutLocation(services: Services, version: MemoVersion
   const isMp4 = MP4_FAMILY_PATTERN.test(mimeType);
   if (kind !== 'video' && !isMp4) return { content: { fileKey }, mimeType, fileName };
   const content = {
-    fileKey: await ensureRendition(services, fileKey, 'shared', () =>
-      remuxRecording(services, fileKey, isMp4 ? 'mp4' : 'matroska'),
+    fileKey: await ensureRendition(context, fileKey, 'shared', () =>
+      remuxRecording(context, fileKey, isMp4 ? 'mp4' : 'matroska'),
     ),
   };
   if (!isMp4) return { content, mimeType: 'video/x-matroska', fileName: `${baseName}.mkv` };
