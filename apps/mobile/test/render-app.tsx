@@ -45,7 +45,7 @@ export function createTestDevice() {
   const files = {
     photo: [createTestPhoto()],
     video: [createTestFile('video.mp4', 1_000, 'video/mp4')],
-    audio: [createTestFile('audio.m4a', 1_000, 'audio/mp4')],
+    audio: [createTestFile('audio.aac', 1_000, 'audio/aac')],
     media: [createTestPhoto()],
     documents: [createTestPdf()],
   };

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 
 export const TEST_PNG_BASE64 =
@@ -27,11 +26,6 @@ export function createTestPhoto(fileName = 'photo.png') {
 /** One empty A4 page. */
 export function createTestPdf(fileName = 'plan.pdf') {
   return { fileName, mimeType: 'application/pdf', content: new Uint8Array(Buffer.from(PDF_TEXT)) };
-}
-
-/** Two seconds of a tone, as the audio recorder writes it. */
-export function createTestAdts() {
-  return execFileSync('ffmpeg', '-v error -f lavfi -i sine=duration=2 -c:a aac -b:a 64k -f adts -'.split(' '));
 }
 
 /** Hexadecimal text, which the server stores under any name and never takes for an executable. */

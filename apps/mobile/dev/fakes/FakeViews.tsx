@@ -86,6 +86,7 @@ export function useFakeAudioPlayback(): AudioPlayback {
     isPlaying,
     positionSeconds,
     durationSeconds: 60,
+    isSeekable: true,
     play: () => setIsPlaying(true),
     pause: () => setIsPlaying(false),
     seek,

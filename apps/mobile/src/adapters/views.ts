@@ -10,7 +10,9 @@ export interface VideoPlayerProps {
 export interface AudioPlayback {
   isPlaying: boolean;
   positionSeconds: number;
+  /** 0 while it is unknown, which for a file that is not seekable lasts until shortly before its end. */
   durationSeconds: number;
+  isSeekable: boolean;
   play: () => void;
   pause: () => void;
   seek: (positionSeconds: number) => void;

@@ -8,7 +8,6 @@ const MIME_TYPES_BY_EXTENSION: Record<string, string> = {
   mov: 'video/quicktime',
   mp4: 'video/mp4',
   aac: 'audio/aac',
-  m4a: 'audio/mp4',
 };
 
 /** Derives the name and type of a file that the camera or the recorder wrote. */

@@ -1,9 +1,10 @@
 import * as ExpoAudio from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
+import { describeCaptureFile } from '../../files/describe-capture-file';
 import type { AudioRecorder } from '../capture';
 import type { AudioPlayback } from '../views';
-import { finishCaptureFile } from './capture-files';
 
 // An MP4 file is unreadable until the recorder has written its index. iOS selects ADTS by the extension.
 const SPEECH_OPTIONS: ExpoAudio.RecordingOptions = {
@@ -44,7 +45,7 @@ export function useAudioRecorder(): AudioRecorder {
         isStartedRef.current = true;
         await stopRequest;
         await recorder.stop();
-        return await finishCaptureFile(uri);
+        return describeCaptureFile(uri);
       } finally {
         isStartedRef.current = false;
         await ExpoAudio.setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true }).catch(() => undefined);
@@ -61,7 +62,7 @@ export function useAudioPlayback(uri: string): AudioPlayback {
   async function startPlayback(): Promise<void> {
     await ExpoAudio.setAudioModeAsync({ playsInSilentMode: true });
     // The player stays at the end of the file.
-    if (currentTime >= duration - END_TOLERANCE_SECONDS) await player.seekTo(0);
+    if (duration > 0 && currentTime >= duration - END_TOLERANCE_SECONDS) await player.seekTo(0);
     player.play();
   }
 
@@ -69,6 +70,8 @@ export function useAudioPlayback(uri: string): AudioPlayback {
     isPlaying: playing,
     positionSeconds: currentTime,
     durationSeconds: duration,
+    // expo-audio does not turn on ExoPlayer's seeking in ADTS, so any seek goes to the start.
+    isSeekable: Platform.OS === 'ios' || !uri.endsWith('.aac'),
     play: () => void startPlayback(),
     pause: () => player.pause(),
     seek: (positionSeconds) => void player.seekTo(positionSeconds),

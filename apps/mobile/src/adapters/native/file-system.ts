@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 // Only the legacy API reports a download's HTTP status, reads a range, and lists and writes without blocking.
 import {
-  downloadAsync,
+  createDownloadResumable,
   FileSystemSessionType,
   getFreeDiskStorageAsync,
   readAsStringAsync,
@@ -39,7 +39,16 @@ export const fileSystem: FileSystem = {
   async downloadFile({ url, headers, path }) {
     // A background session would wait for a connection instead of failing.
     const options = { headers, sessionType: FileSystemSessionType.FOREGROUND };
-    return (await downloadAsync(url, prepareDestination(path).uri, options)).status;
+    // On Android, the plain downloadAsync never settles when the connection drops within the body.
+    const download = createDownloadResumable(url, prepareDestination(path).uri, options);
+    try {
+      const result = await download.downloadAsync();
+      if (!result) throw new Error(`the system cancelled the download of ${url}`);
+      return result.status;
+    } finally {
+      // Only this removes the download's progress listener.
+      await download.cancelAsync();
+    }
   },
 
   computeSha256: (path) => BlobUtil.fs.hash(getAbsolutePath(new File(dataDirectory, path)), 'sha256'),

@@ -1,10 +1,10 @@
 import { File, handleUpload, Paths } from 'expo-file-system';
+import { createDownloadResumable } from 'expo-file-system/legacy';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import * as Sharing from 'expo-sharing';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { Video } from 'react-native-compressor';
-import { createTestAdts } from '../../../test/test-files';
 import { findUnsavedCapture } from './capture-files';
 import { compressor } from './compressor';
 import { dataDirectory, prepareDirectories } from './directories';
@@ -14,6 +14,15 @@ import { mediaStore } from './media-store';
 import { incomingShare, shareSheet } from './sharing';
 
 jest.mock('expo-file-system', () => require('../../../test/native-modules/expo-file-system'));
+jest.mock('expo-file-system/legacy', () => {
+  const { readdir } = require('node:fs/promises');
+  const { fileURLToPath } = require('node:url');
+  return {
+    FileSystemSessionType: {},
+    createDownloadResumable: jest.fn(),
+    readDirectoryAsync: (uri) => readdir(fileURLToPath(uri)),
+  };
+});
 jest.mock('expo-image-picker');
 jest.mock('expo-sharing', () => ({
   getSharedPayloads: jest.fn(),
@@ -83,6 +92,25 @@ describe('fileSystem', () => {
     expect(file.exists).toBe(false);
   });
 
+  it.each([
+    ['listed', ['listed/1.jpg']],
+    ['missing', []],
+  ])('lists the directory "%s" as %j', async (directoryPath, expectedPaths) => {
+    createFile(dataDirectory, 'listed/1.jpg');
+
+    expect(await fileSystem.listFiles(directoryPath)).toEqual(expectedPaths);
+  });
+
+  it.each([
+    ['an error status', async () => ({ status: 403 }), { value: 403 }],
+    ['a dropped connection', () => Promise.reject(new Error('unexpected end of stream')), { status: 'rejected' }],
+    ['a cancellation by the system', async () => null, { status: 'rejected' }],
+  ])('settles a download after %s', async (_event, downloadAsync, expectedResult) => {
+    createDownloadResumable.mockReturnValue({ downloadAsync, cancelAsync: jest.fn() });
+
+    expect(await Promise.allSettled([fileSystem.downloadFile({ path: 'plan.pdf' })])).toMatchObject([expectedResult]);
+  });
+
   it('excludes the data directory from the backup on iOS only', async () => {
     await prepareDirectories();
 
@@ -112,19 +140,7 @@ describe('findUnsavedCapture', () => {
     expect(await findUnsavedCapture('video', startTime)).toBeNull();
   });
 
-  it('replaces a truncated audio recording by an MP4 file', async () => {
-    const recording = createFile(Paths.cache, `${audioDirectoryName}/1.aac`, createTestAdts().subarray(0, -10));
-
-    const { uri, mimeType } = await findUnsavedCapture('audio', 0);
-
-    expect([mimeType, new File(uri).textSync().slice(4, 11), recording.exists]).toEqual([
-      'audio/mp4',
-      'ftypM4A',
-      false,
-    ]);
-  });
-
-  it('returns an audio recording that cannot be converted as it is', async () => {
+  it('finds an audio recording', async () => {
     const { uri } = createFile(Paths.cache, `${audioDirectoryName}/1.aac`, content);
 
     expect(await findUnsavedCapture('audio', 0)).toMatchObject({ uri, mimeType: 'audio/aac' });

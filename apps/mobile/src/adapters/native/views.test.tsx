@@ -2,7 +2,7 @@ import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-li
 import * as ExpoAudio from 'expo-audio';
 import { createRef } from 'react';
 import { PixelRatio, Platform } from 'react-native';
-import { useAudioRecorder } from './audio';
+import { useAudioPlayback, useAudioRecorder } from './audio';
 import { CameraView } from './CameraViews';
 import { DateTimePicker, DocumentView } from './Views';
 import { createWidgets } from './widgets';
@@ -22,7 +22,7 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-audio', () => {
   const mode = {};
   const recorder = {
-    prepareToRecordAsync: async () => void (recorder.uri = 'file:///recording.m4a'),
+    prepareToRecordAsync: async () => void (recorder.uri = 'file:///recording.aac'),
     record() {
       if (!mode.allowsRecording) throw new Error('Recording not allowed on iOS');
       recorder.isRecording = true;
@@ -31,6 +31,8 @@ jest.mock('expo-audio', () => {
   };
   return {
     RecordingPresets: {},
+    useAudioPlayer: jest.fn(),
+    useAudioPlayerStatus: jest.fn(() => ({})),
     recorder,
     useAudioRecorder: (options, emitStatus) => Object.assign(recorder, { options, emitStatus, isRecording: false }),
     setAudioModeAsync: async (changes) => Object.assign(mode, changes),
@@ -96,7 +98,7 @@ describe('useAudioRecorder', () => {
     const recording = recorder.recordAudio();
     recorder.stopRecording();
 
-    expect(await recording).toMatchObject({ uri: 'file:///recording.m4a', mimeType: 'audio/mp4' });
+    expect(await recording).toMatchObject({ uri: 'file:///recording.aac', mimeType: 'audio/aac' });
   });
 
   it('records a format that needs no index at its end', () => {
@@ -110,7 +112,7 @@ describe('useAudioRecorder', () => {
     ['it reports an error', (recorder) => recorder.emitStatus({ hasError: true })],
     [
       'the media services are reset',
-      (recorder) => Object.assign(recorder, { isRecording: false, uri: 'file:///2.m4a' }),
+      (recorder) => Object.assign(recorder, { isRecording: false, uri: 'file:///2.aac' }),
     ],
   ])('delivers what the recorder has written when %s', async (_event, interrupt) => {
     const recording = renderHook(useAudioRecorder).result.current.recordAudio();
@@ -118,7 +120,27 @@ describe('useAudioRecorder', () => {
 
     interrupt(ExpoAudio.recorder);
 
-    expect(await recording).toMatchObject({ uri: 'file:///recording.m4a' });
+    expect(await recording).toMatchObject({ uri: 'file:///recording.aac' });
+  });
+});
+
+describe('useAudioPlayback', () => {
+  it.each([
+    ['continues while the duration is unknown', 0, []],
+    ['starts again at the end', 30, [[0]]],
+  ])('%s', async (_behaviour, duration, expectedSeeks) => {
+    const player = { seekTo: jest.fn(), play: jest.fn() };
+    ExpoAudio.useAudioPlayer.mockReturnValue(player);
+    ExpoAudio.useAudioPlayerStatus.mockReturnValue({ currentTime: 30, duration });
+
+    renderHook(() => useAudioPlayback('file:///1.aac')).result.current.play();
+
+    await waitFor(() => expect(player.play).toHaveBeenCalled());
+    expect(player.seekTo.mock.calls).toEqual(expectedSeeks);
+  });
+
+  it('can seek in ADTS on iOS only', () => {
+    expect(renderHook(() => useAudioPlayback('file:///1.aac')).result.current.isSeekable).toBe(Platform.OS === 'ios');
   });
 });
 
