@@ -4,6 +4,8 @@ import type { StyleProp, ViewStyle } from 'react-native';
 export interface VideoPlayerProps {
   source: { uri: string; headers?: Record<string, string> };
   accessibilityLabel: string;
+  /** The player does not recover, for example after its stream broke off or the access token in `headers` expired. */
+  onError?: (error: Error) => void;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,5 +1,6 @@
 import { DateTimePicker as ExpoDateTimePicker } from '@expo/ui/community/datetime-picker';
 import editorPage from '@project-documentation/document-editor/editor.html';
+import { useEventListener } from 'expo';
 import { useAssets } from 'expo-asset';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
@@ -24,8 +25,11 @@ export function DateTimePicker({ onChange, onClose, ...pickerProps }: DateTimePi
   );
 }
 
-export function VideoPlayer({ source, accessibilityLabel, style }: VideoPlayerProps): ReactNode {
+export function VideoPlayer({ source, accessibilityLabel, onError, style }: VideoPlayerProps): ReactNode {
   const player = useVideoPlayer(source);
+  useEventListener(player, 'statusChange', ({ status, error }) => {
+    if (status === 'error') onError?.(new Error(`Playback of ${source.uri} failed`, { cause: error }));
+  });
   return (
     <VideoView
       player={player}

@@ -1,13 +1,15 @@
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { EventEmitter } from 'expo';
 import * as ExpoAudio from 'expo-audio';
 import { createRef } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { useAudioPlayback, useAudioRecorder } from './audio';
 import { CameraView } from './CameraViews';
-import { DateTimePicker, DocumentView } from './Views';
+import { DateTimePicker, DocumentView, VideoPlayer } from './Views';
 import { createWidgets } from './widgets';
 
 const mockDrawnWidgets = [];
+const mockVideoPlayer = new EventEmitter();
 const mockWidgetEnvironment = { widgetFamily: 'systemMedium' };
 
 jest.mock('./storage', () => ({ preferences: { setItem: jest.fn() } }));
@@ -17,7 +19,7 @@ jest.mock('@project-documentation/document-editor/editor.html', () => 1, { virtu
 jest.mock('expo-asset', () => ({ useAssets: () => [[{ localUri: 'file:///editor.html' }]] }));
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView' }));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
-jest.mock('expo-video', () => ({}));
+jest.mock('expo-video', () => ({ useVideoPlayer: () => mockVideoPlayer, VideoView: 'VideoView' }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-audio', () => {
   const mode = {};
@@ -141,6 +143,20 @@ describe('useAudioPlayback', () => {
 
   it('can seek in ADTS on iOS only', () => {
     expect(renderHook(() => useAudioPlayback('file:///1.aac')).result.current.isSeekable).toBe(Platform.OS === 'ios');
+  });
+});
+
+describe('VideoPlayer', () => {
+  it.each([
+    ['readyToPlay', 0],
+    ['error', 1],
+  ])('reports the status %s as %d errors', (status, expectedCount) => {
+    const handleError = jest.fn();
+    render(<VideoPlayer source={{ uri: 'file:///1.mp4' }} onError={handleError} />);
+
+    mockVideoPlayer.emit('statusChange', { status });
+
+    expect(handleError).toHaveBeenCalledTimes(expectedCount);
   });
 });
 
