@@ -3,7 +3,10 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { useDependencies } from '../../runtime/hooks';
-import { Field, ItemMenuButton, Stack, TextField } from '../../ui';
+import { Button, Field, ItemMenuButton, Stack, TextField } from '../../ui';
+
+/** Each item is a native input, so a long checklist is revealed page by page. */
+const PAGE_SIZE = 50;
 
 interface ChecklistEditorProps {
   /** May hold items without text. Pass them through listFilledItems or buildChecklistChanges before saving. */
@@ -14,9 +17,11 @@ interface ChecklistEditorProps {
 
 /** The last input is always empty, and typing in it adds an item. Return moves on to the next input. */
 export function ChecklistEditor({ items, onChange, error }: ChecklistEditorProps): ReactNode {
-  const { t } = useTranslation(['memos', 'forms']);
+  const { t } = useTranslation(['memos', 'forms', 'common']);
   const { createId } = useDependencies();
   const [newItemId, setNewItemId] = useState(createId);
+  const [hiddenIds, setHiddenIds] = useState(() => items.slice(PAGE_SIZE).map(({ id }) => id));
+  const hiddenIdSet = new Set(hiddenIds);
   const inputs = useRef<(TextInput | null)[]>([]);
 
   function setItemText(index: number, id: string, text: string): void {
@@ -29,6 +34,11 @@ export function ChecklistEditor({ items, onChange, error }: ChecklistEditorProps
     <Field label={t('forms:checklists.items')} error={error}>
       <Stack gap="sm">
         {[...items, { id: newItemId, text: '' }].map(({ id, text }, index) => {
+          if (id === hiddenIds[0]) {
+            const showNextPage = (): void => setHiddenIds(hiddenIds.slice(PAGE_SIZE));
+            return <Button key={id} label={t('common:showMore')} variant="secondary" onPress={showNextPage} />;
+          }
+          if (hiddenIdSet.has(id)) return null;
           const isNew = id === newItemId;
           const label = isNew ? t('checklist.addItem') : t('checklist.item', { number: index + 1 });
           return (

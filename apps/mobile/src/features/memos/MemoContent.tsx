@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useDates } from '../../i18n/use-dates';
 import { useOpenMemo } from '../../navigation/actions';
 import { Badge, Banner, Inline, joinDetails, Panel, Stack, Text } from '../../ui';
-import { ChecklistSection } from '../checklists/ChecklistSection';
 import { DefectSection, RepairedDefectSection } from '../defects/DefectSection';
 import { PlanExcerpt } from '../documents/PlanExcerpt';
 import { FormAnswersSection } from '../forms/FormAnswersSection';
@@ -12,9 +11,9 @@ import { DocumentActions } from './DocumentActions';
 import type { MemoContext } from './memo-context';
 import { MemoPreview } from './MemoPreview';
 
-/** Everything above the comments. */
+/** Everything above the checklist and the comments. */
 export function MemoContent({ context }: { context: MemoContext }): ReactNode {
-  const { t } = useTranslation(['memos', 'defects']);
+  const { t } = useTranslation('memos');
   const { memo, card } = context;
   const { conflictOfMemoId, pin } = memo;
   const { getName } = usePeople();
@@ -52,7 +51,6 @@ export function MemoContent({ context }: { context: MemoContext }): ReactNode {
       {memo.defect && <DefectSection context={context} defect={memo.defect} />}
       {memo.repairOfMemoId && <RepairedDefectSection defectMemoId={memo.repairOfMemoId} />}
       {pin && <PlanExcerpt card={card} pin={pin} />}
-      {(memo.kind === 'checklist' || memo.checklistItems.length > 0) && <ChecklistSection context={context} />}
       {memo.formTemplateVersionId && <FormAnswersSection memo={memo} />}
     </>
   );

@@ -1,8 +1,9 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
+import { hasLevel } from '@project-documentation/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useRefreshControl } from '../../api/use-refresh-control';
 import type { DisplayedMemo } from '../../memos/displayed-memo';
@@ -10,9 +11,12 @@ import type { ScreenProps } from '../../navigation/params';
 import { markMemosAsRead } from '../../outbox/user-state-actions';
 import { useDependencies } from '../../runtime/hooks';
 import { useAccount } from '../../runtime/runtime-context';
-import { List, Panel, Screen, SectionHeader, Text, useBottomInset } from '../../ui';
+import { Icon, List, Panel, Row, Screen, Section, SectionHeader, Text, useBottomInset } from '../../ui';
+import { ChecklistRow } from '../checklists/ChecklistRow';
+import { NewItemSheet } from '../checklists/NewItemSheet';
 import { CommentComposer } from '../comments/CommentComposer';
 import { CommentRow } from '../comments/CommentRow';
+import { buildMemoItems, type MemoItem } from './build-memo-items';
 import type { MemoContext } from './memo-context';
 import { MemoContent } from './MemoContent';
 import { MemoFacts } from './MemoFacts';
@@ -45,12 +49,52 @@ function MemoDetail({ context, linkedCommentId }: { context: MemoContext; linked
   const list = useRef<LegendListRef>(null);
   const [isListLoaded, setIsListLoaded] = useState(false);
   const [sentCommentId, setSentCommentId] = useState<string>();
+  const [isAddingItem, setIsAddingItem] = useState(false);
   useReadMark(memo);
 
-  const scrollIndex = memo.comments.findIndex(({ id }) => id === (sentCommentId ?? linkedCommentId));
+  const canComment = context.project.status === 'active';
+  const canEdit = hasLevel(context.writeLevel, 'edit');
+  const items = buildMemoItems(memo, canEdit);
+  const scrollIndex = items.findIndex(({ key }) => key === (sentCommentId ?? linkedCommentId));
+  const scrollKey = items[scrollIndex]?.key;
+  const scrollToComment = useEffectEvent(() => list.current?.scrollToIndex({ index: scrollIndex, viewPosition: 0.5 }));
   useEffect(() => {
-    if (isListLoaded && scrollIndex >= 0) void list.current?.scrollToIndex({ index: scrollIndex, viewPosition: 0.5 });
-  }, [isListLoaded, scrollIndex]);
+    if (isListLoaded && scrollKey) void scrollToComment();
+  }, [isListLoaded, scrollKey]);
+
+  function renderItem({ item }: { item: MemoItem }): ReactNode {
+    switch (item.type) {
+      case 'checklistHeading': {
+        const doneCount = memo.checklistItems.filter(({ done }) => done).length;
+        return (
+          <SectionHeader title={t('checklist.progress', { done: doneCount, total: memo.checklistItems.length })} />
+        );
+      }
+      case 'checklistItem':
+        return <ChecklistRow item={item.checklistItem} canEdit={canEdit} />;
+      case 'newChecklistItem':
+        return (
+          <Row
+            leading={<Icon name="plus" size={26} color="primary" />}
+            color="primary"
+            title={t('checklist.addItem')}
+            onPress={() => setIsAddingItem(true)}
+          />
+        );
+      case 'commentHeading':
+        return (
+          <Section title={t('comments.title')}>
+            {memo.comments.length === 0 && (
+              <Panel>
+                <Text variant="secondary">{t(canComment ? 'comments.empty' : 'comments.none')}</Text>
+              </Panel>
+            )}
+          </Section>
+        );
+      case 'comment':
+        return <CommentRow comment={item.comment} context={context} isHighlighted={item.key === linkedCommentId} />;
+    }
+  }
 
   return (
     <KeyboardAvoidingView
@@ -60,37 +104,24 @@ function MemoDetail({ context, linkedCommentId }: { context: MemoContext; linked
       style={styles.screen}
     >
       <MemoHeader context={context} />
-      <Screen
-        footer={context.project.status === 'active' && <CommentComposer context={context} onSent={setSentCommentId} />}
-      >
+      <Screen footer={canComment && <CommentComposer context={context} onSent={setSentCommentId} />}>
         <List
           ref={list}
-          data={memo.comments}
-          keyExtractor={({ id }) => id}
-
+          data={items}
+          keyExtractor={({ key }) => key}
+          getItemType={({ type }) => type}
           refreshControl={refreshControl}
           onLoad={() => setIsListLoaded(true)}
-          ListHeaderComponent={
-            <View>
-              <MemoContent context={context} />
-              <SectionHeader title={t('comments.title')} />
-            </View>
-          }
-          ListEmptyComponent={
-            <Panel>
-              <Text variant="secondary">{t('comments.empty')}</Text>
-            </Panel>
-          }
+          ListHeaderComponent={<MemoContent context={context} />}
           ListFooterComponent={
             <>
               <MemoFacts context={context} />
               <VersionList memo={memo} />
             </>
           }
-          renderItem={({ item }) => (
-            <CommentRow comment={item} context={context} isHighlighted={item.id === linkedCommentId} />
-          )}
+          renderItem={renderItem}
         />
+        {isAddingItem && <NewItemSheet memo={memo} onClose={() => setIsAddingItem(false)} />}
       </Screen>
     </KeyboardAvoidingView>
   );
