@@ -7,6 +7,8 @@ import { useLanguage } from '../../i18n/use-language';
 import { useOpenMemo } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/params';
 import { Chip, ChipBar, EmptyState, Header, joinDetails, QueryList, Screen, Toolbar, useDialogs } from '../../ui';
+import { useCaptureFolders } from '../folders/folder-hooks';
+import { ProjectCameraButton } from '../folders/ProjectCameraButton';
 import { MemoCardRow } from '../memos/MemoCardRow';
 import { useOwnPrincipalIds } from '../people/use-people';
 import { useDefects, useGetAssigneeName } from './defect-hooks';
@@ -16,6 +18,7 @@ export function DefectsScreen({ route }: ScreenProps<'Defects'>): ReactNode {
   const { t } = useTranslation(['defects', 'common']);
   const language = useLanguage();
   const query = useDefects(route.params.projectId);
+  const captureFolders = useCaptureFolders(route.params.projectId);
   const ownIds = useOwnPrincipalIds();
   const getAssigneeName = useGetAssigneeName();
   const openMemo = useOpenMemo();
@@ -59,7 +62,11 @@ export function DefectsScreen({ route }: ScreenProps<'Defects'>): ReactNode {
   }
 
   return (
-    <Screen>
+    <Screen
+      footer={
+        captureFolders.length > 0 && <ProjectCameraButton label={t('report')} folders={captureFolders} isDefect />
+      }
+    >
       <Header title={t('title')} />
       {cards.length > 0 && (
         <Toolbar>

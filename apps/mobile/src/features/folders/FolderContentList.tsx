@@ -1,58 +1,45 @@
-import { toggleItem } from '@project-documentation/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRefreshControl } from '../../api/use-refresh-control';
 import { useDates } from '../../i18n/use-dates';
 import type { MemoCard } from '../../memos/displayed-memo';
 import { toFolderTarget, useOpenMemo } from '../../navigation/actions';
 import type { ProjectsScreenProps } from '../../navigation/params';
-import { useDependencies, useSettings } from '../../runtime/hooks';
+import { useSettings } from '../../runtime/hooks';
 import { Chevron, Icon, Inline, joinDetails, List, Row, SectionHeader, UnreadDot } from '../../ui';
 import { MemoCardRow } from '../memos/MemoCardRow';
 import { MemoTile, TileRow, useGridColumnCount } from '../memos/MemoTile';
 import { ProjectFooter, ProjectOverview } from '../projects/ProjectOverview';
 import { buildFolderItems, type FolderItem } from './build-folder-items';
 import type { FolderContext, Subfolder } from './folder-queries';
+import type { MemoSelection } from './use-memo-selection';
 
 interface FolderContentListProps {
   context: FolderContext;
   subfolders: Subfolder[];
   cards: MemoCard[];
-  /** Null outside the selection mode. */
-  selectedIds: string[] | null;
-  /** Missing when the user cannot change memos here. */
-  onChangeSelection?: (memoIds: string[]) => void;
+  selection: MemoSelection | undefined;
   emptyState: ReactElement;
   onEndReached: () => void;
 }
 
 export function FolderContentList(props: FolderContentListProps): ReactNode {
-  const { context, subfolders, cards, selectedIds, onChangeSelection, emptyState, onEndReached } = props;
+  const { context, subfolders, cards, selection, emptyState, onEndReached } = props;
   const { t } = useTranslation('projects');
   const { formatDay } = useDates();
-  const { haptics } = useDependencies();
   const refreshControl = useRefreshControl();
   const openMemo = useOpenMemo();
   const isGrid = useSettings().folderLayout === 'grid';
   const gridColumnCount = useGridColumnCount();
   const columnCount = isGrid ? gridColumnCount : 1;
 
-  const toggleMemo = useCallback(
-    (memoId: string) => {
-      haptics.play('selection');
-      onChangeSelection?.(toggleItem(selectedIds ?? [], memoId));
-    },
-    [haptics, onChangeSelection, selectedIds],
-  );
+  const selectedIds = selection?.memoIds;
 
   function renderItem({ item }: { item: FolderItem }): ReactNode {
     if (item.type === 'folder') return <SubfolderRow folder={item.folder} />;
     if (item.type === 'day') {
-      const action = selectedIds && {
-        label: t('selection.selectDay'),
-        onPress: () => onChangeSelection?.([...new Set([...selectedIds, ...item.memoIds])]),
-      };
+      const action = selectedIds && { label: t('selection.selectDay'), onPress: () => selection.selectDay(item.date) };
       return <SectionHeader title={formatDay(item.date)} action={action ?? undefined} />;
     }
     const Card = isGrid ? MemoTile : MemoCardRow;
@@ -61,8 +48,8 @@ export function FolderContentList(props: FolderContentListProps): ReactNode {
         key={card.id}
         card={card}
         isSelected={selectedIds?.includes(card.id)}
-        onPress={selectedIds ? toggleMemo : openMemo}
-        onLongPress={onChangeSelection && toggleMemo}
+        onPress={selectedIds ? selection.toggleMemo : openMemo}
+        onLongPress={selection?.toggleMemo}
       />
     ));
     return isGrid ? <TileRow>{elements}</TileRow> : elements;

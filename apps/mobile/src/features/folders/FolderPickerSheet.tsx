@@ -12,6 +12,7 @@ interface FolderPickerSheetProps {
   projectId?: string;
   /** Offers no other project. */
   isProjectFixed?: boolean;
+  currentFolderId?: string;
   onSelect: (folder: Folder) => void;
   onClose: () => void;
 }
@@ -21,6 +22,7 @@ export function FolderPickerSheet({
   title,
   projectId,
   isProjectFixed,
+  currentFolderId,
   onSelect,
   onClose,
 }: FolderPickerSheetProps): ReactNode {
@@ -43,6 +45,7 @@ export function FolderPickerSheet({
           />
           <FolderTreeList
             projectId={project.id}
+            currentFolderId={currentFolderId}
             canSelect={({ level }) => hasLevel(level, 'edit')}
             onSelect={onSelect}
           />

@@ -20,12 +20,14 @@ function sortAsTree(folders: Folder[]): Folder[] {
 
 interface FolderTreeListProps {
   projectId: string;
+  /** Where the moved item lies now. It is marked, and cannot be selected. */
+  currentFolderId?: string | null;
   canSelect: (folder: Folder) => boolean;
   onSelect: (folder: Folder) => void;
 }
 
 /** All selectable folders of a project at once, so that each is one tap away. */
-export function FolderTreeList({ projectId, canSelect, onSelect }: FolderTreeListProps): ReactNode {
+export function FolderTreeList({ projectId, currentFolderId, canSelect, onSelect }: FolderTreeListProps): ReactNode {
   const { t } = useTranslation('projects');
   const folders = useProjectFolders(projectId);
   if (!folders) return <LoadingState />;
@@ -37,10 +39,12 @@ export function FolderTreeList({ projectId, canSelect, onSelect }: FolderTreeLis
       estimatedItemSize={56}
       ListEmptyComponent={<EmptyState icon="folder" title={t('folder.noneEditable')} />}
       renderItem={({ item }) => {
-        const isSelectable = canSelect(item);
+        const isCurrent = item.id === currentFolderId;
+        const isSelectable = !isCurrent && canSelect(item);
         return (
           <Row
             title={item.name}
+            value={isCurrent ? t('folder.current') : undefined}
             color={isSelectable ? 'text' : 'textMuted'}
             leading={
               <IndentedFolderIcon depth={item.pathIds.length - 1} color={isSelectable ? 'primary' : 'textMuted'} />

@@ -7,12 +7,14 @@ import { Banner, EmptyState, Inline, PendingState, Screen, Toolbar, useRowLimit 
 import { FirstSyncState } from '../projects/FirstSyncState';
 import { AddMemoBar } from './AddMemoBar';
 import { Breadcrumb } from './Breadcrumb';
+import { useCaptureFolders } from './folder-hooks';
 import { listFolderCards, listSubfolders, type FolderContext, type MemoFilter } from './folder-queries';
 import { FolderContentList } from './FolderContentList';
 import { FolderHeader } from './FolderHeader';
 import { MemoListControls } from './MemoListControls';
 import { ProjectCameraButton } from './ProjectCameraButton';
 import { SelectionBar } from './SelectionBar';
+import { useMemoSelection } from './use-memo-selection';
 
 const PAGE_SIZE = 60;
 
@@ -20,9 +22,9 @@ export function FolderView({ context }: { context: FolderContext }): ReactNode {
   const { t } = useTranslation(['projects', 'common']);
   const { project, folder, target } = context;
   const { isLoaded } = useOpenProject(project.id);
+  const captureFolders = useCaptureFolders(project.id);
   const { limit, loadMore } = useRowLimit(PAGE_SIZE);
   const [filter, setFilter] = useState<MemoFilter>({});
-  const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const subfolderQuery = useDatabaseQuery({
     key: ['subfolders', target.targetId],
     topics: ['folders', `projectMemos:${project.id}`],
@@ -37,6 +39,7 @@ export function FolderView({ context }: { context: FolderContext }): ReactNode {
   const cards = cardQuery.data ?? [];
   const isFiltered = Object.values(filter).some(Boolean);
   const canAdd = folder !== null && hasLevel(context.writeLevel, 'edit');
+  const selection = useMemoSelection(target.targetId, filter, canAdd);
 
   function renderEmptyState(): ReactElement {
     if (!cardQuery.data || !subfolderQuery.data)
@@ -51,6 +54,8 @@ export function FolderView({ context }: { context: FolderContext }): ReactNode {
         />
       );
     }
+    if (!folder) return <EmptyState icon="folder" title={t('folder.noSubfolders')} />;
+    if (project.status === 'archived') return <EmptyState icon="archive" title={t('folder.emptyArchived')} />;
     return (
       <EmptyState
         icon="images"
@@ -61,20 +66,17 @@ export function FolderView({ context }: { context: FolderContext }): ReactNode {
   }
 
   function renderFooter(): ReactNode {
-    if (!folder) return hasLevel(context.writeLevel, 'edit') && <ProjectCameraButton projectId={project.id} />;
+    if (!folder)
+      return captureFolders.length > 0 && <ProjectCameraButton label={t('folder.camera')} folders={captureFolders} />;
     if (!canAdd) return null;
-    if (!selectedIds) return <AddMemoBar folderId={folder.id} />;
-    const selectedCards = cards.filter(({ id }) => selectedIds.includes(id));
-    return <SelectionBar context={context} cards={selectedCards} onClose={() => setSelectedIds(null)} />;
+    if (!selection?.memoIds) return <AddMemoBar folderId={folder.id} />;
+    return <SelectionBar context={context} cards={selection.cards} onClose={selection.close} />;
   }
 
   return (
     <Screen footer={renderFooter()}>
-      {!(canAdd && selectedIds) && (
-        <FolderHeader
-          context={context}
-          onSelectMemos={canAdd && cards.length > 0 ? () => setSelectedIds([]) : undefined}
-        />
+      {!selection?.memoIds && (
+        <FolderHeader context={context} onSelectMemos={cards.length > 0 ? selection?.start : undefined} />
       )}
       {folder && (
         <Toolbar>
@@ -91,8 +93,7 @@ export function FolderView({ context }: { context: FolderContext }): ReactNode {
         context={context}
         subfolders={isFiltered ? [] : (subfolderQuery.data ?? [])}
         cards={cards}
-        selectedIds={canAdd ? selectedIds : null}
-        onChangeSelection={canAdd ? setSelectedIds : undefined}
+        selection={selection}
         emptyState={renderEmptyState()}
         onEndReached={() => loadMore(cards.length)}
       />

@@ -30,6 +30,7 @@ export function MoveFolderSheet({
       )}
       <FolderTreeList
         projectId={project.id}
+        currentFolderId={folder.parentId}
         canSelect={({ level, pathIds }) => hasLevel(level, 'manage') && !pathIds.includes(folder.id)}
         onSelect={({ id }) => moveFolder(id)}
       />

@@ -5,24 +5,38 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui';
 import { FolderPickerSheet } from './FolderPickerSheet';
 
-/** A memo always lies in a folder, so at the top level of a project the camera first asks for one. */
-export function ProjectCameraButton({ projectId }: { projectId: string }): ReactNode {
+interface ProjectCameraButtonProps {
+  label: string;
+  /** The result of useCaptureFolders for the project. */
+  folders: Pick<Folder, 'id' | 'projectId'>[];
+  isDefect?: boolean;
+}
+
+/** A memo always lies in a folder, so the camera first asks for one, unless there is no choice. */
+export function ProjectCameraButton({ label, folders, isDefect }: ProjectCameraButtonProps): ReactNode {
   const { t } = useTranslation('projects');
   const navigation = useNavigation();
   const [isChoosingFolder, setIsChoosingFolder] = useState(false);
+  const [firstFolder] = folders;
+  if (!firstFolder) return null;
 
-  function openCamera({ id }: Folder): void {
+  function openCamera({ id }: Pick<Folder, 'id'>): void {
     setIsChoosingFolder(false);
-    navigation.navigate('Camera', { folderId: id });
+    navigation.navigate('Camera', { folderId: id, isDefect });
   }
 
   return (
     <>
-      <Button label={t('folder.camera')} icon="camera" variant="capture" onPress={() => setIsChoosingFolder(true)} />
+      <Button
+        label={label}
+        icon="camera"
+        variant="capture"
+        onPress={() => (folders.length === 1 ? openCamera(firstFolder) : setIsChoosingFolder(true))}
+      />
       {isChoosingFolder && (
         <FolderPickerSheet
           title={t('folder.choose')}
-          projectId={projectId}
+          projectId={firstFolder.projectId}
           isProjectFixed
           onSelect={openCamera}
           onClose={() => setIsChoosingFolder(false)}

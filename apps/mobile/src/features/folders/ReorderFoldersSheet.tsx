@@ -23,7 +23,6 @@ export function ReorderFoldersSheet({
       <List
         data={siblings ?? []}
         keyExtractor={({ id }) => id}
-
         ListEmptyComponent={siblings && <EmptyState icon="folder" title={t('folder.noSubfolders')} />}
         renderItem={({ item: { id, name }, index, data }) => {
           const moveFolder = (offset: number): void =>

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { readerGrants } from '../../database/schema';
 import { useDatabaseQuery } from '../../runtime/use-database-query';
 import { usePeople } from '../people/use-people';
-import { getFolderContext, listProjectFolders, type FolderContext } from './folder-queries';
+import { getFolderContext, listCaptureFolders, listProjectFolders, type FolderContext } from './folder-queries';
 
 export function useFolderContext(target: Target): UseQueryResult<FolderContext | null> {
   return useDatabaseQuery({
@@ -20,6 +20,16 @@ export function useProjectFolders(projectId: string): Folder[] | undefined {
     topics: ['folders'],
     query: (reader) => listProjectFolders(reader, projectId),
   }).data;
+}
+
+/** Up to two folders that accept memos, which tells apart none, one and several. Without projectId, of all projects. */
+export function useCaptureFolders(projectId?: string): Pick<Folder, 'id' | 'projectId'>[] {
+  const { data = [] } = useDatabaseQuery({
+    key: ['captureFolders', projectId],
+    topics: ['projects', 'folders'],
+    query: (reader) => listCaptureFolders(reader, projectId, 2),
+  });
+  return data;
 }
 
 /** What listReaderIds needs to tell, also offline, who can read a folder. */

@@ -6,7 +6,7 @@ import {
   type Project,
   type Target,
 } from '@project-documentation/domain';
-import { and, count, eq, exists, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, exists, getTableColumns, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Reader } from '../../database/database';
 import { folders, memos, projects } from '../../database/schema';
@@ -40,6 +40,21 @@ export async function getFolderContext(reader: Reader, target: Target): Promise<
 /** Siblings are in their display order. */
 export function listProjectFolders(reader: Reader, projectId: string): Promise<Folder[]> {
   return reader.select().from(folders).where(eq(folders.projectId, projectId)).orderBy(folders.parentId, folders.order);
+}
+
+/** The folders that the user can add memos to. */
+export function listCaptureFolders(
+  reader: Reader,
+  projectId: string | undefined,
+  limit: number,
+): Promise<Pick<Folder, 'id' | 'projectId'>[]> {
+  const isWritable = and(eq(projects.status, 'active'), inArray(folders.level, ['edit', 'manage']));
+  return reader
+    .select({ id: folders.id, projectId: folders.projectId })
+    .from(folders)
+    .innerJoin(projects, eq(projects.id, folders.projectId))
+    .where(and(isWritable, projectId ? eq(folders.projectId, projectId) : undefined))
+    .limit(limit);
 }
 
 /** From the top folder down to the parent. */
@@ -113,20 +128,23 @@ export interface MemoFilter {
   unread?: true;
 }
 
-export function listFolderCards(
-  reader: Reader,
-  folderId: string,
-  filter: MemoFilter,
-  limit: number,
-): Promise<MemoCard[]> {
-  const condition = and(
+export function buildFilterCondition(folderId: string, filter: MemoFilter): SQL | undefined {
+  return and(
     eq(memos.folderId, folderId),
     filter.kind && eq(memos.kind, filter.kind),
     filter.unread && isUnread,
     filter.authorId ? eq(memos.createdBy, filter.authorId) : undefined,
     filter.tag ? sql`${filter.tag} in (select value from json_each(${memos.card}, '$.tags'))` : undefined,
   );
-  return listCards(reader, condition, limit);
+}
+
+export function listFolderCards(
+  reader: Reader,
+  folderId: string,
+  filter: MemoFilter,
+  limit: number,
+): Promise<MemoCard[]> {
+  return listCards(reader, buildFilterCondition(folderId, filter), limit);
 }
 
 /** The values that a folder's memos can be filtered by. */

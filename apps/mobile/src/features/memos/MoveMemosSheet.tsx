@@ -8,7 +8,7 @@ import { FolderPickerSheet } from '../folders/FolderPickerSheet';
 
 interface MoveMemosSheetProps {
   projectId: string;
-  memos: Pick<Memo, 'id'>[];
+  memos: Pick<Memo, 'id' | 'folderId'>[];
   onDone?: () => void;
   onClose: () => void;
 }
@@ -29,6 +29,7 @@ export function MoveMemosSheet({ projectId, memos, onDone, onClose }: MoveMemosS
     <FolderPickerSheet
       title={t('folder.moveTo')}
       projectId={projectId}
+      currentFolderId={memos[0]?.folderId}
       onSelect={(folder) => runAction(() => moveMemos(folder))}
       onClose={onClose}
     />
