@@ -6,11 +6,12 @@ import { markAllAsRead } from '../../outbox/user-state-actions';
 import { useAccount } from '../../runtime/runtime-context';
 import { useDatabaseQuery } from '../../runtime/use-database-query';
 import { EmptyState, Header, IconButton, PendingState, Row, ScrollScreen, useDialogs } from '../../ui';
+import { useCaptureFolders } from '../folders/folder-hooks';
 import { useOwnPrincipalIds, usePeople } from '../people/use-people';
 import { NoProjectsState } from '../projects/NoProjectsState';
 import { useProjects } from '../projects/use-projects';
 import { CaptureBar } from './CaptureBar';
-import { listActivities, listAssignedDefects, listUnreadMemos } from './dashboard-queries';
+import { listActivities, listAssignedDefects, listUnreadMemos, type DashboardMemo } from './dashboard-queries';
 import { Favorites } from './Favorites';
 import { MemoSection } from './MemoSection';
 import { NearbyProject } from './NearbyProject';
@@ -24,11 +25,9 @@ export function DashboardScreen(): ReactNode {
   const refreshControl = useRefreshControl();
   const query = useProjects();
   const projects = query.data;
+  const canCapture = useCaptureFolders().length > 0;
   return (
-    <ScrollScreen
-      refreshControl={refreshControl}
-      footer={projects?.some(({ status }) => status === 'active') && <CaptureBar />}
-    >
+    <ScrollScreen refreshControl={refreshControl} footer={canCapture && <CaptureBar />}>
       <Header title={t('tabs.dashboard')}>
         <IconButton icon="search" label={t('search')} onPress={() => navigation.navigate('Search')} />
       </Header>
@@ -61,6 +60,12 @@ function InvitePrompt(): ReactNode {
   );
 }
 
+function omitListedMemos(items: DashboardMemo[], listedItems: DashboardMemo[]): DashboardMemo[] {
+  const listedIds = new Set(listedItems.map(({ card }) => card.id));
+  return items.filter(({ card }) => !listedIds.has(card.id));
+}
+
+/** Lists each memo once, in the first section that it belongs to. */
 function Inbox(): ReactNode {
   const { t } = useTranslation(['home', 'defects']);
   const account = useAccount();
@@ -78,7 +83,9 @@ function Inbox(): ReactNode {
   });
   if (!query.data) return <PendingState query={query} />;
 
-  const { activities, defects, unreadMemos } = query.data;
+  const { activities } = query.data;
+  const defects = omitListedMemos(query.data.defects, activities);
+  const unreadMemos = omitListedMemos(query.data.unreadMemos, [...activities, ...defects]);
   const mentions = activities.filter(({ kind }) => kind === 'mention');
   const comments = activities.filter(({ kind }) => kind === 'comment');
   const notifications = activities.filter(({ kind }) => kind !== 'mention' && kind !== 'comment');
@@ -97,7 +104,7 @@ function Inbox(): ReactNode {
       <MemoSection title={t('defects:assignedToMe')} items={defects} />
       <MemoSection title={t('dashboard.newComments')} items={comments} />
       <MemoSection title={t('dashboard.unreadMemos')} items={unreadMemos} />
-      {activities.length + unreadMemos.length > 0 ? (
+      {activities.length + query.data.unreadMemos.length > 0 ? (
         <Row icon="check-check" color="primary" title={t('dashboard.markAllAsRead')} onPress={clearInbox} />
       ) : (
         <EmptyState icon="check-check" title={t('dashboard.upToDate')} message={t('dashboard.upToDateMessage')} />

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenMemo } from '../../navigation/actions';
-import { Section, Text } from '../../ui';
+import { Inline, Section, Text } from '../../ui';
+import { DefectBadge } from '../defects/DefectBadge';
 import { MemoCardRow } from '../memos/MemoCardRow';
 import { usePeople } from '../people/use-people';
 import type { Activity, DashboardMemo } from './dashboard-queries';
@@ -40,6 +41,11 @@ function ActivityRow({ activity }: { activity: Activity }): ReactNode {
           ? `${name}: ${comment?.body ?? ''}`
           : t(`dashboard.kinds.${kind}`, { name })}
       </Text>
+      {card.defect && (
+        <Inline>
+          <DefectBadge defect={card.defect} />
+        </Inline>
+      )}
     </MemoCardRow>
   );
 }

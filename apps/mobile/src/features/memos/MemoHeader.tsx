@@ -73,7 +73,7 @@ export function MemoHeader({ context }: { context: MemoContext }): ReactNode {
 
   return (
     <>
-      <Header title={t(`common:kinds.${memo.kind}`)}>
+      <Header title={t(memo.defect ? 'defects:defect' : `common:kinds.${memo.kind}`)}>
         {canEdit && (
           <IconButton
             icon="pencil"

@@ -1,9 +1,27 @@
-import { createInviteSchema, routes, toggleItem, type CreatedInvite, type Invite } from '@project-documentation/domain';
+import {
+  createInviteSchema,
+  groupFieldsSchema,
+  routes,
+  toggleItem,
+  type CreatedInvite,
+  type Invite,
+} from '@project-documentation/domain';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSendRequest } from '../../../api/use-send-request';
-import { ChoiceRow, FormScreen, Header, Panel, RadioRows, Section, SubmitButton, useSchemaForm } from '../../../ui';
+import {
+  ChoiceRow,
+  FormScreen,
+  Header,
+  Panel,
+  RadioRows,
+  Row,
+  Section,
+  SubmitButton,
+  TextPromptSheet,
+  useSchemaForm,
+} from '../../../ui';
 import { EmailField } from '../../auth/CredentialFields';
 import { usePeople } from '../../people/use-people';
 import { InviteCode } from './InviteCode';
@@ -50,6 +68,13 @@ function InviteForm({
     onSubmit: (body) => sendRequest(routes.createInvite, { body }).then(onCreated),
   });
   const { role, groupIds = [] } = useWatch({ control: form.control });
+  const [isCreatingGroup, setIsCreatingGroup] = useState(false);
+
+  async function createGroup(name: string): Promise<void> {
+    const { id } = await sendRequest(routes.createGroup, { body: { name, memberIds: [] } });
+    form.setValue('groupIds', [...groupIds, id]);
+  }
+
   return (
     <FormScreen footer={<SubmitButton form={form} label={t('invites.create')} />}>
       <Panel>
@@ -65,18 +90,27 @@ function InviteForm({
       <Section title={t('users.role')}>
         <RadioRows options={roleOptions} value={role} onChange={(value) => form.setValue('role', value)} />
       </Section>
-      {groups.length > 0 && (
-        <Section title={t('groups.title')}>
-          {groups.map(({ id, name }) => (
-            <ChoiceRow
-              key={id}
-              role="checkbox"
-              title={name}
-              isChecked={groupIds.includes(id)}
-              onPress={() => form.setValue('groupIds', toggleItem(groupIds, id))}
-            />
-          ))}
-        </Section>
+      <Section title={t('groups.title')}>
+        {groups.map(({ id, name }) => (
+          <ChoiceRow
+            key={id}
+            role="checkbox"
+            title={name}
+            isChecked={groupIds.includes(id)}
+            onPress={() => form.setValue('groupIds', toggleItem(groupIds, id))}
+          />
+        ))}
+        <Row icon="plus" color="primary" title={t('groups.new')} onPress={() => setIsCreatingGroup(true)} />
+      </Section>
+      {isCreatingGroup && (
+        <TextPromptSheet
+          title={t('groups.new')}
+          label={t('common:name')}
+          hint={t('groups.emptyMessage')}
+          schema={groupFieldsSchema.shape.name}
+          onSubmit={createGroup}
+          onClose={() => setIsCreatingGroup(false)}
+        />
       )}
     </FormScreen>
   );
