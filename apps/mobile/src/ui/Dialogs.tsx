@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useLanguage } from '../i18n/use-language';
 import { Button } from './Button';
+import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { Toast, type ToastContent } from './Toast';
+import { ToastProvider, type ToastContent } from './Toast';
 
 export interface MenuItem {
   label: string;
   description?: string;
   icon?: IconName;
+  /** Marks the current value in a menu of choices. */
+  isSelected?: boolean;
   isDestructive?: boolean;
   /** A rejected promise is shown as an error. */
   onPress: () => unknown;
@@ -89,10 +92,11 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 
   return (
     <DialogsContext value={dialogs}>
-      {children}
-      {sheet && 'items' in sheet && <MenuSheet {...sheet} {...sheetProps} />}
-      {sheet && 'onConfirm' in sheet && <ConfirmationSheet {...sheet} {...sheetProps} />}
-      {toast && <Toast content={toast} onClose={closeToast} />}
+      <ToastProvider content={toast} onClose={closeToast}>
+        {children}
+        {sheet && 'items' in sheet && <MenuSheet {...sheet} {...sheetProps} />}
+        {sheet && 'onConfirm' in sheet && <ConfirmationSheet {...sheet} {...sheetProps} />}
+      </ToastProvider>
     </DialogsContext>
   );
 }
@@ -113,6 +117,8 @@ function MenuSheet({ title, items, onClose, onSelect }: Menu & DialogSheetProps)
               title={item.label}
               subtitle={item.description}
               icon={item.icon}
+              aria-selected={item.isSelected}
+              trailing={item.isSelected && <Icon name="check" color="primary" />}
               color={item.isDestructive ? 'danger' : 'text'}
               onPress={() => onSelect(item.onPress)}
             />

@@ -7,7 +7,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { createStyles, useColors, type ColorName } from './theme';
 
-export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'accessible'> {
+export interface RowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-selected' | 'accessible'> {
   title: string;
   isStrong?: boolean;
   subtitle?: string;
@@ -77,7 +77,9 @@ export function Row(props: RowProps): ReactNode {
           {content}
         </Pressable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View accessible={props.role !== undefined} {...ariaProps} style={styles.content}>
+          {content}
+        </View>
       )}
       {accessory}
     </View>

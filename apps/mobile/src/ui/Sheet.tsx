@@ -9,6 +9,7 @@ import { IconButton } from './Button';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { createStyles, MAX_CONTENT_WIDTH } from './theme';
+import { ToastOutlet } from './Toast';
 
 /**
  * On iOS a Modal is a view controller, and nothing else can be presented while it closes. A window overlay lets a
@@ -19,6 +20,7 @@ function Overlay({ onClose, children }: { onClose: () => void; children: ReactNo
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       {children}
+      <ToastOutlet />
     </Modal>
   );
 }

@@ -1,25 +1,17 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useDialogs } from './Dialogs';
+import { useConfirmDiscard } from './use-confirm-discard';
 
 /** Asks before the user leaves a screen with unsaved input. The returned function closes it without asking. */
 export function useCloseGuard(hasChanges: boolean): () => void {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showConfirmation } = useDialogs();
+  const confirmDiscard = useConfirmDiscard();
   const isClosing = useRef(false);
 
   usePreventRemove(hasChanges, ({ data }) => {
-    const onConfirm = (): void => navigation.dispatch(data.action);
-    if (isClosing.current) return onConfirm();
-    showConfirmation({
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirmLabel: t('discard'),
-      isDestructive: true,
-      onConfirm,
-    });
+    const leaveScreen = (): void => navigation.dispatch(data.action);
+    if (isClosing.current) leaveScreen();
+    else confirmDiscard(leaveScreen);
   });
 
   return () => {

@@ -9,7 +9,8 @@ import { PrincipalIcon, PrincipalPickerSheet } from '../people/PrincipalPickerSh
 import { usePeople } from '../people/use-people';
 import { useLevelMenu } from './use-level-menu';
 
-type Principal = Pick<AccessEntry, 'principalType' | 'principalId'>;
+/** A user or group, with its direct grant if it has one. */
+type Principal = Pick<AccessEntry, 'principalType' | 'principalId'> & Partial<Pick<AccessEntry, 'grantId' | 'level'>>;
 
 export function AccessScreen({ route }: ScreenProps<'Access'>): ReactNode {
   const { t } = useTranslation('access');
@@ -32,11 +33,12 @@ export function AccessScreen({ route }: ScreenProps<'Access'>): ReactNode {
   const directEntries = query.data.items.filter(({ source }) => source === 'direct');
   const inheritedEntries = query.data.items.filter(({ source }) => source !== 'direct');
 
-  function chooseLevel({ principalType, principalId }: Principal, grantId: string | null): void {
+  function chooseLevel({ principalType, principalId, grantId, level: currentLevel }: Principal): void {
     const scope = target.targetType === 'project' ? { projectId: target.targetId } : { folderId: target.targetId };
     setIsPicking(false);
     showLevelMenu({
       title: getName(principalId),
+      currentLevel,
       onSelect: (level) => sendRequest(routes.saveGrant, { body: { ...scope, principalType, principalId, level } }),
       onRemove: grantId ? () => sendRequest(routes.deleteGrant, { params: { id: grantId } }) : undefined,
     });
@@ -46,7 +48,7 @@ export function AccessScreen({ route }: ScreenProps<'Access'>): ReactNode {
     <SheetScreen title={t('titleFor', { name })}>
       <Section title={t('direct')} footer={directEntries.length === 0 ? t('noDirect') : undefined}>
         {directEntries.map((entry) => (
-          <AccessRow key={entry.principalId} entry={entry} onPress={() => chooseLevel(entry, entry.grantId)} />
+          <AccessRow key={entry.principalId} entry={entry} onPress={() => chooseLevel(entry)} />
         ))}
         <Row
           leading={<Avatar name="" icon="plus" />}
@@ -64,7 +66,7 @@ export function AccessScreen({ route }: ScreenProps<'Access'>): ReactNode {
         <PrincipalPickerSheet
           title={t('grant')}
           excludedIds={directEntries.map(({ principalId }) => principalId)}
-          onSelect={({ type, id }) => chooseLevel({ principalType: type, principalId: id }, null)}
+          onSelect={({ type, id }) => chooseLevel({ principalType: type, principalId: id })}
           onClose={() => setIsPicking(false)}
         />
       )}

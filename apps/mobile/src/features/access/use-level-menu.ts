@@ -6,6 +6,7 @@ const LEVEL_ICONS: Record<AccessLevel, IconName> = { view: 'eye', edit: 'pencil'
 
 interface LevelMenu {
   title: string;
+  currentLevel: AccessLevel | undefined;
   onSelect: (level: AccessLevel) => unknown;
   /** Missing when there is no access to remove. */
   onRemove?: () => unknown;
@@ -14,11 +15,12 @@ interface LevelMenu {
 export function useLevelMenu(): (menu: LevelMenu) => void {
   const { t } = useTranslation(['common', 'access']);
   const { showMenu } = useDialogs();
-  return ({ title, onSelect, onRemove }) => {
+  return ({ title, currentLevel, onSelect, onRemove }) => {
     const items = accessLevelSchema.options.map((level): MenuItem => ({
       label: t(`levels.${level}`),
       description: t(`levelDescriptions.${level}`),
       icon: LEVEL_ICONS[level],
+      isSelected: level === currentLevel,
       onPress: () => onSelect(level),
     }));
     if (onRemove) items.push({ label: t('access:removeAccess'), icon: 'x', isDestructive: true, onPress: onRemove });

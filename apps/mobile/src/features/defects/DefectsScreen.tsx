@@ -47,6 +47,7 @@ export function DefectsScreen({ route }: ScreenProps<'Defects'>): ReactNode {
       title: t('assignee'),
       items: filters.map((filter) => ({
         label: filter?.label ?? t('common:all'),
+        isSelected: filter?.label === assigneeFilter?.label,
         onPress: () => setAssigneeFilter(filter),
       })),
     });

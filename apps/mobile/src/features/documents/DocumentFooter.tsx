@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { DocumentMode } from '../../navigation/params';
-import { Button, IconButton, Inline, MAX_CONTENT_WIDTH, Stack, Text, useDialogs } from '../../ui';
+import { Button, IconButton, Inline, MAX_CONTENT_WIDTH, Stack, Text, useConfirmDiscard, useDialogs } from '../../ui';
 import { ColorPicker, ToolPicker, type MarkColorName } from './AnnotationToolbar';
 import type { DocumentDraft } from './use-document-draft';
 
@@ -158,15 +158,9 @@ function SaveButton({ documentDraft, onFinish }: DraftProps): ReactNode {
 
 export function DiscardButton({ documentDraft, onFinish }: DraftProps): ReactNode {
   const { t } = useTranslation();
-  const { showConfirmation } = useDialogs();
-  const confirmation = {
-    title: t('discardTitle'),
-    message: t('discardMessage'),
-    confirmLabel: t('discard'),
-    isDestructive: true,
-    onConfirm: () => documentDraft.discard().then(onFinish),
-  };
-  return <IconButton icon="trash-2" label={t('discard')} onPress={() => showConfirmation(confirmation)} />;
+  const confirmDiscard = useConfirmDiscard();
+  const discardDraft = (): Promise<void> => documentDraft.discard().then(onFinish);
+  return <IconButton icon="trash-2" label={t('discard')} onPress={() => confirmDiscard(discardDraft)} />;
 }
 
 const styles = StyleSheet.create({ singleRow: { flexDirection: 'row' } });

@@ -13,6 +13,7 @@ import { Chip, ChipBar, IconButton, Row, Sheet, Toolbar } from '../../ui';
 import { useCaptureFolder, useLastFolder } from '../camera/use-last-folder';
 import { MemoThumbnail } from '../files/MemoThumbnail';
 import { FolderPickerSheet } from '../folders/FolderPickerSheet';
+import { listCards } from '../memos/card-queries';
 
 type PinFilter = DefectStatus | 'all';
 
@@ -26,10 +27,7 @@ export function usePinnedCards(plan: DisplayedMemo): { cards: MemoCard[]; filter
   const { data: allCards } = useDatabaseQuery({
     key: ['pinnedCards', plan.id],
     topics: [`projectMemos:${plan.projectId}`],
-    query: async (reader) =>
-      (await reader.select({ card: memos.card }).from(memos).where(eq(memos.planMemoId, plan.id))).map(
-        ({ card }) => card,
-      ),
+    query: (reader) => listCards(reader, eq(memos.planMemoId, plan.id)),
   });
   const cards = useMemo(() => (allCards ?? []).filter((card) => matchesFilter(card, filter)), [allCards, filter]);
 

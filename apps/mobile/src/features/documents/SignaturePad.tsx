@@ -8,7 +8,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Path, Svg } from 'react-native-svg';
 import { useLanguage } from '../../i18n/use-language';
 import { useCurrentUser, useDependencies } from '../../runtime/hooks';
-import { Button, createStyles, IconButton, Inline, Stack, Text, TextField, ThemeOverride, useDialogs } from '../../ui';
+import {
+  Button,
+  createStyles,
+  IconButton,
+  Inline,
+  Stack,
+  Text,
+  TextField,
+  ThemeOverride,
+  ToastOutlet,
+  useDialogs,
+} from '../../ui';
 import { buildSignaturePath, getSignatureBounds, STROKE_WIDTH, type Point, type Stroke } from './signature-path';
 
 const STAMP_SIZE = 280;
@@ -106,6 +117,7 @@ export function SignaturePad({ defaultName, onDone, onClose }: SignaturePadProps
           {!isLandscape && buttons}
         </Stack>
       </View>
+      <ToastOutlet />
     </Modal>
   );
 }

@@ -50,7 +50,7 @@ export function StorageSection(): ReactNode {
   function chooseCacheLimit(): void {
     const items = CACHE_LIMITS_BYTES.map((cacheLimitBytes) => ({
       label: formatSize(cacheLimitBytes),
-      icon: cacheLimitBytes === settings.cacheLimitBytes ? ('circle-dot' as const) : ('circle' as const),
+      isSelected: cacheLimitBytes === settings.cacheLimitBytes,
       onPress: () => updateSettings({ cacheLimitBytes }),
     }));
     dialogs.showMenu({ title: t('storage.limit'), items });

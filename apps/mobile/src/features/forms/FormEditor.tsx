@@ -21,7 +21,7 @@ import { useLanguage } from '../../i18n/use-language';
 import type { EditBase } from '../../outbox/changes';
 import { useManifest } from '../../runtime/hooks';
 import { useDraft } from '../../runtime/use-draft';
-import { Banner, Button, FormScreen, Header, LoadingState, useDialogs } from '../../ui';
+import { Button, FormScreen, Header, LoadingState, RestoredDraftBanner, useDialogs } from '../../ui';
 import { FormInputs } from './FormInputs';
 import { FormSignaturePad } from './FormSignaturePad';
 
@@ -48,7 +48,7 @@ const isStorable = (field: FormField, answer: FormAnswer = null): boolean =>
 export function FormEditor({ draftKey, initialDraft, folder, onSave, onSaved }: FormEditorProps): ReactNode {
   const { t } = useTranslation(['forms', 'common']);
   const language = useLanguage();
-  const { showError, showWarning, showConfirmation } = useDialogs();
+  const { showError, showWarning } = useDialogs();
   const draft = useDraft(draftKey, useState(initialDraft)[0]);
   const template = findFormTemplateVersion(useManifest()?.formTemplates ?? [], draft.value.templateVersionId);
   const [hasTyped, setHasTyped] = useState(false);
@@ -97,16 +97,6 @@ export function FormEditor({ draftKey, initialDraft, folder, onSave, onSaved }: 
     draft.setValue({ ...draft.value, answers: { ...draft.value.answers, [fieldId]: answer } });
   }
 
-  function confirmDiscard(): void {
-    showConfirmation({
-      title: t('common:discardTitle'),
-      message: t('common:discardMessage'),
-      confirmLabel: t('common:discard'),
-      isDestructive: true,
-      onConfirm: draft.clear,
-    });
-  }
-
   return (
     <FormScreen
       footer={
@@ -118,9 +108,7 @@ export function FormEditor({ draftKey, initialDraft, folder, onSave, onSaved }: 
       }
     >
       <Header title={template.name} />
-      {draft.hasDraft && !hasTyped && (
-        <Banner message={t('draftRestored')} action={{ label: t('common:discard'), onPress: confirmDiscard }} />
-      )}
+      {draft.hasDraft && !hasTyped && <RestoredDraftBanner message={t('draftRestored')} onDiscard={draft.clear} />}
       <FormInputs
         folder={folder}
         fields={fields}

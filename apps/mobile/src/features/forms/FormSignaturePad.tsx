@@ -1,6 +1,8 @@
 import type { FormField, OperationOfType } from '@project-documentation/domain';
 import type { ReactNode } from 'react';
-import { useCurrentUser, useDependencies } from '../../runtime/hooks';
+import { getCurrentTimestamp } from '../../runtime/account-context';
+import { useCurrentUser } from '../../runtime/hooks';
+import { useAccount } from '../../runtime/runtime-context';
 import { SignaturePad } from '../documents/SignaturePad';
 
 interface FormSignaturePadProps {
@@ -13,20 +15,14 @@ interface FormSignaturePadProps {
 /** The form's first signature is prefilled with the user's name. Later ones belong to other people. */
 export function FormSignaturePad({ fields, field, onSign, onClose }: FormSignaturePadProps): ReactNode {
   const { displayName } = useCurrentUser();
-  const { clock } = useDependencies();
+  const account = useAccount();
   const isFirstSignature = fields.find(({ type }) => type === 'signature')?.id === field.id;
   return (
     <SignaturePad
       defaultName={isFirstSignature ? displayName : ''}
-      onDone={({ signerName, pngBase64 }) => {
+      onDone={(signature) => {
         onClose();
-        onSign({
-          type: 'formSignature',
-          fieldId: field.id,
-          signerName,
-          pngBase64,
-          signedAt: new Date(clock.getTime()).toISOString(),
-        });
+        onSign({ type: 'formSignature', fieldId: field.id, ...signature, signedAt: getCurrentTimestamp(account) });
       }}
       onClose={onClose}
     />

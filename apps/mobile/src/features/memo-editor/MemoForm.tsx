@@ -7,13 +7,13 @@ import { useLanguage } from '../../i18n/use-language';
 import { useDraft } from '../../runtime/use-draft';
 import {
   Badge,
-  Banner,
   Button,
   Field,
   FormScreen,
   Inline,
   LoadingState,
   Panel,
+  RestoredDraftBanner,
   TagInput,
   TextField,
   useDialogs,
@@ -40,7 +40,7 @@ export function MemoForm(props: MemoFormProps): ReactNode {
   const { t } = useTranslation(['common', 'capture', 'memos']);
   const language = useLanguage();
   const navigation = useNavigation();
-  const { showError, runAction } = useDialogs();
+  const { showError } = useDialogs();
   const tagSuggestions = useTagSuggestions(props.projectId);
   const draft = useDraft(props.draftKey, { initialValues: props.initialValues, values: props.initialValues });
   const [hasTyped, setHasTyped] = useState(false);
@@ -79,10 +79,7 @@ export function MemoForm(props: MemoFormProps): ReactNode {
   return (
     <FormScreen footer={<Button label={t('save')} isLoading={isSaving} onPress={() => void saveValues()} />}>
       {draft.hasDraft && !hasTyped && (
-        <Banner
-          message={t('capture:editor.draftRestored')}
-          action={{ label: t('discard'), onPress: () => runAction(draft.clear) }}
-        />
+        <RestoredDraftBanner message={t('capture:editor.draftRestored')} onDiscard={draft.clear} />
       )}
       <Panel>
         {props.children}

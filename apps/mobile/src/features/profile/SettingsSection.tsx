@@ -54,6 +54,7 @@ function LanguageRow(): ReactNode {
   const { t } = useTranslation(['home', 'accounts', 'common']);
   const { settings } = useRuntime();
   const { userId } = useAccount();
+  const currentLanguage = useSettings().language;
   const isOffline = useIsOffline();
   const sendRequest = useSendRequest();
   const { showMenu } = useDialogs();
@@ -70,17 +71,13 @@ function LanguageRow(): ReactNode {
   function chooseLanguage(): void {
     const items = [null, ...languageSchema.options].map((language) => ({
       label: getLabel(language),
+      isSelected: language === currentLanguage,
       onPress: () => setLanguage(language),
     }));
     showMenu({ title: t('accounts:language'), items });
   }
 
   return (
-    <Row
-      icon="languages"
-      title={t('accounts:language')}
-      value={getLabel(useSettings().language)}
-      onPress={chooseLanguage}
-    />
+    <Row icon="languages" title={t('accounts:language')} value={getLabel(currentLanguage)} onPress={chooseLanguage} />
   );
 }

@@ -29,6 +29,7 @@ export function DefaultGrantRows({
     const chooseLevel = (): void =>
       showLevelMenu({
         title: name,
+        currentLevel: grant?.level,
         onSelect: (level) => onChange([...otherGrants, { groupId, level }]),
         onRemove: grant && (() => onChange(otherGrants)),
       });

@@ -37,6 +37,10 @@ export function useRoleMenu(): (user: User) => void {
   return (user) =>
     showMenu({
       title: user.displayName,
-      items: options.map((option) => ({ ...option, onPress: () => changeRole(user, option.value) })),
+      items: options.map((option) => ({
+        ...option,
+        isSelected: option.value === user.role,
+        onPress: () => changeRole(user, option.value),
+      })),
     });
 }
