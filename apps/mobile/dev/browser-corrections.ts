@@ -1,0 +1,14 @@
+/** The phone's lists need these ScrollView props. LegendList's web build passes them on to a div, and React reports that. */
+const NATIVE_LIST_PROPS: unknown[] = ['keyboardShouldPersistTaps', 'keyboardDismissMode'];
+
+/** react-native-web ignores thumbColor while a switch is on, and paints the thumb teal. */
+const SWITCH_THUMB_RULE = "div:has(+ input[role='switch']) { background-color: white !important }";
+
+/** Evens out differences between the libraries' web builds and their behaviour on a phone. */
+export function applyBrowserCorrections(): void {
+  const logError = console.error;
+  console.error = (...values: unknown[]) => {
+    if (!NATIVE_LIST_PROPS.includes(values[1])) logError(...values);
+  };
+  document.head.append(Object.assign(document.createElement('style'), { textContent: SWITCH_THUMB_RULE }));
+}
