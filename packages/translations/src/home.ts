@@ -15,6 +15,9 @@ export const homeTranslations = defineTranslations({
       markAllAsReadMessage: 'This also clears your mentions and new comments.',
       upToDate: 'You are up to date',
       upToDateMessage: 'New memos, comments and mentions appear here. Star a project or folder to keep it at hand.',
+      failedCount_one: '{{count}} memo could not be sent.',
+      failedCount_other: '{{count}} memos could not be sent.',
+      review: 'Review',
       takePhoto: 'Take photo',
       changeFolder: 'Choose another folder',
       kinds: {
@@ -75,6 +78,9 @@ export const homeTranslations = defineTranslations({
       upToDate: 'Alles gelesen',
       upToDateMessage:
         'Neue Memos, Kommentare und Erwähnungen erscheinen hier. Mit dem Stern legen Sie Projekte und Ordner hier ab.',
+      failedCount_one: '{{count}} Memo konnte nicht gesendet werden.',
+      failedCount_other: '{{count}} Memos konnten nicht gesendet werden.',
+      review: 'Prüfen',
       takePhoto: 'Foto aufnehmen',
       changeFolder: 'Anderen Ordner wählen',
       kinds: {

@@ -12,6 +12,7 @@ import { NoProjectsState } from '../projects/NoProjectsState';
 import { useProjects } from '../projects/use-projects';
 import { CaptureBar } from './CaptureBar';
 import { listActivities, listAssignedDefects, listUnreadMemos, type DashboardMemo } from './dashboard-queries';
+import { FailedUploadsBanner } from './FailedUploadsBanner';
 import { Favorites } from './Favorites';
 import { MemoSection } from './MemoSection';
 import { NearbyProject } from './NearbyProject';
@@ -31,6 +32,7 @@ export function DashboardScreen(): ReactNode {
       <Header title={t('tabs.dashboard')}>
         <IconButton icon="search" label={t('search')} onPress={() => navigation.navigate('Search')} />
       </Header>
+      <FailedUploadsBanner />
       {!projects && <PendingState query={query} />}
       {projects?.length === 0 && <NoProjectsState />}
       {projects && projects.length > 0 && (

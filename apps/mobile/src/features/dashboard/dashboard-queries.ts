@@ -1,8 +1,8 @@
 import { hasLevel, type Comment, type Notification, type Target } from '@project-documentation/domain';
-import { and, desc, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, countDistinct, desc, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { isOneOf } from '../../database/batch-statements';
 import type { Reader } from '../../database/database';
-import { favorites, folders, memos, projects } from '../../database/schema';
+import { favorites, folders, memos, outbox, projects, uploadJobs } from '../../database/schema';
 import type { DisplayedMemo, MemoCard } from '../../memos/displayed-memo';
 import { listMemos } from '../../memos/get-memo';
 import { isUnread } from '../memos/card-queries';
@@ -87,6 +87,16 @@ export async function listActivities(reader: Reader, userId: string, limit: numb
     const activity = activitiesByMemoId.get(row.card.id);
     return activity ? { ...row, ...activity } : [];
   });
+}
+
+/** Counts the memos with a rejected change or a failed upload. Neither is sent again without the user. */
+export async function countFailedMemos(reader: Reader): Promise<number> {
+  const [row] = await reader
+    .select({ memoCount: countDistinct(outbox.targetId) })
+    .from(outbox)
+    .leftJoin(uploadJobs, eq(uploadJobs.id, outbox.id))
+    .where(and(isNotNull(outbox.subject), or(eq(outbox.state, 'rejected'), eq(uploadJobs.state, 'failed'))));
+  return row?.memoCount ?? 0;
 }
 
 export async function listFavorites(reader: Reader): Promise<Favorite[]> {

@@ -29,19 +29,27 @@ export function ProjectListScreen({ navigation }: ProjectsScreenProps<'ProjectLi
   const refreshControl = useRefreshControl();
   const [searchText, setSearchText] = useState('');
   const [status, setStatus] = useState<Project['status']>('active');
-  const visibleProjects = (query.data ?? []).filter(
-    (project) => project.status === status && matchesProject(project, searchText),
-  );
+  const matchingProjects = (query.data ?? []).filter((project) => matchesProject(project, searchText));
+  const visibleProjects = matchingProjects.filter((project) => project.status === status);
 
   function renderEmptyState(): ReactElement {
     if (!query.data) return <PendingState query={query} />;
+    if (status === 'active' && matchingProjects.length > 0) {
+      return (
+        <EmptyState
+          icon="archive"
+          title={t('list.noActive')}
+          action={{ label: t('list.showArchived'), variant: 'secondary', onPress: () => setStatus('archived') }}
+        />
+      );
+    }
     if (searchText !== '')
       return <EmptyState icon="search" title={t('common:noMatches')} message={t('list.noMatchesMessage')} />;
     if (status === 'active') return <NoProjectsState />;
     return <EmptyState icon="archive" title={t('list.noArchived')} message={t('list.noArchivedMessage')} />;
   }
 
-  const footer = isManagerOrAdmin(role) && status === 'active' && visibleProjects.length > 0 && (
+  const footer = isManagerOrAdmin(role) && status === 'active' && matchingProjects.length > 0 && (
     <Button
       label={t('project.new')}
       icon="plus"
