@@ -1,8 +1,11 @@
 /** The phone's lists need these ScrollView props. LegendList's web build passes them on to a div, and React reports that. */
 const NATIVE_LIST_PROPS: unknown[] = ['keyboardShouldPersistTaps', 'keyboardDismissMode'];
 
-/** react-native-web ignores thumbColor while a switch is on, and paints the thumb teal. */
-const SWITCH_THUMB_RULE = "div:has(+ input[role='switch']) { background-color: white !important }";
+/** In react-native-web, a switch that is on ignores thumbColor, and a multiline input does not follow its text. */
+const STYLE_RULES = `
+  div:has(+ input[role='switch']) { background-color: white !important }
+  textarea { field-sizing: content }
+`;
 
 /** Evens out differences between the libraries' web builds and their behaviour on a phone. */
 export function applyBrowserCorrections(): void {
@@ -10,5 +13,5 @@ export function applyBrowserCorrections(): void {
   console.error = (...values: unknown[]) => {
     if (!NATIVE_LIST_PROPS.includes(values[1])) logError(...values);
   };
-  document.head.append(Object.assign(document.createElement('style'), { textContent: SWITCH_THUMB_RULE }));
+  document.head.append(Object.assign(document.createElement('style'), { textContent: STYLE_RULES }));
 }

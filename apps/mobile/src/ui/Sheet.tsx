@@ -97,6 +97,8 @@ const useStyles = createStyles((colors) => ({
     flexShrink: 1,
     alignSelf: 'center',
     overflow: 'hidden',
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
     backgroundColor: colors.surface,

@@ -13,7 +13,7 @@ export function Text({ variant = 'body', color, align, style, ...props }: TextPr
   const colors = useColors();
   const isMuted = variant === 'secondary' || variant === 'caption' || variant === 'overline';
   const colorStyle = { color: colors[color ?? (isMuted ? 'textMuted' : 'text')], textAlign: align };
-  return <NativeText {...props} style={[variants[variant], colorStyle, style]} />;
+  return <NativeText android_hyphenationFrequency="normal" {...props} style={[variants[variant], colorStyle, style]} />;
 }
 
 const variants = StyleSheet.create({

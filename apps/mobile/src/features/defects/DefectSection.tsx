@@ -1,4 +1,4 @@
-import { hasLevel, listNextDefectStatuses, type Defect } from '@project-documentation/domain';
+import { hasLevel, listNextDefectStatuses, type Defect, type DefectStatus } from '@project-documentation/domain';
 import { formatDate } from '@project-documentation/translations';
 import { useNavigation } from '@react-navigation/native';
 import { eq } from 'drizzle-orm';
@@ -11,13 +11,12 @@ import { useOpenMemo } from '../../navigation/actions';
 import { updateMemo } from '../../outbox/memo-actions';
 import { useAccount } from '../../runtime/runtime-context';
 import { useDatabaseQuery } from '../../runtime/use-database-query';
-import { Button, Chevron, Inline, Panel, Row, Section, useDialogs } from '../../ui';
+import { Button, Inline, Panel, Row, Section, Stack, useDialogs } from '../../ui';
 import { listCards } from '../memos/card-queries';
 import { useMemoContext, type MemoContext } from '../memos/memo-context';
 import { MemoCardRow } from '../memos/MemoCardRow';
 import { MemoTile, TileRow } from '../memos/MemoTile';
 import { useGetAssigneeName } from './defect-hooks';
-import { DefectBadge } from './DefectBadge';
 import { DefectSheet } from './DefectSheet';
 
 export function DefectSection({ context, defect }: { context: MemoContext; defect: Defect }): ReactNode {
@@ -27,48 +26,50 @@ export function DefectSection({ context, defect }: { context: MemoContext; defec
   const account = useAccount();
   const navigation = useNavigation();
   const getAssigneeName = useGetAssigneeName();
-  const { runAction } = useDialogs();
+  const { runAction, showSuccess } = useDialogs();
   const [isEditing, setIsEditing] = useState(false);
   const canEdit = hasLevel(writeLevel, 'edit');
   const canAddPhoto = canEdit && defect.status !== 'accepted';
   const nextStatuses = listNextDefectStatuses(defect.status, writeLevel);
 
+  async function changeStatus(status: DefectStatus): Promise<void> {
+    await updateMemo(account, memo.id, { defect: { status } });
+    showSuccess(`${t('status')}: ${t(`statuses.${status}`)}`);
+  }
+
   return (
     <>
-      <Section title={t('defect')} footer={defect.number === null ? t('numberPending') : undefined}>
+      <Section title={t('assignee')} footer={defect.number === null ? t('numberPending') : undefined}>
         <Row
           title={getAssigneeName(defect.assignee)}
           subtitle={defect.dueDate ? t('due', { date: formatDate(defect.dueDate, language) }) : undefined}
-          trailing={
-            <Inline>
-              <DefectBadge defect={defect} />
-              {canEdit && <Chevron />}
-            </Inline>
-          }
           onPress={canEdit ? () => setIsEditing(true) : undefined}
         />
         {(canAddPhoto || nextStatuses.length > 0) && (
           <Panel>
-            <Inline wrap>
+            <Stack gap="sm">
               {canAddPhoto && (
                 <Button
                   label={t('addRepairPhoto')}
                   icon="camera"
                   variant="capture"
-                  fill
                   onPress={() => navigation.navigate('Camera', { folderId: memo.folderId, repairOfMemoId: memo.id })}
                 />
               )}
-              {nextStatuses.map((status) => (
-                <Button
-                  key={status}
-                  label={t(`statusActions.${status}`)}
-                  variant={status === 'open' ? 'secondary' : 'primary'}
-                  fill
-                  onPress={() => runAction(() => updateMemo(account, memo.id, { defect: { status } }))}
-                />
-              ))}
-            </Inline>
+              {nextStatuses.length > 0 && (
+                <Inline wrap>
+                  {nextStatuses.map((status) => (
+                    <Button
+                      key={status}
+                      label={t(`statusActions.${status}`)}
+                      variant={status === 'open' ? 'secondary' : 'primary'}
+                      fill
+                      onPress={() => runAction(() => changeStatus(status))}
+                    />
+                  ))}
+                </Inline>
+              )}
+            </Stack>
           </Panel>
         )}
       </Section>

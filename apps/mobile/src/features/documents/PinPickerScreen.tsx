@@ -8,7 +8,7 @@ import { getEditBase } from '../../memos/edit-base';
 import type { ScreenProps } from '../../navigation/params';
 import { updateMemo } from '../../outbox/memo-actions';
 import { useAccount } from '../../runtime/runtime-context';
-import { Banner, Button, EmptyState, Header, PendingState, Screen, useDialogs } from '../../ui';
+import { Banner, Button, EmptyState, Header, IconButton, PendingState, Screen, useDialogs } from '../../ui';
 import { findDisplayedFile, useDocumentMemo } from './document-queries';
 import { DocumentCanvas } from './DocumentCanvas';
 import { useDocumentView } from './use-document-view';
@@ -37,7 +37,7 @@ function PinPicker({
   plan: DisplayedMemo;
   file: DocumentVersion;
 }): ReactNode {
-  const { t } = useTranslation(['plans', 'common']);
+  const { t } = useTranslation(['plans', 'common', 'documents']);
   const navigation = useNavigation();
   const account = useAccount();
   const { runAction } = useDialogs();
@@ -63,7 +63,13 @@ function PinPicker({
 
   return (
     <Screen footer={<Button label={t('common:save')} isDisabled={!pin} onPress={() => runAction(savePin)} />}>
-      <Header title={plan.title} />
+      <Header title={plan.title}>
+        <IconButton
+          icon="maximize"
+          label={t('documents:fitPage')}
+          onPress={() => control.sendCommand({ type: 'fit-page' })}
+        />
+      </Header>
       <Banner icon="map-pin" message={t('pickPoint')} />
       <DocumentCanvas control={control} />
     </Screen>

@@ -1,16 +1,18 @@
 import { spacing } from '@project-documentation/design-tokens';
 import type { Folder, Project, Target } from '@project-documentation/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { toFolderTarget, toProjectTarget } from '../../navigation/actions';
 import type { ProjectsScreenProps } from '../../navigation/params';
 import { useDatabaseQuery } from '../../runtime/use-database-query';
-import { Chevron, Inline, LinkButton, useDialogs, type Action } from '../../ui';
+import { Chevron, IconButton, Inline, LinkButton, useDialogs, type Action } from '../../ui';
 import { listAncestors } from './folder-queries';
 
 /** The project and the parent of the open folder. The folders between them open from "…". */
 export function Breadcrumb({ project, folder }: { project: Project; folder: Folder }): ReactNode {
+  const { t } = useTranslation('projects');
   const navigation = useNavigation<ProjectsScreenProps<'Folder'>['navigation']>();
   const { showMenu } = useDialogs();
   const { data: ancestors = [] } = useDatabaseQuery({
@@ -31,23 +33,30 @@ export function Breadcrumb({ project, folder }: { project: Project; folder: Fold
     label: name,
     onPress: () => openAncestor(toFolderTarget(id)),
   }));
-  const links: Action[] = [
-    { label: project.name, onPress: () => openAncestor(toProjectTarget(project.id)) },
-    ...(ancestors.length > 1
-      ? [{ label: '…', onPress: () => showMenu({ title: project.name, items: folderLinks }) }]
-      : []),
-    ...folderLinks.slice(-1),
-  ];
+  const parentLink = folderLinks.at(-1);
   return (
     <Inline fill gap="xs" style={styles.breadcrumb}>
-      {links.map((link, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Chevron />}
-          <LinkButton {...link} numberOfLines={1} />
-        </Fragment>
-      ))}
+      <LinkButton
+        label={project.name}
+        numberOfLines={folderLinks.length > 1 ? 1 : 2}
+        onPress={() => openAncestor(toProjectTarget(project.id))}
+      />
+      {folderLinks.length > 1 ? (
+        <IconButton
+          icon="ellipsis"
+          label={t('folder.ancestors')}
+          onPress={() => showMenu({ title: project.name, items: folderLinks })}
+        />
+      ) : (
+        parentLink && <Chevron />
+      )}
+      {parentLink && (
+        <View style={styles.parent}>
+          <LinkButton {...parentLink} numberOfLines={1} />
+        </View>
+      )}
     </Inline>
   );
 }
 
-const styles = StyleSheet.create({ breadcrumb: { paddingLeft: spacing.lg, paddingRight: spacing.sm } });
+const styles = StyleSheet.create({ breadcrumb: { paddingLeft: spacing.lg }, parent: { maxWidth: '45%' } });

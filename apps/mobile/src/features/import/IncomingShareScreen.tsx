@@ -1,4 +1,4 @@
-import type { Folder } from '@project-documentation/domain';
+import { getKindForMimeType, type Folder } from '@project-documentation/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +23,7 @@ import {
 import { findCaptureFolder, type CaptureFolder } from '../camera/capture-folder';
 import { useLastFolder } from '../camera/use-last-folder';
 import { FolderPickerSheet } from '../folders/FolderPickerSheet';
+import { KIND_ICONS } from '../memos/kind-icons';
 import { buildTitle } from './import-files';
 import { useImport } from './use-import';
 
@@ -33,7 +34,7 @@ export function IncomingShareScreen(): ReactNode {
   const { t } = useTranslation(['capture', 'common']);
   const account = useAccount();
   const { incomingShare, linking } = useDependencies();
-  const { runAction } = useDialogs();
+  const { runAction, showError } = useDialogs();
   const { importSharedFiles } = useImport();
   const openTarget = useOpenTarget();
   const contentQuery = useQuery({
@@ -60,10 +61,16 @@ export function IncomingShareScreen(): ReactNode {
     if (!folder) return setActivity('picking');
     setActivity('saving');
     try {
+      // Like a refused file, a refused text is reported and stops nothing else.
+      const textErrors: unknown[] = [];
       for (const description of texts) {
-        await createMemo(account, { folderId: folder.id, kind: 'note', title: getFirstLine(description), description });
+        const title = getFirstLine(description);
+        await createMemo(account, { folderId: folder.id, kind: 'note', title, description }).catch((error: unknown) =>
+          textErrors.push(error),
+        );
       }
       await importSharedFiles(folder.id, files);
+      if (textErrors.length > 0) showError(textErrors[0]);
       incomingShare.clear();
       openTarget(toFolderTarget(folder.id));
     } finally {
@@ -100,10 +107,10 @@ export function IncomingShareScreen(): ReactNode {
           </Panel>
           <Section title={t('common:memoCount', { count: content.files.length + content.texts.length })}>
             {content.texts.map((text, index) => (
-              <Row key={index} icon="sticky-note" title={getFirstLine(text)} />
+              <Row key={index} icon={KIND_ICONS.note} title={getFirstLine(text)} />
             ))}
-            {content.files.map(({ uri, fileName }) => (
-              <Row key={uri} icon="file" title={fileName} />
+            {content.files.map(({ uri, fileName, mimeType }) => (
+              <Row key={uri} icon={KIND_ICONS[getKindForMimeType(mimeType)]} title={fileName} />
             ))}
           </Section>
         </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDates } from '../../i18n/use-dates';
 import { useOpenMemo } from '../../navigation/actions';
 import { Badge, Banner, Inline, joinDetails, Panel, Stack, Text } from '../../ui';
+import { DefectBadge } from '../defects/DefectBadge';
 import { DefectSection, RepairedDefectSection } from '../defects/DefectSection';
 import { PlanExcerpt } from '../documents/PlanExcerpt';
 import { FormAnswersSection } from '../forms/FormAnswersSection';
@@ -38,8 +39,9 @@ export function MemoContent({ context }: { context: MemoContext }): ReactNode {
           <Text variant="secondary">{joinDetails([getName(memo.createdBy), formatTime(memo.createdAt)])}</Text>
         </Stack>
         {memo.description !== '' && <Text selectable>{memo.description}</Text>}
-        {memo.tags.length > 0 && (
+        {(memo.defect !== null || memo.tags.length > 0) && (
           <Inline gap="xs" wrap>
+            {memo.defect && <DefectBadge defect={memo.defect} />}
             {memo.tags.map((tag) => (
               <Badge key={tag} icon="tag" label={tag} />
             ))}

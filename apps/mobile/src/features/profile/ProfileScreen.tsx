@@ -70,7 +70,7 @@ export function ProfileScreen(): ReactNode {
           title={t('devices')}
           onPress={() => navigation.navigate('Devices', { userId: user.id })}
         />
-        <Row icon="download" color="text" title={t('exportOwnData')} onPress={() => exportUserData(user.id)} />
+        <Row icon="download" color="primary" title={t('exportOwnData')} onPress={() => exportUserData(user.id)} />
         <Row
           icon="trash-2"
           title={t('deleteAccount')}

@@ -1,4 +1,4 @@
-import type { Project } from '@project-documentation/domain';
+import { isHiddenFromCrew, type Project } from '@project-documentation/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,9 +23,8 @@ export function ProjectOverview({ project }: { project: Project }): ReactNode {
     query: (reader) => countOpenDefects(reader, projectId),
   });
   const audience = useProjectAudience(project);
-  const hasCrew = audience?.users.some(({ role, active }) => active && role === 'member');
-  const isUnshared =
-    useOpenProject(projectId).isLoaded && hasCrew && audience?.readerGrants.length === 0 && project.status === 'active';
+  const { isLoaded } = useOpenProject(projectId);
+  const isUnshared = isLoaded && project.status === 'active' && audience && isHiddenFromCrew(audience);
   return (
     <>
       <Panel>
@@ -33,7 +32,6 @@ export function ProjectOverview({ project }: { project: Project }): ReactNode {
           <Text role="heading" variant="heading">
             {project.name}
           </Text>
-
           <ChipGroup>
             <Chip
               icon="triangle-alert"

@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDependencies } from '../../runtime/hooks';
-import { createStyles, EmptyState, IconButton, LoadingState, useDialogs } from '../../ui';
+import { createStyles, EmptyState, IconButton, LoadingState, Screen, ScrollScreen, Text, useDialogs } from '../../ui';
 import { usePermission } from '../permissions/use-permission';
 
 /** The camera with a viewfinder, or the explanation of its permission. */
-export function QrScanner({ onScan }: { onScan: (code: string) => void }): ReactNode {
+export function QrScanner({ hint, onScan }: { hint?: string; onScan: (code: string) => void }): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const styles = useStyles();
   const { QrScannerView, linking } = useDependencies();
@@ -19,30 +19,42 @@ export function QrScanner({ onScan }: { onScan: (code: string) => void }): React
   if (permission.state !== 'granted') {
     const isDenied = permission.state === 'denied';
     return (
-      <EmptyState
-        icon="qr-code"
-        title={t('scan.permissionTitle')}
-        message={t(isDenied ? 'scan.deniedMessage' : 'scan.permissionMessage')}
-        action={{
-          label: t(isDenied ? 'common:openSettings' : 'scan.allowCamera'),
-          onPress: () => runAction(isDenied ? linking.openSystemSettings : permission.request),
-        }}
-      />
+      <ScrollScreen>
+        <EmptyState
+          icon="qr-code"
+          title={t('scan.permissionTitle')}
+          message={t(isDenied ? 'scan.deniedMessage' : 'scan.permissionMessage')}
+          action={{
+            label: t(isDenied ? 'common:openSettings' : 'scan.allowCamera'),
+            onPress: () => runAction(isDenied ? linking.openSystemSettings : permission.request),
+          }}
+        />
+      </ScrollScreen>
     );
   }
   return (
-    <View style={styles.scanner}>
-      <QrScannerView isTorchOn={isTorchOn} onScan={onScan} style={StyleSheet.absoluteFill} />
-      <View style={styles.viewfinder} />
-      <View style={styles.torch}>
-        <IconButton
-          icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
-          label={t('scan.torch')}
-          isSelected={isTorchOn}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
+    <Screen
+      footer={
+        hint && (
+          <Text variant="secondary" align="center">
+            {hint}
+          </Text>
+        )
+      }
+    >
+      <View style={styles.scanner}>
+        <QrScannerView isTorchOn={isTorchOn} onScan={onScan} style={StyleSheet.absoluteFill} />
+        <View style={styles.viewfinder} />
+        <View style={styles.torch}>
+          <IconButton
+            icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
+            label={t('scan.torch')}
+            isSelected={isTorchOn}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+          />
+        </View>
       </View>
-    </View>
+    </Screen>
   );
 }
 

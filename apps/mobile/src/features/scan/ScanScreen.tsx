@@ -5,7 +5,7 @@ import { useServerQuery } from '../../api/use-server-query';
 import { useOpenTarget } from '../../navigation/actions';
 import { useDependencies } from '../../runtime/hooks';
 import { useAccount } from '../../runtime/runtime-context';
-import { EmptyState, ErrorState, Header, LoadingState, Screen, Text } from '../../ui';
+import { EmptyState, ErrorState, Header, LoadingState } from '../../ui';
 import { QrScanner } from './QrScanner';
 import { resolveQrCode } from './resolve-qr-code';
 
@@ -58,15 +58,5 @@ function LabelScanner(): ReactNode {
     );
   }
   if (code !== null) return <LoadingState />;
-  return (
-    <Screen
-      footer={
-        <Text variant="secondary" align="center">
-          {t('scan.hint')}
-        </Text>
-      }
-    >
-      <QrScanner onScan={setCode} />
-    </Screen>
-  );
+  return <QrScanner hint={t('scan.hint')} onScan={setCode} />;
 }

@@ -79,7 +79,7 @@ export function UserScreen({ route, navigation }: ScreenProps<'User'>): ReactNod
         </Section>
       )}
       <Section title={t('users.dataProtection')}>
-        <Row icon="download" color="text" title={t('users.exportData')} onPress={() => exportUserData(userId)} />
+        <Row icon="download" color="primary" title={t('users.exportData')} onPress={() => exportUserData(userId)} />
         {!isSelf && <Row icon="trash-2" color="danger" title={t('users.anonymize')} onPress={confirmAnonymization} />}
       </Section>
       {isDeactivating && <DeactivationSheet user={user} onClose={() => setIsDeactivating(false)} />}
