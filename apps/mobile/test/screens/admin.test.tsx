@@ -32,6 +32,28 @@ describe('the Admin area', () => {
     expect(await screen.findByText(/^\w{4}-\w{4}-\w{4}$/)).toBeVisible();
   });
 
+  it('invites into a group that is created on the way', async () => {
+    const admin = await createTestAdmin();
+    await openAdminScreen(admin, 'Invite someone');
+
+    await pressButton('New group');
+    await submitPrompt('Name', 'Site');
+    await screen.findByRole('checkbox', { name: 'Site', checked: true });
+    await pressButton('Create invite');
+
+    const { id } = await fetchItemByName(admin, routes.listGroups, 'Site');
+    await waitForServerState(() => admin.client.request(routes.listInvites), { items: [{ groupIds: [id] }] });
+  });
+
+  it('uploads a company logo', async () => {
+    const admin = await createTestAdmin();
+    await openAdminScreen(admin, /^Company/);
+
+    await pressButton('Choose logo');
+
+    await waitForServerState(() => admin.client.request(routes.getCompany), { logoId: expect.any(String) });
+  });
+
   it('explains why the last admin cannot take another role', async () => {
     await openAdminScreen(await createTestAdmin(), 'Roles');
 

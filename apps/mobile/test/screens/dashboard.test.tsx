@@ -99,6 +99,27 @@ describe('the Dashboard', () => {
     expect(await screen.findByText('You are up to date')).toBeVisible();
   });
 
+  it('leads to a memo that the server refused', async () => {
+    const { admin, folder } = await createTestCompany();
+    const phone = await renderApp(admin);
+    await admin.client.request(routes.archiveProject, { params: { id: folder.projectId } });
+
+    await createMemo(phone.account, { folderId: folder.id, kind: 'note', title: 'Gutter' });
+    await pressButton('Review');
+
+    expect(await screen.findByText('Not accepted')).toBeOnTheScreen();
+  });
+
+  it('lists a newly assigned, unread defect once', async () => {
+    const { admin, folder } = await createTestCompany();
+    const member = await createFolderMember(admin, folder, 'edit');
+    await createTestMemo(admin, folder, { defect: { assignee: { type: 'user', id: member.id } } });
+
+    await renderApp(member);
+
+    expect((await screen.findAllByText('Gutter')).length).toBe(1);
+  });
+
   it('lists a starred folder', async () => {
     const { admin, folder } = await createTestCompany();
     await renderAppAt(admin, `folders/${folder.id}`);

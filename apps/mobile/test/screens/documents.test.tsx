@@ -1,5 +1,6 @@
 import { routes } from '@project-documentation/domain';
 import { screen, waitFor } from '@testing-library/react-native';
+import { createMemo } from '../../src/outbox/memo-actions';
 import { buildAppLink } from '../../src/runtime/app-links';
 import { goOffline, goOnline, recordFile } from '../phone-scenario';
 import { killApp, pressButton, renderApp, typeText } from '../render-app';
@@ -188,6 +189,18 @@ describe('pins', () => {
 
     phone.device.linking.openUrl(buildAppLink(`memos/${id}`));
     await pressButton('Show on Recording');
+
+    await waitForPageState({ selectedPinId: id });
+  });
+
+  it('opens the plan at a pin on a later page offline', async () => {
+    const { folder, planId, phone, waitForPageState } = await openPlan();
+    await goOffline(phone);
+    const pin = { ...POINT, pageIndex: 1, planMemoId: planId };
+    const id = await createMemo(phone.account, { folderId: folder.id, kind: 'note', title: 'Crack', pin });
+
+    phone.device.linking.openUrl(buildAppLink(`memos/${id}`));
+    await pressButton(/Page 2/);
 
     await waitForPageState({ selectedPinId: id });
   });

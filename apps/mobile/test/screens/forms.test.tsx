@@ -170,6 +170,19 @@ describe('the site diary', () => {
     });
   });
 
+  it('moves a saved report to its corrected date', async () => {
+    const { admin, folder, diaryFolder } = await createDiaryFolders();
+    await renderAppAt(admin, `projects/${folder.projectId}`);
+    await pressButtons('Site diary', "Draft today's report", 'Draft report', 'Save');
+
+    await pressButtons('Fill form', 'Date *');
+    await typeText('Picked value', '2020-03-02');
+    await pressButton('Save');
+
+    const expectedReport = { diaryDate: '2020-03-02', title: 'Daily site report 2 Mar 2020' };
+    await waitForServerState(() => fetchFolderMemos(admin, diaryFolder), [expectedReport]);
+  });
+
   it("leaves out a memo that a reader of the report's folder cannot see", async () => {
     const { admin, folder, diaryFolder } = await createDiaryFolders();
     await createFolderMember(admin, diaryFolder, 'view');

@@ -4,7 +4,7 @@ import { killApp, pressButton, renderApp, typeText } from '../render-app';
 import { pressButtons, renderAppAt, submitPrompt, waitForServerState, waitForTextRemoval } from '../screen-actions';
 import { createFolderMember, createTestCompany } from '../test-company';
 import { createTestPhoto } from '../test-files';
-import { createTestMemo, createTestUser, fetchMemo, fetchSentMessages } from '../test-server';
+import { createTestMemo, createTestUser, fetchFolderMemos, fetchMemo, fetchSentMessages } from '../test-server';
 
 async function renderMemo(fields) {
   const { admin, folder } = await createTestCompany();
@@ -97,6 +97,26 @@ describe('the Memo detail', () => {
     await waitForServerState(() => fetchMemo(admin, memo.id), { checklistItems: [{ done: true, doneBy: admin.id }] });
   });
 
+  const checklistItems = Array.from({ length: 1_000 }, (_value, index) => ({ text: `Tile ${index + 1}` }));
+
+  it('renders only the first items of a checklist of 1,000', async () => {
+    await renderMemo({ kind: 'checklist', checklistItems });
+
+    expect((await screen.findAllByText(/^Tile/)).length).toBeLessThan(50);
+  });
+
+  it('keeps the items that the editor of a long checklist has not shown', async () => {
+    const { admin, memo } = await renderMemo({ kind: 'checklist', checklistItems });
+
+    await pressButton('Edit');
+    await typeText('Item 1', 'Ridge');
+    fireEvent.press(screen.getByText('Save'));
+
+    await waitForServerState(() => fetchMemo(admin, memo.id), {
+      checklistItems: [{ text: 'Ridge' }, ...checklistItems.slice(1)],
+    });
+  });
+
   it('adds an item to a checklist', async () => {
     const { admin, memo } = await renderMemo({ kind: 'checklist' });
 
@@ -174,6 +194,15 @@ describe('defects', () => {
     await pressButtons('Photograph the repair', 'Take photo');
 
     expect(await screen.findByText('Photos of the repair', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('is reported with a photo from the list of its project', async () => {
+    const { admin, folder } = await createTestCompany();
+    await renderAppAt(await createFolderMember(admin, folder, 'edit'), `projects/${folder.projectId}`);
+
+    await pressButtons(/^Defects/, 'Report a defect', 'Take photo');
+
+    await waitForServerState(() => fetchFolderMemos(admin, folder), [{ kind: 'photo', defect: { number: 1 } }]);
   });
 
   it('is filtered by status in the list of its project', async () => {
