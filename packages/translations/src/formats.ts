@@ -3,6 +3,19 @@ import type { Language, Position } from '@project-documentation/domain';
 const LOCALE_BY_LANGUAGE: Record<Language, string> = { en: 'en-GB', de: 'de-DE' };
 const SIZE_UNITS = ['B', 'kB', 'MB', 'GB', 'TB'];
 
+// Creating an Intl formatter is slow, and Hermes caches none, so a list row must not create its own.
+const numberFormats = new Map<string, Intl.NumberFormat>();
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+function formatInstant(instant: Date, language: Language, options: Intl.DateTimeFormatOptions): string {
+  if (Number.isNaN(instant.getTime())) return String(instant);
+  // A formatter keeps the time zone that the device had when it was created.
+  const key = JSON.stringify([language, options, instant.getTimezoneOffset()]);
+  const format = dateFormats.get(key) ?? new Intl.DateTimeFormat(LOCALE_BY_LANGUAGE[language], options);
+  dateFormats.set(key, format);
+  return format.format(instant);
+}
+
 /** Returns the first supported language in a list of BCP 47 tags. */
 export function selectLanguage(languageTags: readonly string[]): Language {
   const codes = languageTags.map((tag) => tag.trim().slice(0, 2).toLowerCase());
@@ -10,7 +23,11 @@ export function selectLanguage(languageTags: readonly string[]): Language {
 }
 
 export function formatNumber(value: number, language: Language, maximumFractionDigits = 6): string {
-  return value.toLocaleString(LOCALE_BY_LANGUAGE[language], { maximumFractionDigits });
+  const key = `${language}:${maximumFractionDigits}`;
+  const format =
+    numberFormats.get(key) ?? new Intl.NumberFormat(LOCALE_BY_LANGUAGE[language], { maximumFractionDigits });
+  numberFormats.set(key, format);
+  return format.format(value);
 }
 
 export function formatFileSize(sizeBytes: number, language: Language): string {
@@ -26,7 +43,7 @@ export function formatPosition({ lat, lng }: Position): string {
 
 /** Formats a yyyy-mm-dd date, which has no time zone. */
 export function formatDate(date: string, language: Language, dateStyle: 'medium' | 'long' | 'full' = 'medium'): string {
-  return new Date(`${date}T12:00:00Z`).toLocaleDateString(LOCALE_BY_LANGUAGE[language], {
+  return formatInstant(new Date(`${date}T12:00:00Z`), language, {
     timeZone: 'UTC',
     weekday: dateStyle === 'full' ? 'long' : undefined,
     day: 'numeric',
@@ -37,7 +54,7 @@ export function formatDate(date: string, language: Language, dateStyle: 'medium'
 
 /** Formats an instant in timeZone, or in the device's time zone when it is omitted. */
 export function formatDateTime(timestamp: string, language: Language, timeZone?: string): string {
-  return new Date(timestamp).toLocaleString(LOCALE_BY_LANGUAGE[language], {
+  return formatInstant(new Date(timestamp), language, {
     timeZone,
     day: 'numeric',
     month: 'short',
