@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
 import { List } from './List';
 import { PendingState } from './States';
 
-export interface QueryListProps<Item> {
+export interface QueryListProps<Item> extends Pick<ScrollViewProps, 'refreshControl'> {
   query: { data: Item[] | undefined; error: unknown; refetch: () => unknown };
   emptyState: ReactElement;
   renderItem: (item: Item) => ReactNode;
@@ -11,21 +12,16 @@ export interface QueryListProps<Item> {
 }
 
 /** The items of a query, or its loading, error, offline or empty state. */
-export function QueryList<Item extends { id: string | number }>({
-  query,
-  emptyState,
-  renderItem,
-  header,
-  onEndReached,
-}: QueryListProps<Item>): ReactNode {
+export function QueryList<Item extends { id: string | number }>(props: QueryListProps<Item>): ReactNode {
+  const { query, emptyState, renderItem, header, ...listProps } = props;
   return (
     <List
+      {...listProps}
       data={query.data ?? []}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={query.data ? emptyState : <PendingState query={query} />}
-      onEndReached={onEndReached}
     />
   );
 }

@@ -1,7 +1,8 @@
-import { isDefectOverdue, type Assignee, type DefectStatus } from '@project-documentation/domain';
+import { DEFECT_FILTERS, matchesDefectFilter, type Assignee, type DefectFilter } from '@project-documentation/domain';
 import { formatDate } from '@project-documentation/translations';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRefreshControl } from '../../api/use-refresh-control';
 import { useDates } from '../../i18n/use-dates';
 import { useLanguage } from '../../i18n/use-language';
 import { useOpenMemo } from '../../navigation/actions';
@@ -19,18 +20,19 @@ export function DefectsScreen({ route }: ScreenProps<'Defects'>): ReactNode {
   const language = useLanguage();
   const query = useDefects(route.params.projectId);
   const captureFolders = useCaptureFolders(route.params.projectId);
+  const refreshControl = useRefreshControl();
   const ownIds = useOwnPrincipalIds();
   const getAssigneeName = useGetAssigneeName();
   const openMemo = useOpenMemo();
   const { currentDate } = useDates();
   const { showMenu } = useDialogs();
-  const [status, setStatus] = useState<DefectStatus | 'overdue' | null>(null);
+  const [status, setStatus] = useState<DefectFilter | null>(null);
   const [assigneeFilter, setAssigneeFilter] = useState<AssigneeFilter | null>(null);
   const cards = query.data ?? [];
 
   function matchesFilters({ defect }: DefectCard): boolean {
     if (assigneeFilter && !assigneeFilter.matches(defect.assignee)) return false;
-    return status === 'overdue' ? isDefectOverdue(defect, currentDate) : defect.status === (status ?? defect.status);
+    return status === null || matchesDefectFilter(defect, status, currentDate);
   }
 
   function chooseAssignee(): void {
@@ -78,7 +80,7 @@ export function DefectsScreen({ route }: ScreenProps<'Defects'>): ReactNode {
               isSelected={assigneeFilter !== null}
               onPress={chooseAssignee}
             />
-            {(['open', 'overdue', 'resolved', 'accepted'] as const).map((value) => (
+            {DEFECT_FILTERS.map((value) => (
               <Chip
                 key={value}
                 label={t(value === 'overdue' ? value : `statuses.${value}`)}
@@ -99,6 +101,7 @@ export function DefectsScreen({ route }: ScreenProps<'Defects'>): ReactNode {
           )
         }
         renderItem={renderCard}
+        refreshControl={refreshControl}
       />
     </Screen>
   );
