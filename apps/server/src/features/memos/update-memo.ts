@@ -1,6 +1,6 @@
 import { canMoveMemo, type Memo, type UpdateMemoInput } from '@project-documentation/domain';
 import type { RequestContext } from '../../request-context';
-import { requireLockedMemo } from '../../transactions/memo-transaction';
+import { requireLockedMemo, runInMemoProject } from '../../transactions/memo-transaction';
 import { runProjectPairTransaction, type ProjectTransaction } from '../../transactions/project-transaction';
 import {
   getMemoLevel,
@@ -15,7 +15,7 @@ import { getFolderRow } from '../folders/folder-rows';
 import { recordMemoChange } from '../sync/record-changes';
 import { getWholeMemo } from './select-memos';
 import { requireMemoReferences } from './memo-references';
-import { getMemoProjectId, getMemoRow, type LocatedMemo } from './memo-rows';
+import { getMemoRow, type LocatedMemo } from './memo-rows';
 import { saveMemoUpdate } from './save-memo-update';
 
 /** `source` and `target` are the same transaction for a move within one project. */
@@ -79,14 +79,17 @@ export async function updateMemo(
   memoId: string,
   { folderId, ...fields }: UpdateMemoInput,
 ): Promise<Memo> {
-  const sourceProjectId = await getMemoProjectId(context.database, memoId);
-  const targetProjectId = folderId ? (await getFolderRow(context.database, folderId)).projectId : sourceProjectId;
+  const targetProjectId = folderId && (await getFolderRow(context.database, folderId)).projectId;
 
-  return runProjectPairTransaction(context, [sourceProjectId, targetProjectId], async (source, target) => {
+  async function applyChanges(source: ProjectTransaction, target: ProjectTransaction): Promise<Memo> {
     const memo = requireLockedMemo(source, await getMemoRow(source.database, memoId));
     requireMemoLevel(source, memo, 'edit');
     requireActiveProject(source);
     const isMove = folderId !== undefined && folderId !== memo.folderId;
     return applyFieldChanges(target, isMove ? await moveMemo(source, target, memo, folderId) : memo, fields);
-  });
+  }
+
+  return runInMemoProject(context, memoId, (sourceProjectId) =>
+    runProjectPairTransaction(context, [sourceProjectId, targetProjectId ?? sourceProjectId], applyChanges),
+  );
 }
