@@ -135,6 +135,20 @@ describe('the Memo detail', () => {
     expect(await screen.findByText('Title: Gutter → Downpipe')).toBeOnTheScreen();
   });
 
+  it('offers Retry when a video fails to play', async () => {
+    const { admin, folder } = await createTestCompany();
+    const phone = await renderAppAt(admin, `folders/${folder.id}`);
+    phone.device.network.setConnectionType('none');
+    phone.device.files.media = phone.device.files.video;
+    await pressButtons('Add', 'From the photo library', /^video/);
+    await screen.findByLabelText('video.mp4');
+
+    fireEvent(screen.UNSAFE_getByType(phone.device.VideoPlayer), 'error', new Error('the stream ended'));
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText('video.mp4')).toBeOnTheScreen();
+  });
+
   it("opens a photo among the folder's other photos", async () => {
     const { admin, folder } = await createTestCompany();
     const phone = await renderAppAt(admin, `folders/${folder.id}`);

@@ -1,7 +1,7 @@
 import { buildRouteUrl } from '@project-documentation/api-client';
 import { routes } from '@project-documentation/domain';
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { VideoPlayerProps } from '../../adapters/views';
 import { fetchAuthorizationHeaders } from '../../api/fetch-authorization-headers';
@@ -9,7 +9,7 @@ import type { VersionReference } from '../../files/file-cache';
 import type { Account } from '../../runtime/account';
 import { useDependencies } from '../../runtime/hooks';
 import { useAccount } from '../../runtime/runtime-context';
-import { PendingState } from '../../ui';
+import { ErrorState, PendingState } from '../../ui';
 
 /** A video that is not on the device is streamed. */
 async function fetchVideoSource(
@@ -38,15 +38,27 @@ export function VersionVideo({
     queryFn: () => fetchVideoSource(account, version),
     gcTime: 0,
   });
-  return (
-    <View style={[styles.frame, style]}>
-      {sourceQuery.data ? (
-        <VideoPlayer source={sourceQuery.data} accessibilityLabel={version.fileName} style={styles.player} />
-      ) : (
-        <PendingState query={sourceQuery} />
-      )}
-    </View>
-  );
+  const [playbackError, setPlaybackError] = useState<Error | null>(null);
+
+  /** A stream's access token may have expired, so the source is fetched again. */
+  function retryPlayback(): void {
+    void sourceQuery.refetch().then(({ error }) => setPlaybackError(error));
+  }
+
+  function renderContent(): ReactNode {
+    if (playbackError) return <ErrorState error={playbackError} onRetry={retryPlayback} />;
+    if (!sourceQuery.data) return <PendingState query={sourceQuery} />;
+    return (
+      <VideoPlayer
+        source={sourceQuery.data}
+        accessibilityLabel={version.fileName}
+        onError={setPlaybackError}
+        style={styles.player}
+      />
+    );
+  }
+
+  return <View style={[styles.frame, style]}>{renderContent()}</View>;
 }
 
 const styles = StyleSheet.create({
