@@ -8,6 +8,9 @@ import { Button, Field, ItemMenuButton, Stack, TextField } from '../../ui';
 /** Each item is a native input, so a long checklist is revealed page by page. */
 const PAGE_SIZE = 50;
 
+const getIdsAfterFirstPage = (items: EditableItem[]): Set<string> =>
+  new Set(items.slice(PAGE_SIZE).map(({ id }) => id));
+
 interface ChecklistEditorProps {
   /** May hold items without text. Pass them through listFilledItems or buildChecklistChanges before saving. */
   items: EditableItem[];
@@ -20,8 +23,8 @@ export function ChecklistEditor({ items, onChange, error }: ChecklistEditorProps
   const { t } = useTranslation(['memos', 'forms', 'common']);
   const { createId } = useDependencies();
   const [newItemId, setNewItemId] = useState(createId);
-  const [hiddenIds, setHiddenIds] = useState(() => items.slice(PAGE_SIZE).map(({ id }) => id));
-  const hiddenIdSet = new Set(hiddenIds);
+  const [hiddenIds, setHiddenIds] = useState(() => getIdsAfterFirstPage(items));
+  const hiddenItems = items.filter(({ id }) => hiddenIds.has(id));
   const inputs = useRef<(TextInput | null)[]>([]);
 
   function setItemText(index: number, id: string, text: string): void {
@@ -34,11 +37,11 @@ export function ChecklistEditor({ items, onChange, error }: ChecklistEditorProps
     <Field label={t('forms:checklists.items')} error={error}>
       <Stack gap="sm">
         {[...items, { id: newItemId, text: '' }].map(({ id, text }, index) => {
-          if (id === hiddenIds[0]) {
-            const showNextPage = (): void => setHiddenIds(hiddenIds.slice(PAGE_SIZE));
+          if (id === hiddenItems[0]?.id) {
+            const showNextPage = (): void => setHiddenIds(getIdsAfterFirstPage(hiddenItems));
             return <Button key={id} label={t('common:showMore')} variant="secondary" onPress={showNextPage} />;
           }
-          if (hiddenIdSet.has(id)) return null;
+          if (hiddenIds.has(id)) return null;
           const isNew = id === newItemId;
           const label = isNew ? t('checklist.addItem') : t('checklist.item', { number: index + 1 });
           return (
