@@ -1,10 +1,18 @@
 import { getFormAnswers, listVersionOperations, routes } from '@project-documentation/domain';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { listRejectedEntries } from '../phone-scenario';
 import { killApp, pressButton, renderApp, typeText } from '../render-app';
 import { drawSignature, pressButtons, renderAppAt, waitForServerState } from '../screen-actions';
 import { createFolderMember, createTestCompany } from '../test-company';
 import { TEST_PNG_BASE64 } from '../test-files';
-import { createTestFolder, createTestMemo, fetchFolderMemos, fetchMemo } from '../test-server';
+import {
+  createTestFolder,
+  createTestMemo,
+  createTestUser,
+  fetchFolderMemos,
+  fetchMemo,
+  grantFolderAccess,
+} from '../test-server';
 
 const FIELDS = [
   { id: 'client', type: 'text', label: 'Client', required: true },
@@ -127,6 +135,56 @@ describe('a digital form', () => {
     await pressButton('Fill form');
 
     expect(await screen.findByLabelText('Client *')).toHaveDisplayValue('Weber');
+  });
+});
+
+describe('an open form editor', () => {
+  async function startMemberForm() {
+    const { admin, folder } = await createTestCompany();
+    const template = await admin.client.request(routes.createFormTemplate, {
+      body: { name: 'Survey', fields: FIELDS },
+    });
+    const member = await createTestUser(admin);
+    const grant = await grantFolderAccess(admin, member, folder, 'edit');
+    const phone = await renderAppAt(member, `folders/${folder.id}`);
+    await pressButtons('Add', 'Form', 'Survey');
+    await typeText('Client *', 'Weber');
+    const deleteOnServer = (route, { id }) => admin.client.request(route, { params: { id } }).then(phone.sync);
+    return { admin, folder, template, grant, phone, deleteOnServer };
+  }
+
+  it('lists a new form as rejected when access is revoked during the signature', async () => {
+    const { grant, deleteOnServer } = await startMemberForm();
+    await pressButton('Sign: Roofer');
+
+    await deleteOnServer(routes.deleteGrant, grant);
+    await screen.findByText('No access', { includeHiddenElements: true });
+    await drawSignature();
+
+    expect(await screen.findByText('Not accepted')).toBeOnTheScreen();
+  });
+
+  it('keeps the changes to a saved form as rejected when access is revoked', async () => {
+    const { grant, phone, deleteOnServer } = await startMemberForm();
+    await pressButtons('Save', 'Fill form');
+    await typeText('Area', '7');
+    await phone.sync();
+
+    await deleteOnServer(routes.deleteGrant, grant);
+    await screen.findAllByText('No access', { includeHiddenElements: true });
+    await pressButton('Save');
+
+    const expectedEntry = { change: { operations: [{ fieldId: 'area', value: 7 }] } };
+    await waitFor(async () => expect(await listRejectedEntries(phone)).toMatchObject([expectedEntry]));
+  });
+
+  it('saves a new form whose template was deleted meanwhile', async () => {
+    const { admin, folder, template, deleteOnServer } = await startMemberForm();
+
+    await deleteOnServer(routes.deleteFormTemplate, template);
+    await pressButton('Save');
+
+    await waitForServerState(() => fetchForm(admin, folder), { answers: { client: 'Weber' } });
   });
 });
 

@@ -13,7 +13,11 @@ import { getFormDraftKey } from './form-state';
 import { FormEditor, type FormDraft } from './FormEditor';
 
 export function EditFormScreen({ route }: ScreenProps<'EditForm'>): ReactNode {
-  return <MemoLoader memoId={route.params.memoId}>{(context) => <SavedFormEditor context={context} />}</MemoLoader>;
+  return (
+    <MemoLoader memoId={route.params.memoId} staysOpen>
+      {(context) => <SavedFormEditor context={context} />}
+    </MemoLoader>
+  );
 }
 
 function SavedFormEditor({ context: { memo, folder } }: { context: MemoContext }): ReactNode {

@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../navigation/params';
 import { createEdit, createMemo } from '../../outbox/memo-actions';
 import { useDependencies, useManifest } from '../../runtime/hooks';
 import { useAccount } from '../../runtime/runtime-context';
+import { useFirstValue } from '../../runtime/use-first-value';
 import { LoadingState } from '../../ui';
 import { useFolderContext } from '../folders/folder-hooks';
 import { FormEditor, type FormDraft } from './FormEditor';
@@ -19,7 +20,9 @@ export function NewFormScreen({ route, navigation }: ScreenProps<'NewForm'>): Re
   const account = useAccount();
   const { currentDate } = useDates();
   const [memoId] = useState(useDependencies().createId);
-  const folder = useFolderContext(toFolderTarget(folderId)).data?.folder;
+  const currentFolder = useFolderContext(toFolderTarget(folderId)).data?.folder;
+  // The editor stays open if its folder leaves the device. The saved form is then listed as rejected.
+  const folder = useFirstValue(currentFolder);
   const template = useManifest()?.formTemplates.find(({ id }) => id === templateId);
   const version = template?.versions.at(-1);
   if (!folder || !template || !version) return <LoadingState />;
@@ -49,6 +52,11 @@ export function NewFormScreen({ route, navigation }: ScreenProps<'NewForm'>): Re
     if (operations.length > 0) await createEdit(account, draft.memoId, base, operations);
   };
 
+  function showSavedForm(savedMemoId: string): void {
+    if (currentFolder?.level) navigation.replace('Memo', { memoId: savedMemoId });
+    else navigation.popTo('Tabs', { screen: 'UploadsTab' });
+  }
+
   const hasDateField = version.fields.some(({ id, type }) => id === 'date' && type === 'date');
   const answers = diary?.answers ?? (hasDateField ? { date: currentDate } : {});
   return (
@@ -57,7 +65,7 @@ export function NewFormScreen({ route, navigation }: ScreenProps<'NewForm'>): Re
       initialDraft={{ memoId, templateVersionId: version.id, base: null, answers }}
       folder={folder}
       onSave={createForm}
-      onSaved={(savedMemoId) => navigation.replace('Memo', { memoId: savedMemoId })}
+      onSaved={showSavedForm}
     />
   );
 }
