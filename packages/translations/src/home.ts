@@ -2,7 +2,7 @@ import { defineTranslations } from './define-translations';
 
 export const homeTranslations = defineTranslations({
   en: {
-    offlineHint: 'Changes are sent later',
+    offlineHint: 'Memos are sent later',
     dashboard: {
       nearby: 'Near you',
       distance: '{{meters}} m',
@@ -64,7 +64,7 @@ export const homeTranslations = defineTranslations({
     },
   },
   de: {
-    offlineHint: 'Änderungen folgen später',
+    offlineHint: 'Memos folgen später',
     dashboard: {
       nearby: 'In Ihrer Nähe',
       distance: '{{meters}} m',

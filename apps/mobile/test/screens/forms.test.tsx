@@ -164,6 +164,21 @@ describe('an open form editor', () => {
     expect(await screen.findByText('Not accepted')).toBeOnTheScreen();
   });
 
+  it('keeps the signature of a saved form as rejected when access is revoked while it is drawn', async () => {
+    const { grant, phone, deleteOnServer } = await startMemberForm();
+    await pressButton('Save');
+    await screen.findByText('Fill form');
+    await pressButton('Sign: Roofer');
+    await phone.sync();
+
+    await deleteOnServer(routes.deleteGrant, grant);
+    await screen.findAllByText('No access', { includeHiddenElements: true });
+    await drawSignature();
+
+    const expectedEntry = { change: { operations: [{ type: 'formSignature' }] } };
+    await waitFor(async () => expect(await listRejectedEntries(phone)).toMatchObject([expectedEntry]));
+  });
+
   it('keeps the changes to a saved form as rejected when access is revoked', async () => {
     const { grant, phone, deleteOnServer } = await startMemberForm();
     await pressButtons('Save', 'Fill form');

@@ -52,6 +52,8 @@ export function ChecklistEditor({ items, onChange, error }: ChecklistEditorProps
               isLabelHidden
               placeholder={label}
               icon={isNew ? 'plus' : 'square'}
+              multiline
+              minLineCount={1}
               value={text}
               onChangeText={(value) => setItemText(index, id, value)}
               returnKeyType="next"

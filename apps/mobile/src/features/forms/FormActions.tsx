@@ -1,25 +1,19 @@
-import { listMissingFields, listVisibleFields, type FormField } from '@project-documentation/domain';
+import { listMissingFields, listVisibleFields } from '@project-documentation/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { DisplayedMemo } from '../../memos/displayed-memo';
 import { getEditBase } from '../../memos/edit-base';
-import type { EditBase } from '../../outbox/changes';
-import { createEdit } from '../../outbox/memo-actions';
-import { useAccount } from '../../runtime/runtime-context';
-import { Button, Stack, useDialogs } from '../../ui';
+import { Button, Stack } from '../../ui';
 import { useDigitalForm, useHasFormDraft } from './form-state';
-import { FormSignaturePad } from './FormSignaturePad';
+import { useStartFormSigning } from './FormSigningProvider';
 
 /** Fills a digital form, or adds a signature to a complete one. */
 export function FormActions({ memo }: { memo: DisplayedMemo }): ReactNode {
   const { t } = useTranslation('forms');
   const navigation = useNavigation();
-  const account = useAccount();
-  const { runAction } = useDialogs();
+  const startSigning = useStartFormSigning();
   const form = useDigitalForm(memo);
-  // The base is fixed when the pad opens: a signature belongs to the answers that its signer saw.
-  const [signing, setSigning] = useState<{ field: FormField; base: EditBase } | null>(null);
   const hasDraft = useHasFormDraft(memo.id);
   if (!form) return null;
 
@@ -47,17 +41,9 @@ export function FormActions({ memo }: { memo: DisplayedMemo }): ReactNode {
           label={t('signAs', { label: field.label })}
           icon="signature"
           variant="secondary"
-          onPress={() => setSigning({ field, base: getEditBase(memo) })}
+          onPress={() => startSigning({ memoId: memo.id, fields, field, base: getEditBase(memo) })}
         />
       ))}
-      {signing && (
-        <FormSignaturePad
-          fields={fields}
-          field={signing.field}
-          onSign={(signature) => runAction(() => createEdit(account, memo.id, signing.base, [signature]))}
-          onClose={() => setSigning(null)}
-        />
-      )}
     </Stack>
   );
 }

@@ -16,6 +16,7 @@ import { ChecklistRow } from '../checklists/ChecklistRow';
 import { NewItemSheet } from '../checklists/NewItemSheet';
 import { CommentComposer } from '../comments/CommentComposer';
 import { CommentRow } from '../comments/CommentRow';
+import { FormSigningProvider } from '../forms/FormSigningProvider';
 import { buildMemoItems, type MemoItem } from './build-memo-items';
 import type { MemoContext } from './memo-context';
 import { MemoContent } from './MemoContent';
@@ -27,7 +28,11 @@ import { VersionList } from './VersionList';
 export function MemoScreen({ route }: ScreenProps<'Memo'>): ReactNode {
   const { memoId, commentId } = route.params;
   return (
-    <MemoLoader memoId={memoId}>{(context) => <MemoDetail context={context} linkedCommentId={commentId} />}</MemoLoader>
+    <FormSigningProvider>
+      <MemoLoader memoId={memoId}>
+        {(context) => <MemoDetail context={context} linkedCommentId={commentId} />}
+      </MemoLoader>
+    </FormSigningProvider>
   );
 }
 
