@@ -7,7 +7,10 @@ describe('a task that exceeds its timeout', () => {
   async function exceedTimeout() {
     const pool = createTaskPool(DEV_SETTINGS);
     onTestFinished(() => pool.close());
-    return { pool, error: await pool.runTask('renderLogo', await createJpeg(), { timeoutMs: 1 }).catch((error) => error) };
+    return {
+      pool,
+      error: await pool.runTask('renderLogo', await createJpeg(), { timeoutMs: 1 }).catch((error) => error),
+    };
   }
 
   it('is refused', async () => {
