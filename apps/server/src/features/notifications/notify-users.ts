@@ -1,6 +1,6 @@
 import { listMentionedUserIds, type Comment, type Mention, type Notification } from '@project-documentation/domain';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
-import { createPlaceholders, isAnyOf, prepareQuery } from '../../database/queries';
+import { createPlaceholders, prepareQuery } from '../../database/queries';
 import { comments, deviceSessions, notifications } from '../../database/schema';
 import { awaitSteps } from '../../database/transaction';
 import { enqueueJob } from '../../jobs/enqueue-job';
@@ -9,30 +9,21 @@ import { filterReaderIds } from '../access/list-readers';
 import { listGroups } from '../groups/list-groups';
 import type { LocatedMemo } from '../memos/memo-rows';
 
-/** The unique constraint drops a second notification of one user for one comment. */
+/** Returns the devices to push to. The unique constraint drops a second notification of one user for one comment. */
 const insertNotifications = prepareQuery('insert_notifications', (database) => {
   const row = createPlaceholders('companyId', 'userIds', 'memoId', 'commentId', 'actorId', 'kind', 'createdAt');
+  const newRows = sql`
+    select gen_random_uuid(), ${row.companyId}, user_id, ${row.memoId}, ${row.commentId}, ${row.actorId}, ${row.kind}, ${row.createdAt}
+    from unnest(${row.userIds}::uuid[]) as user_id`;
+  const inserted = database
+    .$with('inserted')
+    .as(database.insert(notifications).select(newRows).onConflictDoNothing().returning());
   return database
-    .insert(notifications)
-    .select(
-      sql`
-      select gen_random_uuid(), ${row.companyId}, user_id, ${row.memoId}, ${row.commentId}, ${row.actorId}, ${row.kind}, ${row.createdAt}
-      from unnest(${row.userIds}::uuid[]) as user_id`,
-    )
-    .onConflictDoNothing()
-    .returning({ id: notifications.id });
+    .with(inserted)
+    .select({ notificationId: inserted.id, deviceSessionId: deviceSessions.id })
+    .from(inserted)
+    .innerJoin(deviceSessions, and(eq(deviceSessions.userId, inserted.userId), isNotNull(deviceSessions.pushToken)));
 });
-
-const selectPushTargets = prepareQuery('select_push_targets', (database) =>
-  database
-    .select({ notificationId: notifications.id, deviceSessionId: deviceSessions.id })
-    .from(notifications)
-    .innerJoin(
-      deviceSessions,
-      and(eq(deviceSessions.userId, notifications.userId), isNotNull(deviceSessions.pushToken)),
-    )
-    .where(isAnyOf(notifications.id, sql.placeholder('notificationIds'))),
-);
 
 const selectCommentAuthors = prepareQuery('select_comment_authors', (database) =>
   database
@@ -49,7 +40,7 @@ export async function notifyUsers(
 ): Promise<void> {
   const readerIds = memo.awaitingUpload ? [] : await filterReaderIds(database, userIds, memo);
   if (readerIds.length === 0) return;
-  const rows = await insertNotifications(database, {
+  const pushTargets = await insertNotifications(database, {
     companyId: memo.companyId,
     userIds: readerIds,
     memoId: memo.id,
@@ -58,7 +49,6 @@ export async function notifyUsers(
     kind,
     createdAt: timestamp,
   });
-  const pushTargets = await selectPushTargets(database, { notificationIds: rows.map(({ id }) => id) });
   await awaitSteps(pushTargets.map((target) => enqueueJob(database, 'sendPush', target)));
 }
 

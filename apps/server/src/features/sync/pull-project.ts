@@ -83,19 +83,17 @@ export async function pullProject(
 
     const afterNumber = cursor?.changeNumber ?? 0;
     const lastNumber = await findPageEnd(database, access, afterNumber, query.limit);
-    const changes = await selectChanges(database, {
-      ...user,
-      projectId,
-      canReadProject: access.projectLevel !== null,
-      afterNumber,
-      lastNumber,
-    });
+    const canReadProject = access.projectLevel !== null;
+    const [folderLists, changes] = await awaitSteps([
+      cursor?.folderChangeNumber !== latest.folderChangeNumber && listFoldersWithReaders(database, access),
+      selectChanges(database, { ...user, projectId, canReadProject, afterNumber, lastNumber }),
+    ]);
     // A moved memo has a change in each of its folders.
     const changedMemos = [...new Map(changes.map((change) => [change.id, change])).values()];
     return {
       memos: new JsonList(changedMemos.flatMap(({ json }) => json ?? [])),
       removedMemoIds: changedMemos.filter(({ json }) => json === null).map(({ id }) => id),
-      ...(cursor?.folderChangeNumber !== latest.folderChangeNumber && (await listFoldersWithReaders(database, access))),
+      ...folderLists,
       cursor: encodeCursor({ ...latest, changeNumber: lastNumber }),
       hasMore: lastNumber < latest.changeNumber,
       reset: givenCursor !== null && cursor === null,
