@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createProductionDependencies } from './adapters/production/create-dependencies';
 import { parseConfiguration } from './configuration';
@@ -18,7 +17,8 @@ async function startServer(): Promise<Server> {
 }
 
 const server = await startServer();
-await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+// The listeners stay, because npm passes on a signal that the whole process group has already received.
+await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 server.services.logger.info('shutting down');
 await Promise.race([server.close(), sleep(SHUTDOWN_TIMEOUT_MS)]);
 process.exit();

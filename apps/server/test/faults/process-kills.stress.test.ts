@@ -85,7 +85,7 @@ it(`loses, damages and duplicates no acknowledged file over ${KILL_COUNT} kills 
 
 it('creates every thumbnail after the worker is killed while it creates them', async () => {
   const { startProcess, admin, folder } = await startDeployment({ PROCESS_ROLE: 'http' });
-  const photo = await createJpeg({ width: 2_000, height: 2_000, progressive: true });
+  const photo = await createJpeg({ progressive: true });
   for (let index = 0; index < 24; index++) await uploadMemo(admin, folder, photo);
   const listStates = async () =>
     (await admin.request(routes.listFolderMemos, buildIdParams(folder))).items.map(
