@@ -14,7 +14,7 @@ export interface Bundle {
 
 export function runExpo(commandArguments: string[]): void {
   const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  execFileSync('npx', ['expo', ...commandArguments], {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...commandArguments], {
     cwd: APP_DIRECTORY,
     env,
     stdio: ['ignore', 'ignore', 'inherit'],
