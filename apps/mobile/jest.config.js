@@ -21,6 +21,8 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     // Files that end in .test.ts need no React Native and run under Vitest.
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+    // test/screens.test.tsx runs these files. Select one with `-t capture.test`.
+    testPathIgnorePatterns: ['<rootDir>/test/screens/'],
     testEnvironment: '<rootDir>/test/setup/jest-environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],

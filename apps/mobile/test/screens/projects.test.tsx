@@ -1,7 +1,7 @@
 import { routes } from '@project-documentation/domain';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { MemoThumbnail } from '../../src/features/files/MemoThumbnail';
+import * as thumbnails from '../../src/features/files/MemoThumbnail';
 import { buildAppLink } from '../../src/runtime/app-links';
 import { killApp, pressButton, renderApp, typeText } from '../render-app';
 import { openTab, pressButtons, renderAppAt, waitForServerState, waitForTextRemoval } from '../screen-actions';
@@ -18,11 +18,12 @@ import {
 } from '../test-server';
 
 // Each card renders one thumbnail, so its calls count the renders of cards.
-jest.mock('../../src/features/files/MemoThumbnail', () => ({ MemoThumbnail: jest.fn(() => null) }));
+beforeEach(() => void jest.spyOn(thumbnails, 'MemoThumbnail').mockReturnValue(null));
+afterEach(() => thumbnails.MemoThumbnail.mockRestore());
 
 const VIEWPORT_ROW_COUNT = 15;
 
-const listRenderedMemoIds = () => [...new Set(MemoThumbnail.mock.calls.map(([{ card }]) => card.id))];
+const listRenderedMemoIds = () => [...new Set(thumbnails.MemoThumbnail.mock.calls.map(([{ card }]) => card.id))];
 
 async function fetchFolderPaths({ client }, projectId) {
   return (await client.request(routes.listFolders, { params: { id: projectId } })).items.map(({ path }) => path);
@@ -208,7 +209,7 @@ describe('the Folder view', () => {
 
   it('renders one of 5,000 cards again for a new comment', async () => {
     const { admin, memo } = await renderLargeFolder(5_000);
-    MemoThumbnail.mockClear();
+    thumbnails.MemoThumbnail.mockClear();
 
     await admin.client.request(routes.createComment, { params: { id: memo.id }, body: { body: 'Done' } });
     await screen.findByLabelText('1 comment');
